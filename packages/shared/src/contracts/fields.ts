@@ -1,0 +1,49 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { z } from 'zod';
+
+export const idSchema = z.uuid();
+
+export const instantSchema = z.iso.datetime();
+
+export const calendarDateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1900-01-01' && date <= '2199-12-31', 'Expected a year from 1900 to 2199');
+
+export const centsSchema = z.int().nonnegative();
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+/** Trimmed text that PostgreSQL can store: its text and jsonb types reject NUL and unpaired surrogates. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(
+      (text) => !text.includes('\0') && !/[\uD800-\uDFFF]/u.test(text),
+      'Expected text without NUL characters or unpaired surrogates',
+    );
+}
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+
+export const personNameSchema = createTextSchema(120)
+  .normalize('NFC')
+  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .refine((name) => /\p{L}/u.test(name), 'Expected a name with at least one letter');
+
+/** Accepts separators and a `+` or `00` prefix, reads a number without a prefix as Spanish, and outputs E.164. */
+export const phoneSchema = z
+  .string()
+  .trim()
+  .max(32)
+  .transform((text, context): string => {
+    const phoneNumber = parsePhoneNumberFromString(text, 'ES');
+    if (phoneNumber?.isValid()) return phoneNumber.number;
+    context.addIssue({ code: 'custom', message: 'Expected a phone number such as +34 612 34 56 78' });
+    return z.NEVER;
+  });
