@@ -1,0 +1,37 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { DatabaseError } from 'pg';
+import {
+  pino,
+  type DestinationStream,
+  type LevelWithSilent,
+  type LogFn,
+  type Logger as PinoLogger,
+} from 'pino';
+
+/** The logging methods that services use. Also their injection token. Pass an error as `{ error }`. */
+export abstract class Logger {
+  abstract debug: LogFn;
+  abstract info: LogFn;
+  abstract warn: LogFn;
+  abstract error: LogFn;
+}
+
+/** Omits the messages of database errors, which contain bound parameters and row values. */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+
+  const stack = error.stack
+    ?.replace(error.message, '')
+    .split('\n')
+    .slice(1)
+    .map((frame) => frame.trim());
+  const cause = error.cause === undefined ? undefined : serializeError(error.cause);
+  if (error instanceof DrizzleQueryError) return { type: 'QueryError', query: error.query, cause, stack };
+  if (error instanceof DatabaseError)
+    return { type: 'DatabaseError', code: error.code, constraint: error.constraint };
+  return { type: error.name, message: error.message, cause, stack };
+}
+
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): PinoLogger {
+  return pino({ level, serializers: { error: serializeError, err: serializeError } }, destination);
+}

@@ -1,0 +1,23 @@
+import { closeDatabase, connectDatabase } from '@garbi/api/database/database';
+import { createLogger } from '@garbi/api/logging/logger';
+import type { SQL } from 'drizzle-orm';
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+/** Runs `statement` in the maintenance database of the server of `databaseUrl`, and returns its rows. */
+export async function executeOnServer(databaseUrl: string, statement: SQL): Promise<unknown[]> {
+  const database = await connectDatabase(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    createLogger('silent'),
+  );
+  try {
+    const { rows } = await database.execute(statement);
+    return rows;
+  } finally {
+    await closeDatabase(database);
+  }
+}

@@ -1,0 +1,41 @@
+import { Module, type DynamicModule, type Provider } from '@nestjs/common';
+import { BankModule } from './bank/bank.module';
+import { FakeMandateProvider } from './bank/fake-mandate-provider';
+import { AdjustableClock } from './clock/adjustable-clock';
+import { ClockController } from './clock/clock.controller';
+import { ConsoleModule } from './console/console.module';
+import { DevStateStore } from './dev-state-store';
+import { InboxController } from './inbox/inbox.controller';
+import { SmtpInbox } from './inbox/smtp-inbox';
+import { PhoneModule } from './phone/phone.module';
+import { RidersModule } from './riders/riders.module';
+import { SimulationRunner } from './simulation-runner';
+import { VehicleSimulator } from './vehicles/vehicle-simulator';
+import { VehiclesModule } from './vehicles/vehicles.module';
+
+export interface SimulatedSystems {
+  store: DevStateStore;
+  clock: AdjustableClock;
+  inbox: SmtpInbox;
+  vehicleSimulator: VehicleSimulator;
+  bank: FakeMandateProvider;
+}
+
+/** The `/dev` routes. */
+@Module({
+  imports: [BankModule, ConsoleModule, PhoneModule, RidersModule, VehiclesModule],
+  controllers: [ClockController, InboxController],
+})
+export class DevModule {
+  static forRoot(systems: SimulatedSystems): DynamicModule {
+    const providers: Provider[] = [
+      { provide: DevStateStore, useValue: systems.store },
+      { provide: AdjustableClock, useValue: systems.clock },
+      { provide: SmtpInbox, useValue: systems.inbox },
+      { provide: VehicleSimulator, useValue: systems.vehicleSimulator },
+      { provide: FakeMandateProvider, useValue: systems.bank },
+      SimulationRunner,
+    ];
+    return { module: DevModule, global: true, providers, exports: providers };
+  }
+}
