@@ -1,0 +1,1 @@
+export { ReservationScreen as default } from '../../src/features/reservation/ReservationScreen';

@@ -1,0 +1,1 @@
+export { ActiveTripScreen as default } from '../../../src/features/trip/ActiveTripScreen';

@@ -1,0 +1,3 @@
+export function ReservationReminder(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { insurance as english } from '../en/insurance';
+
+export const insurance: typeof english = {};

@@ -1,0 +1,3 @@
+import type { reservation as english } from '../en/reservation';
+
+export const reservation: typeof english = {};

@@ -1,0 +1,33 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  next: 'Next',
+  done: 'Done',
+  retry: 'Try again',
+  help: 'Help',
+  loading: 'Loading',
+  openSettings: 'Open Settings',
+  contactSupport: 'Contact support',
+  backToMap: 'Back to the map',
+  stepProgress: '%{stepNumber} of %{stepCount}',
+  tabs: { map: 'Map', history: 'History', profile: 'Profile' },
+  insurance: { third_party: 'Third-party', full: 'Full cover' },
+  offline: { title: 'You’re offline', message: 'This will load as soon as you’re connected again.' },
+  errors: {
+    loadFailed: 'We couldn’t load this',
+    network: 'We can’t reach Garbí. Check your connection and try again.',
+    rateLimited: 'Too many attempts. Wait a few minutes and try again.',
+    unexpected: 'Something went wrong on our side. Please try again.',
+  },
+  notFound: {
+    title: 'This road',
+    accent: 'leads nowhere',
+    message: 'The link may be old or incomplete.',
+    action: 'Go to the start',
+  },
+  crash: {
+    title: 'Something',
+    accent: 'went wrong',
+    message: 'Any reservation or trip you have is still running. Try again to get back to it.',
+  },
+};

@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRiderStatus } from '../api/me';
+import { useServiceConfig } from '../api/service-config';
+import { ReservationReminder } from '../features/reservation/ReservationReminder';
+
+/** The signed-in screens. */
+export function RiderNavigator(): ReactNode {
+  // Observing both here refreshes them on foreground and reconnect, and caches them for offline use.
+  useRiderStatus();
+  useServiceConfig();
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="search" options={{ animation: 'fade' }} />
+        <Stack.Screen name="reservation" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="trip/index" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+      <ReservationReminder />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+/** Unencrypted storage, with the method names of AsyncStorage. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}

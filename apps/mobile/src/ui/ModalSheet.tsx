@@ -1,0 +1,62 @@
+import { spacing } from '@garbi/shared';
+import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useI18n } from '../i18n/use-i18n';
+import { Text } from './Text';
+import { useBottomInset } from './use-bottom-inset';
+
+interface ModalSheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet over a dimmed screen. The native modal confines the screen reader and handles Android's back button. */
+export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSheetProps): ReactNode {
+  const { t } = useI18n();
+  const bottomInset = useBottomInset();
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <View flex={1} justifyContent="flex-end" backgroundColor="$scrim">
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          maxHeight="90%"
+          paddingTop="$xl"
+          borderTopLeftRadius="$sheet"
+          borderTopRightRadius="$sheet"
+          backgroundColor="$background"
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ gap: spacing.md, paddingHorizontal: spacing.lg }}
+          >
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          <View gap="$sm" paddingHorizontal="$lg" paddingTop="$lg" paddingBottom={bottomInset}>
+            {footer}
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}

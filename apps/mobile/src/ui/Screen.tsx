@@ -1,0 +1,66 @@
+import { spacing } from '@garbi/shared';
+import { View } from '@tamagui/core';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset, useTabBarInset } from './use-bottom-inset';
+
+interface ScreenProps {
+  /** Pinned above the content; usually a `ScreenHeader`. */
+  header?: ReactNode;
+  /** Pinned below the content, and above the keyboard while it is open. */
+  footer?: ReactNode;
+  hasTabBar?: boolean;
+  /** Set to `false` when `children` scroll by themselves. They then get no margins. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, hasTabBar, isScrollable = true, children }: ScreenProps): ReactNode {
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const tabBarInset = useTabBarInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const edgeInset = hasTabBar ? tabBarInset : bottomInset;
+
+  return (
+    <View flex={1} paddingTop={topInset} backgroundColor="$background">
+      {header}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + spacing.lg}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          <View
+            flexGrow={1}
+            gap="$lg"
+            paddingHorizontal="$lg"
+            paddingTop="$sm"
+            paddingBottom={spacing.lg + (footer ? 0 : edgeInset)}
+          >
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View flex={1}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset - spacing.md }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <View
+            gap="$sm"
+            paddingHorizontal="$lg"
+            paddingTop="$sm"
+            paddingBottom={bottomInset}
+            backgroundColor="$background"
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { sizes } from '@garbi/shared';
+import { View } from '@tamagui/core';
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
+import { FieldError } from './FieldError';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { FONT_FAMILIES } from './theme/fonts';
+import { useColors } from './theme/use-colors';
+
+const BORDER_WIDTH = 1.5;
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button - 2 * BORDER_WIDTH,
+    paddingHorizontal: 0,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 140, maxHeight: 240, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+});
+
+export interface TextFieldProps extends Omit<
+  MaskInputProps,
+  'style' | 'onChangeText' | 'onFocus' | 'onBlur'
+> {
+  label: string;
+  icon?: LucideIcon;
+  hint?: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+  onBlur?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  icon,
+  hint,
+  error,
+  onChangeText,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? '$secondary' : '$border';
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View gap={6}>
+      <Text aria-hidden variant="captionStrong" color="$textSecondary">
+        {label}
+      </Text>
+      <Row
+        gap={10}
+        paddingHorizontal={14}
+        borderRadius="$field"
+        borderWidth={BORDER_WIDTH}
+        borderColor={error ? '$errorText' : validBorderColor}
+      >
+        {icon && <Icon icon={icon} color="textSecondary" />}
+        <MaskInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.secondary}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          onChangeText={(maskedText) => onChangeText(maskedText)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          {...inputProps}
+        />
+      </Row>
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="$textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function PreviewMandateWebView(): null {
+  return null;
+}

@@ -1,0 +1,22 @@
+/*
+ * Gives the page a phone's safe-area insets. In a browser, react-native-safe-area-context measures the padding of a
+ * hidden element that uses `env(safe-area-inset-*)`.
+ */
+body > div[style*='safe-area-inset'] {
+  padding: 24px 0 0 !important;
+}
+
+@media (min-height: 700px) {
+  body > div[style*='safe-area-inset'] {
+    padding: 47px 0 34px !important;
+  }
+}
+
+/* A phone does not centre the text of a control, and its scroll bars take no space. */
+button {
+  text-align: start;
+}
+
+* {
+  scrollbar-width: none;
+}

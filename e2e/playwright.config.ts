@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/chromium';
+import { BACK_OFFICE_PORT, BACK_OFFICE_URL, PREVIEW_PORT, PREVIEW_URL } from './support/urls';
+
+const PHONE = { baseURL: PREVIEW_URL, viewport: { width: 390, height: 844 }, locale: 'en-GB' };
+const SMALL_PHONE = { ...PHONE, viewport: { width: 320, height: 640 } };
+
+export default defineConfig<{ fontScale: number }>({
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    actionTimeout: 30_000,
+    timezoneId: 'Europe/Madrid',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'app', testDir: 'app', use: PHONE },
+    { name: 'app-dark-es', testDir: 'app/states', use: { ...PHONE, colorScheme: 'dark', locale: 'es-ES' } },
+    { name: 'app-small-ca', testDir: 'app/states', use: { ...SMALL_PHONE, locale: 'ca-ES', fontScale: 1.3 } },
+    {
+      name: 'admin',
+      testDir: 'admin',
+      use: { baseURL: BACK_OFFICE_URL, viewport: { width: 1440, height: 900 }, locale: 'en-GB' },
+    },
+  ],
+  webServer: [
+    {
+      command: `npm run start --workspace dev/preview -- --no-dev --port ${PREVIEW_PORT}`,
+      cwd: '..',
+      port: PREVIEW_PORT,
+      reuseExistingServer: true,
+    },
+  ],
+});
