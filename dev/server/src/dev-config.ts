@@ -16,6 +16,7 @@ export function createDevConfig({ publicUrl, previewUrl, backOfficeUrl }: DevUrl
     publicUrl,
     backOfficeUrl,
     corsOrigins: [LOOPBACK_ORIGIN_PATTERN],
+    frameAncestors: ['http://localhost:*', 'http://127.0.0.1:*'],
     trustedProxies: [],
     signInTargets: [
       { url: 'garbi://auth/verify' },

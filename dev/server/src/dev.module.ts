@@ -10,6 +10,7 @@ import { SmtpInbox } from './inbox/smtp-inbox';
 import { PhoneModule } from './phone/phone.module';
 import { RidersModule } from './riders/riders.module';
 import { SimulationRunner } from './simulation-runner';
+import { StaffModule } from './staff/staff.module';
 import { VehicleSimulator } from './vehicles/vehicle-simulator';
 import { VehiclesModule } from './vehicles/vehicles.module';
 
@@ -23,7 +24,7 @@ export interface SimulatedSystems {
 
 /** The `/dev` routes. */
 @Module({
-  imports: [BankModule, ConsoleModule, PhoneModule, RidersModule, VehiclesModule],
+  imports: [BankModule, ConsoleModule, PhoneModule, RidersModule, StaffModule, VehiclesModule],
   controllers: [ClockController, InboxController],
 })
 export class DevModule {

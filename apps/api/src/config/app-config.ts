@@ -20,6 +20,8 @@ export abstract class AppConfig {
   abstract readonly backOfficeUrl: string;
   /** Browser origins that may call the API with credentials. */
   abstract readonly corsOrigins: readonly (string | RegExp)[];
+  /** CSP sources that may show the mandate page in a frame. */
+  abstract readonly frameAncestors: readonly string[];
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   abstract readonly trustedProxies: readonly string[];
   /** The buttons of the page behind a rider's sign-in link. */

@@ -1,11 +1,9 @@
+import type { StaffSession } from '@garbi/dev-server/staff/staff.controller';
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import type { Session } from '@garbi/shared';
 import type { StaffRole } from '@garbi/shared/admin/staff';
-import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { STAFF_SESSION_COOKIE, StaffSessionsService } from '../../src/access/staff-sessions.service';
-import { getSingleRow } from '../../src/database/query-results';
-import { staffMembers } from '../../src/database/schema';
+import { STAFF_SESSION_COOKIE } from '../../src/access/staff-sessions.service';
 
 export function createAnonymousClient(server: TestServer) {
   return supertest.agent(server.url);
@@ -25,16 +23,8 @@ export type Rider = Awaited<ReturnType<typeof createRider>>;
 
 /** Returns an HTTP client with a new staff member's session. */
 export async function createStaffClient(server: TestServer, role: StaffRole = 'admin') {
-  const values = {
-    email: `${randomUUID()}@garbi.example`,
-    fullName: 'Núria Vidal',
-    role,
-    createdAt: server.clock.getNow(),
-  };
-  const staffMember = getSingleRow(await server.database.insert(staffMembers).values(values).returning());
-  const sessionToken = await server.app
-    .get(StaffSessionsService)
-    .createSession(server.database, staffMember.id);
+  const response = await createAnonymousClient(server).post('/dev/staff').send({ role }).expect(201);
+  const { sessionToken, staffMember }: StaffSession = response.body;
   const client = createAnonymousClient(server).set('Cookie', `${STAFF_SESSION_COOKIE}=${sessionToken}`);
   return Object.assign(client, { staffMember });
 }
