@@ -1,0 +1,1 @@
+export { metadata, RootLayout as default } from '../src/shell/RootLayout';
