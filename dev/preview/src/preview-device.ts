@@ -4,6 +4,9 @@ import { showSystemNotice } from './system-notice';
 export const previewDevice: Device = {
   getTimeMs: () => Date.now(),
   getLanguageTags: () => [...navigator.languages],
+  isScreenReaderEnabled: async () => false,
+  // A download leaves no copy in the page.
+  deleteSharedFiles: async () => {},
   openSettings: async () =>
     showSystemNotice('A phone opens Settings here. Change permissions in the development console.'),
   openDirections: async ({ lat, lon }, travelMode) =>

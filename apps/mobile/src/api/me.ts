@@ -6,7 +6,8 @@ import { PERSISTED_QUERIES } from './query-keys';
 import { usePollInterval } from './use-poll-interval';
 
 /** The part of `GET /me` that selects the first screen and resumes a rental. It is persisted. */
-export type RiderStatus = Pick<User, 'verification' | 'mandateStatus'> & Pick<Me, 'reservation' | 'trip'>;
+export type RiderStatus = Pick<User, 'verification' | 'mandateStatus' | 'language'> &
+  Pick<Me, 'reservation' | 'trip'>;
 
 /** The personal part of `GET /me`. It stays in memory. */
 export type Account = Pick<Me, 'user' | 'licence' | 'unreadReplyCount'>;
@@ -23,8 +24,8 @@ async function fetchMe(
     url: '/me',
     signal,
   });
-  const { verification, mandateStatus } = account.user;
-  const riderStatus = { verification, mandateStatus, reservation, trip };
+  const { verification, mandateStatus, language } = account.user;
+  const riderStatus = { verification, mandateStatus, language, reservation, trip };
 
   runtime.serverClock.setServerTime(serverTime);
   runtime.queryClient.setQueryData<RiderStatus>(RIDER_STATUS_KEY, riderStatus);

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRiderStatus } from '../api/me';
 import { useServiceConfig } from '../api/service-config';
+import { useAccountLanguageSync } from '../features/auth/use-account-language-sync';
 import { ReservationReminder } from '../features/reservation/ReservationReminder';
 
 /** The signed-in screens. */
@@ -9,6 +10,7 @@ export function RiderNavigator(): ReactNode {
   // Observing both here refreshes them on foreground and reconnect, and caches them for offline use.
   useRiderStatus();
   useServiceConfig();
+  useAccountLanguageSync();
 
   return (
     <>

@@ -41,6 +41,7 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
       queryPersistence.eraseCache(),
       services.notifier.cancel(RESERVATION_REMINDER_ID),
       services.imagePicker.deleteAllPhotos(),
+      services.device.deleteSharedFiles(),
     ]);
   }
 

@@ -8,9 +8,11 @@ export interface Device {
   getTimeMs: () => number;
   /** BCP 47 tags, most preferred first. */
   getLanguageTags: () => string[];
+  isScreenReaderEnabled: () => Promise<boolean>;
   /** Opens Garbí's page in the system settings. */
   openSettings: () => Promise<void>;
   openDirections: (destination: Position, travelMode: TravelMode) => Promise<void>;
   callPhoneNumber: (phoneNumber: string) => Promise<void>;
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  deleteSharedFiles: () => Promise<void>;
 }

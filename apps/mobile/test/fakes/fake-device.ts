@@ -8,8 +8,10 @@ export class FakeDevice implements Device {
 
   getTimeMs = () => this.timeMs;
   getLanguageTags = () => this.languageTags;
+  isScreenReaderEnabled = jest.fn().mockResolvedValue(false);
   openSettings = jest.fn().mockResolvedValue(undefined);
   openDirections = jest.fn().mockResolvedValue(undefined);
   callPhoneNumber = jest.fn().mockResolvedValue(undefined);
   shareJsonFile = jest.fn().mockResolvedValue(undefined);
+  deleteSharedFiles = jest.fn().mockResolvedValue(undefined);
 }
