@@ -30,6 +30,27 @@ CREATE TABLE "sign_in_links" (
 	"attempt_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "bank_file_entries" (
+	"bank_file_id" uuid NOT NULL,
+	"entry_number" integer NOT NULL,
+	"outcome" text NOT NULL,
+	"reference" text,
+	"trip_id" uuid,
+	"amount" text,
+	"currency" text,
+	"reason_code" text,
+	CONSTRAINT "bank_file_entries_bank_file_id_entry_number_pk" PRIMARY KEY("bank_file_id","entry_number")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_name" text NOT NULL,
+	"format" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"encrypted_file" "bytea" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "collection_batches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"message_id" text NOT NULL,
@@ -45,9 +66,7 @@ CREATE TABLE "collection_batches" (
 CREATE TABLE "outbox_emails" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "outbox_emails_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
-	"subject" text NOT NULL,
-	"text" text NOT NULL,
-	"html" text NOT NULL,
+	"payload" jsonb NOT NULL,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp with time zone NOT NULL
 );
@@ -72,6 +91,8 @@ CREATE TABLE "vehicles" (
 	"state" "vehicle_state" NOT NULL,
 	"current_user_id" uuid,
 	"is_unlocked_by_staff" boolean DEFAULT false NOT NULL,
+	"lock_requested_at" timestamp with time zone,
+	"command_confirmed_at" timestamp with time zone,
 	"reported_at" timestamp with time zone,
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
@@ -138,6 +159,7 @@ CREATE TABLE "payments" (
 	"batch_id" uuid,
 	"amount_cents" integer NOT NULL,
 	"state" "payment_state" NOT NULL,
+	"announced_date" date,
 	"failure_reason_code" text,
 	"created_at" timestamp with time zone NOT NULL,
 	"queued_at" timestamp with time zone,
@@ -202,6 +224,7 @@ CREATE TABLE "trips" (
 	"minutes" integer DEFAULT 0 NOT NULL,
 	"total_cents" integer DEFAULT 0 NOT NULL,
 	"payment_state" "payment_state" DEFAULT 'pending' NOT NULL,
+	"unlock_requested_at" timestamp with time zone,
 	"failed_unlock_count" integer DEFAULT 0 NOT NULL,
 	"disputed_at" timestamp with time zone,
 	CONSTRAINT "trips_reservation_id_unique" UNIQUE("reservation_id"),
@@ -283,6 +306,8 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_file_entries" ADD CONSTRAINT "bank_file_entries_bank_file_id_bank_files_id_fk" FOREIGN KEY ("bank_file_id") REFERENCES "public"."bank_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_file_entries" ADD CONSTRAINT "bank_file_entries_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox_emails" ADD CONSTRAINT "outbox_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_car_park_id_car_parks_id_fk" FOREIGN KEY ("car_park_id") REFERENCES "public"."car_parks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_current_user_id_users_id_fk" FOREIGN KEY ("current_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,7 +336,8 @@ ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_trip_id_trips_id
 ALTER TABLE "restricted_records" ADD CONSTRAINT "restricted_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_created_at_index" ON "sign_in_links" USING btree ("email","created_at");--> statement-breakpoint
-CREATE INDEX "outbox_emails_next_attempt_at_index" ON "outbox_emails" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "bank_files_content_hash_index" ON "bank_files" USING btree ("content_hash");--> statement-breakpoint
+CREATE INDEX "outbox_emails_next_attempt_at_id_index" ON "outbox_emails" USING btree ("next_attempt_at","id");--> statement-breakpoint
 CREATE INDEX "vehicles_car_park_id_index" ON "vehicles" USING btree ("car_park_id");--> statement-breakpoint
 CREATE INDEX "licences_review_queue_index" ON "licences" USING btree ("submitted_at") WHERE reviewed_at is null;--> statement-breakpoint
 CREATE INDEX "licences_expiry_reminder_index" ON "licences" USING btree ("expiry") WHERE expiry_reminder_sent_at is null;--> statement-breakpoint
@@ -320,9 +346,9 @@ CREATE UNIQUE INDEX "mandates_active_user_unique" ON "mandates" USING btree ("us
 CREATE UNIQUE INDEX "mandates_pending_user_unique" ON "mandates" USING btree ("user_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_trip_id_attempt_number_index" ON "payments" USING btree ("trip_id","attempt_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_live_attempt_unique" ON "payments" USING btree ("trip_id") WHERE state <> 'failed';--> statement-breakpoint
-CREATE INDEX "payments_pending_index" ON "payments" USING btree ("created_at") WHERE state = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_pending_index" ON "payments" USING btree ("queued_at") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_mandate_id_index" ON "payments" USING btree ("mandate_id");--> statement-breakpoint
-CREATE INDEX "payments_batch_id_index" ON "payments" USING btree ("batch_id");--> statement-breakpoint
+CREATE INDEX "payments_batch_id_state_index" ON "payments" USING btree ("batch_id","state");--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_active_user_unique" ON "reservations" USING btree ("user_id") WHERE state = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_active_vehicle_unique" ON "reservations" USING btree ("vehicle_id") WHERE state = 'active';--> statement-breakpoint
 CREATE INDEX "reservations_user_id_created_at_index" ON "reservations" USING btree ("user_id","created_at");--> statement-breakpoint

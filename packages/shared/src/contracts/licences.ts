@@ -50,3 +50,6 @@ export const submitLicenceRequestSchema = z.object({
   termsVersion: createTextSchema(32).min(1),
 });
 export type SubmitLicenceRequest = z.infer<typeof submitLicenceRequestSchema>;
+
+export const licencePhotoParametersSchema = z.object({ id: idSchema, side: z.enum(LICENCE_SIDES) });
+export type LicencePhotoParameters = z.infer<typeof licencePhotoParametersSchema>;

@@ -18,6 +18,7 @@ export const signInLinks = pgTable(
   },
   (table) => [index().on(table.email, table.createdAt)],
 );
+export type SignInLinkRow = typeof signInLinks.$inferSelect;
 
 export const sessions = pgTable(
   'sessions',

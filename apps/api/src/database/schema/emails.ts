@@ -1,4 +1,5 @@
-import { bigint, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { RiderEmail } from '../../emails/rider-email';
 import { WITH_TIME_ZONE } from './columns';
 import { users } from './users';
 
@@ -10,11 +11,10 @@ export const outboxEmails = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    subject: text().notNull(),
-    text: text().notNull(),
-    html: text().notNull(),
+    payload: jsonb().$type<RiderEmail>().notNull(),
     attemptCount: integer().notNull().default(0),
     nextAttemptAt: timestamp(WITH_TIME_ZONE).notNull(),
   },
-  (table) => [index().on(table.nextAttemptAt)],
+  (table) => [index().on(table.nextAttemptAt, table.id)],
 );
+export type OutboxEmailRow = typeof outboxEmails.$inferSelect;

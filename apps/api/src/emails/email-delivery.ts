@@ -1,0 +1,90 @@
+import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { addMinutes } from 'date-fns/addMinutes';
+import { eq, lte } from 'drizzle-orm';
+import { Clock } from '../adapters/clock';
+import { AppConfig } from '../config/app-config';
+import { Database } from '../database/database';
+import { getSingleRow } from '../database/query-results';
+import { outboxEmails, users, type OutboxEmailRow } from '../database/schema';
+import { JobScheduler } from '../jobs/job-scheduler';
+import { Logger } from '../logging/logger';
+import { composeRiderEmail } from './compose-rider-email';
+import { EmailSender } from './email-sender';
+
+const MAX_RETRY_DELAY_MINUTES = 60;
+/** About 30 days of hourly attempts, after which the address counts as undeliverable. */
+const MAX_ATTEMPT_COUNT = 720;
+
+/** Delivers the outbox at least once: a process that dies after the mail server has accepted an email repeats it. */
+@Injectable()
+export class EmailDelivery implements OnModuleInit, OnModuleDestroy {
+  private isShuttingDown = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: AppConfig,
+    private readonly logger: Logger,
+    private readonly sender: EmailSender,
+    private readonly jobScheduler: JobScheduler,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobScheduler.registerJob('deliverEmails', (now) => this.deliverDueEmails(now));
+  }
+
+  onModuleDestroy(): void {
+    this.isShuttingDown = true;
+  }
+
+  private async deliverDueEmails(dueAt: Date): Promise<void> {
+    while (!this.isShuttingDown) {
+      const email = await this.leaseNextEmail(dueAt);
+      if (!email) return;
+      await this.deliverEmail(email);
+    }
+  }
+
+  /** Schedules the retry before the attempt, so the retry delay is also the lease that excludes other processes. */
+  private leaseNextEmail(dueAt: Date): Promise<OutboxEmailRow | undefined> {
+    return this.database.transaction(async (transaction) => {
+      const [email] = await transaction
+        .select()
+        .from(outboxEmails)
+        .where(lte(outboxEmails.nextAttemptAt, dueAt))
+        .orderBy(outboxEmails.nextAttemptAt, outboxEmails.id)
+        .limit(1)
+        .for('update', { skipLocked: true });
+      if (!email) return undefined;
+
+      const retryDelayMinutes = Math.min(2 ** email.attemptCount, MAX_RETRY_DELAY_MINUTES);
+      const lease = {
+        attemptCount: email.attemptCount + 1,
+        nextAttemptAt: addMinutes(this.clock.getNow(), retryDelayMinutes),
+      };
+      await transaction.update(outboxEmails).set(lease).where(eq(outboxEmails.id, email.id));
+      return { ...email, ...lease };
+    });
+  }
+
+  private async deliverEmail(email: OutboxEmailRow): Promise<void> {
+    const { id: emailId, attemptCount } = email;
+    try {
+      await this.sendToRider(email);
+    } catch (error) {
+      this.logger.warn({ error, emailId, attemptCount }, 'Email delivery failed');
+      if (attemptCount < MAX_ATTEMPT_COUNT) return;
+      this.logger.error({ emailId, userId: email.userId }, 'Email discarded after its last attempt');
+    }
+    await this.database.delete(outboxEmails).where(eq(outboxEmails.id, emailId));
+  }
+
+  /** Sends nothing to a deleted account, for which a late bank event can still enqueue an email. */
+  private async sendToRider({ userId, payload }: OutboxEmailRow): Promise<void> {
+    const { email, language } = getSingleRow(
+      await this.database.select().from(users).where(eq(users.id, userId)),
+    );
+    if (email === null) return;
+    await this.sender.sendEmail(email, language, composeRiderEmail(payload, language, this.config.creditor));
+  }
+}

@@ -1,0 +1,125 @@
+import {
+  CATEGORY_B_MINIMUM_YEARS,
+  MINIMUM_AGE,
+  PRE_NOTIFICATION_DAYS,
+  SIGN_IN_LINK_MINUTES,
+  VAT_PERCENT,
+} from '@garbi/shared';
+import type { EmailTexts } from './email-texts';
+
+export const es: EmailTexts = {
+  labels: {
+    tagline: 'Garbí · Motos eléctricas en Barcelona',
+    signIn: 'Entrar en Garbí',
+    reason: 'Motivo',
+    reply: 'Nuestra respuesta',
+    message: 'Tu mensaje',
+    motorbike: 'Moto',
+    pickUp: 'Recogida',
+    return: 'Devolución',
+    riding: 'Conducción',
+    included: 'Incluido',
+    total: 'Total',
+    vat: `IVA incluido (${VAT_PERCENT}\u00A0%)`,
+    amount: 'Importe',
+    outstanding: 'Pendiente',
+    account: 'Cuenta',
+    accountHolder: 'Titular',
+    signatureDate: 'Firma',
+    mandateReference: 'Mandato',
+    creditor: 'Acreedor',
+    creditorIdentifier: 'ID de acreedor',
+  },
+  insurances: { third_party: 'Seguro a terceros', full: 'Todo riesgo' },
+  rejectionReasons: {
+    photo_unreadable: 'Una foto está borrosa, demasiado oscura o tiene reflejos.',
+    photo_incomplete: 'En una foto no se ve el carnet entero.',
+    details_mismatch: 'Los datos que has escrito no coinciden con los del carnet.',
+    licence_expired: 'El carnet está caducado.',
+    licence_not_valid: 'El carnet no es válido para una moto de 125 cc en España.',
+    category_b_too_recent: `El carnet B solo permite llevar una moto de 125 cc cuando tiene ${CATEGORY_B_MINIMUM_YEARS} años de antigüedad.`,
+  },
+  signInLink: {
+    subject: 'Tu enlace para entrar en Garbí',
+    title: 'Un toque y',
+    titleAccent: 'ya estás dentro',
+    paragraphs: [
+      `Abre este enlace en el móvil donde usas Garbí. Sirve una sola vez y caduca en ${SIGN_IN_LINK_MINUTES} minutos.`,
+    ],
+    note: '¿No lo has pedido? Puedes ignorar este correo. No lo reenvíes: quien tenga el enlace puede entrar en tu cuenta.',
+  },
+  licenceApproved: {
+    subject: 'Tu carnet está aprobado',
+    title: 'Tu carnet está',
+    titleAccent: 'aprobado',
+    paragraphs: [
+      'Hemos revisado tus datos y todo está en orden. Abre Garbí para encontrar una moto cerca de ti.',
+    ],
+    note: `Para reservar necesitas tener ${MINIMUM_AGE} años o más y una domiciliación activa, que puedes configurar en Perfil.`,
+  },
+  licenceRejected: {
+    subject: 'No hemos podido aprobar tu carnet',
+    title: 'No hemos podido',
+    titleAccent: 'aprobar tu carnet',
+    paragraphs: [
+      'Abre Garbí para enviarlo de nuevo. Hemos guardado tus datos, así que solo tardarás un minuto.',
+    ],
+    note: 'Si crees que nos hemos equivocado, escríbenos desde Ayuda en la app.',
+  },
+  supportReply: {
+    subject: 'Hemos respondido a tu mensaje',
+    title: 'Hemos respondido a',
+    titleAccent: 'tu mensaje',
+    paragraphs: [],
+    note: '¿Necesitas algo más? Vuelve a escribirnos desde Ayuda en la app, donde tienes todos tus mensajes.',
+  },
+  describeLicenceExpiry: (expiry) => ({
+    subject: `Tu carnet caduca el ${expiry}`,
+    title: 'Tu carnet',
+    titleAccent: 'caduca pronto',
+    paragraphs: [
+      `El carnet que nos enviaste es válido hasta el ${expiry}. Después de ese día no podrás reservar.`,
+      'Cuando lo renueves, sube el nuevo desde Perfil en la app.',
+    ],
+    note: 'No podrás reservar mientras revisamos el carnet nuevo. Te escribiremos en cuanto esté aprobado.',
+  }),
+  describeReceipt: (total, tripDate) => ({
+    subject: `Tu recibo de Garbí: ${total}`,
+    title: 'Gracias por',
+    titleAccent: 'moverte con Garbí',
+    paragraphs: [`Aquí tienes el recibo de tu viaje del ${tripDate}.`],
+    note: '¿Algo no cuadra? Abre el viaje en Historial para hacer una consulta o reclamar el cargo.',
+  }),
+  describeFailedPayment: (amount, tripDate) => ({
+    subject: `Tu banco ha rechazado un pago de ${amount}`,
+    title: 'Tu banco',
+    titleAccent: 'ha rechazado un pago',
+    paragraphs: [
+      `No hemos podido cobrar ${amount} por tu viaje del ${tripDate}.`,
+      'Abre Garbí y revisa tu domiciliación. Cuando esté activa, cobraremos lo pendiente y podrás seguir viajando.',
+    ],
+    note: 'Te avisaremos antes del nuevo cargo. Si tienes dudas, escríbenos desde Ayuda en la app.',
+  }),
+  describeScheduledPayment: (amount, tripDate) => ({
+    subject: `Próximo cargo de ${amount}`,
+    title: 'Tu próximo',
+    titleAccent: 'cargo en cuenta',
+    paragraphs: [`Este aviso sustituye a cualquier otro anterior sobre tu viaje del ${tripDate}.`],
+    note: 'No tienes que hacer nada. Puedes seguir el pago en Historial.',
+  }),
+  describeMandate: (creditorName) => ({
+    subject: 'Tu orden de domiciliación SEPA',
+    title: 'Tu copia del',
+    titleAccent: 'mandato SEPA',
+    paragraphs: [
+      `Al firmar esta orden de domiciliación de pagos recurrentes, has autorizado a ${creditorName} a enviar instrucciones a tu entidad para adeudar tu cuenta, y a tu entidad a efectuar los adeudos siguiendo esas instrucciones.`,
+      `Te comunicaremos cada importe por correo al menos ${PRE_NOTIFICATION_DAYS} días antes del cargo.`,
+    ],
+    note: 'Tienes derecho al reembolso por tu entidad en los términos del contrato suscrito con ella. Debes solicitarlo dentro de las 8 semanas siguientes a la fecha del adeudo.',
+  }),
+  describeDebit: (amount, collectionDate) =>
+    `Cargaremos ${amount} en tu cuenta el ${collectionDate} o poco después.`,
+  noCharge: 'No tienes nada que pagar.',
+  noActiveMandate:
+    'Tu domiciliación no está activa. Configúrala de nuevo en la app y te avisaremos antes de cobrar este viaje.',
+};
