@@ -1,1 +1,60 @@
-export const auth = {};
+export const auth = {
+  welcome: {
+    title: 'Your electric motorbike,',
+    accent: 'charged and waiting.',
+    topSpeed: '120 km/h',
+    helmets: '2 helmets',
+    insured: 'Insured',
+    email: 'Email',
+    emailPlaceholder: 'name@example.com',
+    emailError: 'Enter an address like name@example.com.',
+    sendLink: 'Send me a sign-in link',
+    requirements: 'For riders aged %{minimumAge} or over with a driving licence and a SEPA bank account.',
+    sessionEnded: 'Your session has ended. Sign in again to carry on.',
+    accountDeleted: 'Your account has been deleted. Thanks for trying Garbí.',
+  },
+  linkSent: {
+    title: 'Check',
+    accent: 'your inbox',
+    message: 'Open the link on this phone to sign in. It works once, within %{minutes} minutes.',
+    recipient: 'Link sent to',
+    spamHint: 'Can’t see it? Look in your spam folder.',
+    resend: 'Send it again',
+    resendTimer: 'You can ask for another in %{seconds} s.',
+    resent: 'We’ve sent you a new link.',
+    changeAddress: 'Use another address',
+  },
+  errors: {
+    rateLimited: {
+      one: 'You’ve asked for too many links. Use the latest one, or try again in 1 minute.',
+      other: 'You’ve asked for too many links. Use the latest one, or try again in %{count} minutes.',
+    },
+    emailUnavailable: 'We can’t send email right now. Try again in a moment.',
+  },
+  link: {
+    verifying: { title: 'Signing', accent: 'you in…', message: 'This only takes a moment.' },
+    unreachable: {
+      title: 'We can’t',
+      accent: 'reach Garbí',
+      message: 'Check your connection and try again. Your link keeps working until it expires.',
+    },
+    expired: {
+      title: 'This link',
+      accent: 'has expired',
+      message: 'To keep your account safe, a link only lasts %{minutes} minutes.',
+    },
+    used: {
+      title: 'This link has',
+      accent: 'already been used',
+      message: 'To keep your account safe, each link works only once.',
+    },
+    invalid: {
+      title: 'This link',
+      accent: 'doesn’t work',
+      message: 'It may be incomplete. Open it straight from the email, or ask for a new one.',
+    },
+    requestNewLink: 'Get a new link',
+    staySignedIn: 'Continue with my current session',
+    accountSwitched: 'You’re now signed in as %{email}.',
+  },
+};
