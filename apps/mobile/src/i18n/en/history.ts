@@ -1,1 +1,52 @@
-export const history = {};
+export const history = {
+  monthTotal: { one: '1 trip · %{total}', other: '%{count} trips · %{total}' },
+  origin: 'From %{carParkName}',
+  outsideCarPark: 'Outside a car park',
+  today: 'Today',
+  minutes: '%{minutes} min',
+  offline: 'You’re offline, so this may be out of date.',
+  loadMoreFailed: 'We couldn’t load your older trips.',
+  empty: {
+    title: 'No trips yet',
+    message: 'Your trips will appear here, each with its cost and payment.',
+    action: 'Find a motorbike',
+  },
+  chargeStatuses: {
+    pending: 'Pending',
+    submitted: 'Processing',
+    confirmed: 'Paid',
+    failed: 'Failed',
+    disputed: 'In review',
+    free: 'No charge',
+  },
+  summary: {
+    title: 'Trip complete',
+    riding: 'Riding',
+    costLine: '%{item} · %{minutes} min × %{rate}',
+    thirdPartyCover: 'Third-party cover',
+    included: 'Included',
+    total: 'Total, VAT included',
+    vat: 'Includes %{amount} of VAT at %{percent}%',
+    endSources: {
+      rider: 'The meter stopped when you plugged in.',
+      automatic: 'We finished this trip for you. The meter stopped when you plugged in.',
+      support: 'Our support team finished this trip and set its end time.',
+    },
+    free: 'There’s nothing to pay for this trip.',
+    failed: 'Your bank declined this payment.',
+    disputed: 'We’re reviewing this charge and will email you our answer.',
+    disputeResolved: 'We’ve reviewed this charge. The total shown is final.',
+    notBilled: {
+      title: 'No summary for this trip',
+      message: 'A summary appears once a trip has finished. A cancelled trip costs nothing.',
+    },
+  },
+  problem: {
+    action: 'Report a problem with this trip',
+    title: 'How can we help?',
+    question: 'Ask a question',
+    questionHint: 'A lost item, the motorbike or anything else',
+    dispute: 'Dispute the charge',
+    disputeHint: 'We’ll check the times and the amount',
+  },
+};

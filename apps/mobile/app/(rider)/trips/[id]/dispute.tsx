@@ -1,0 +1,1 @@
+export { DisputeScreen as default } from '../../../../src/features/support/DisputeScreen';

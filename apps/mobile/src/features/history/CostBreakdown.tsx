@@ -1,0 +1,44 @@
+import { calculateTripCost, calculateVatCents, VAT_PERCENT, type Trip } from '@garbi/shared';
+import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import { useI18n } from '../../i18n/use-i18n';
+import { AmountRow } from '../../ui/AmountRow';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { Text } from '../../ui/Text';
+
+export function CostBreakdown({ trip }: { trip: Trip }): ReactNode {
+  const { t, formatCents } = useI18n();
+  const { ridingCents, insuranceCents } = calculateTripCost(trip.minutes, trip);
+  const vatCents = calculateVatCents(trip.totalCents);
+
+  function formatCostLine(item: string, centsPerMinute: number): string {
+    return t('history.summary.costLine', { item, minutes: trip.minutes, rate: formatCents(centsPerMinute) });
+  }
+
+  return (
+    <Card gap="$sm" paddingHorizontal="$lg" paddingVertical={14}>
+      <AmountRow
+        label={formatCostLine(t('history.summary.riding'), trip.perMinuteCents)}
+        amount={formatCents(ridingCents)}
+      />
+      {trip.insurance === 'full' ? (
+        <AmountRow
+          label={formatCostLine(t('common.insurance.full'), trip.insuranceCentsPerMinute)}
+          amount={formatCents(insuranceCents)}
+        />
+      ) : (
+        <AmountRow label={t('history.summary.thirdPartyCover')} amount={t('history.summary.included')} />
+      )}
+      <Divider />
+      <View>
+        <AmountRow isTotal label={t('history.summary.total')} amount={formatCents(trip.totalCents)} />
+        {vatCents > 0 && (
+          <Text variant="caption" color="$textSecondary">
+            {t('history.summary.vat', { amount: formatCents(vatCents), percent: VAT_PERCENT })}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
