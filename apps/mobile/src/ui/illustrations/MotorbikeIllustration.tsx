@@ -169,14 +169,14 @@ function Fairing(): ReactNode {
 }
 
 /** The motorbike, as a group for an enclosing `Svg`, in a coordinate space of 450 × 310. */
-export function MotorbikeIllustration({ seatTransform }: { seatTransform?: string }): ReactNode {
+export function MotorbikeIllustration({ isSeatOpen }: { isSeatOpen?: boolean }): ReactNode {
   return (
     <G>
       <Wheel centerX={116} />
       <Wheel centerX={378} />
       <Suspension />
       <Body />
-      <G transform={seatTransform}>
+      <G transform={isSeatOpen ? 'rotate(50 240 160)' : undefined}>
         <Seat />
       </G>
       <TopCase />

@@ -7,8 +7,14 @@ import { useSceneryColors } from './palette';
 /** The horizontal extent for ground and backdrop shapes, so that they fill a panel of any proportions. */
 export const FULL_BLEED = { x: -600, width: 1558 } as const;
 
-interface ScenePanelProps {
+/** The lower two thirds of a scene, for a low panel. */
+export const WIDE_VIEW_BOX = '0 90 358 204';
+
+export interface SceneProps {
   height: number;
+}
+
+interface ScenePanelProps extends SceneProps {
   /** The part of the 358 × 300 scene that must stay visible. */
   viewBox?: string;
   /** SVG elements. */

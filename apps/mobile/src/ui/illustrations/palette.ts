@@ -14,6 +14,7 @@ export const PALETTE = {
   yellow: '#FFCF3F',
   lightYellow: '#FFF6D0',
   orange: '#FF7A59',
+  blue: '#2563C9',
   lightBlue: '#8FD8E8',
 } as const;
 
@@ -25,7 +26,7 @@ interface SceneryColors {
 
 const LIGHT_SCENERY: SceneryColors = { sky: '#E3F6F2', backdrop: '#C2EBE3', ground: '#A3DED3' };
 /** Lighter than the dark theme's panels, so that the motorbike's black parts stay visible. */
-const DARK_SCENERY: SceneryColors = { sky: '#1F544D', backdrop: '#29665E', ground: '#34786F' };
+const DARK_SCENERY: SceneryColors = { sky: '#2A6B63', backdrop: '#357D74', ground: '#429086' };
 
 export function useSceneryColors(): SceneryColors {
   return useIsDarkTheme() ? DARK_SCENERY : LIGHT_SCENERY;
