@@ -1,1 +1,1 @@
-export { ActiveTripScreen as default } from '../../../src/features/trip/ActiveTripScreen';
+export { ActiveTripScreen as default } from '../../../src/features/trip/active/ActiveTripScreen';

@@ -1,1 +1,61 @@
-export const reservation = {};
+export const reservation = {
+  heldUntil: 'Held until %{time}',
+  expiringSoon: 'Expires soon',
+  lookForPlate: 'Look for this plate',
+  walk: 'Walk %{distance} %{direction}',
+  walkDetail: '%{address} · %{minutes}\u00A0min',
+  compass: {
+    north: 'north',
+    northEast: 'north-east',
+    east: 'east',
+    southEast: 'south-east',
+    south: 'south',
+    southWest: 'south-west',
+    west: 'west',
+    northWest: 'north-west',
+  },
+  openMaps: 'Maps',
+  reminder: {
+    notification: 'Your reservation of %{plate} ends at %{time}.',
+    offer: 'We can notify you when %{minutes} minutes are left.',
+    allow: 'Remind me',
+    blocked: 'Notifications are off, so keep an eye on the countdown.',
+  },
+  start: {
+    action: 'Start trip',
+    locating: 'Checking your location…',
+    offline: 'You’re offline. Find a signal to start your trip.',
+    tooFarTitle: 'Move closer to the car park.',
+    tooFarMessage: 'You’re %{distance} away, and you can start within %{maxDistance}.',
+    noPositionTitle: 'We can’t find your location.',
+    noPositionMessage: 'Go towards the car park entrance and try again.',
+  },
+  cancel: {
+    action: 'Cancel reservation',
+    title: 'Cancel this reservation?',
+    message: 'Cancelling is free. %{plate} will be available to other riders straight away.',
+    confirm: 'Yes, cancel it',
+    keep: 'Keep my reservation',
+    done: 'Reservation cancelled at no cost',
+  },
+  ended: {
+    title: 'Your reservation',
+    expired: {
+      accent: 'has expired',
+      message: 'We held %{plate} until %{time}. You haven’t been charged.',
+    },
+    cancelled: {
+      accent: 'was cancelled',
+      message: 'Sorry, %{plate} is no longer held for you. You haven’t been charged.',
+    },
+    availableAt: 'Ready at %{carParkName}',
+    noVehicles: '%{carParkName} has no other motorbike right now. The map shows the nearest ones.',
+    reserveAgain: 'Reserve %{plate} again',
+    reserveOther: 'Reserve %{plate} instead',
+    justTaken: 'Someone has just taken that motorbike.',
+  },
+  none: {
+    title: 'No reservation or trip',
+    message: 'Choose a car park on the map to reserve a motorbike.',
+  },
+};

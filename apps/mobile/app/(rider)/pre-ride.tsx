@@ -1,0 +1,1 @@
+export { PreRideScreen as default } from '../../src/features/trip/pre-ride/PreRideScreen';

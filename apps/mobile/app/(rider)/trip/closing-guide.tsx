@@ -1,0 +1,1 @@
+export { ClosingGuideScreen as default } from '../../../src/features/trip/guide/ClosingGuideScreen';

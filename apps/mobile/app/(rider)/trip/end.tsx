@@ -1,0 +1,1 @@
+export { EndTripScreen as default } from '../../../src/features/trip/end/EndTripScreen';

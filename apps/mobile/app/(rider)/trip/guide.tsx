@@ -1,0 +1,1 @@
+export { StartingGuideScreen as default } from '../../../src/features/trip/guide/StartingGuideScreen';

@@ -1,0 +1,1 @@
+export { TripHelpScreen as default } from '../../../src/features/trip/help/TripHelpScreen';

@@ -1,0 +1,34 @@
+import { calculateDistanceMeters, isCarParkOpen, type CarPark, type Position } from '@garbi/shared';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import type { ReactNode } from 'react';
+import { useI18n } from '../../../i18n/use-i18n';
+import { useCurrentMinute } from '../../../runtime/use-current-minute';
+import { ListItem } from '../../../ui/ListItem';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
+import { formatOpeningStatus } from '../../car-park/format-opening-status';
+
+interface ReturnCarParkItemProps {
+  carPark: CarPark;
+  position: Position;
+  onPress: () => void;
+}
+
+export function ReturnCarParkItem({ carPark, position, onPress }: ReturnCarParkItemProps): ReactNode {
+  const { t, formatDistance } = useI18n();
+  const now = useCurrentMinute();
+  const isCompact = useIsCompact();
+  const isOpen = isCarParkOpen(carPark, now);
+  const availability = isOpen
+    ? t('carPark.freeChargerCount', { count: carPark.freeChargerCount })
+    : formatOpeningStatus(t, carPark.openingHours, now);
+
+  return (
+    <ListItem
+      icon={isCompact ? undefined : SquareParking}
+      iconTone={isOpen && carPark.freeChargerCount > 0 ? 'primary' : 'neutral'}
+      title={carPark.name}
+      subtitle={`${formatDistance(calculateDistanceMeters(position, carPark))} · ${availability}`}
+      onPress={onPress}
+    />
+  );
+}

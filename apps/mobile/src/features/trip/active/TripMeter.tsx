@@ -1,0 +1,36 @@
+import { formatTimer, type Trip } from '@garbi/shared';
+import { View } from '@tamagui/core';
+import { secondsInHour } from 'date-fns/constants';
+import type { ReactNode } from 'react';
+import { useI18n } from '../../../i18n/use-i18n';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
+import { useTripMeter } from '../use-trip-meter';
+
+export function TripMeter({ trip }: { trip: Trip }): ReactNode {
+  const { t, formatCents } = useI18n();
+  const { elapsedSeconds, totalCents } = useTripMeter(trip);
+  const variant = useIsCompact() || elapsedSeconds >= secondsInHour ? 'title' : 'timer';
+
+  return (
+    <Row justifyContent="space-between" flexWrap="wrap" gap="$sm">
+      <View gap={2}>
+        <Text variant="overline" color="$textSecondary">
+          {t('trip.active.time')}
+        </Text>
+        <Text role="timer" variant={variant} isTabular>
+          {formatTimer(elapsedSeconds)}
+        </Text>
+      </View>
+      <View alignItems="flex-end" gap={2}>
+        <Text variant="overline" color="$textSecondary">
+          {t(trip.meterStoppedAt ? 'trip.active.finalCost' : 'trip.active.costSoFar')}
+        </Text>
+        <Text variant={variant} color="$primaryText" isTabular>
+          {formatCents(totalCents)}
+        </Text>
+      </View>
+    </Row>
+  );
+}

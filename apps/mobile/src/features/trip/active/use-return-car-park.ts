@@ -1,0 +1,29 @@
+import type { CarPark, Position, Trip } from '@garbi/shared';
+import { useState } from 'react';
+import { useCarParks } from '../../../api/car-parks';
+import { useCurrentMinute } from '../../../runtime/use-current-minute';
+import { useDestination } from '../../search/use-destination';
+import { isBatteryLow } from './is-battery-low';
+import { suggestReturnCarPark } from './suggest-return-car-park';
+
+export interface ReturnCarParkChoice {
+  carParks: CarPark[] | undefined;
+  /** The rider's selection, or else the suggestion. */
+  returnCarPark: CarPark | undefined;
+  selectCarPark: (carPark: CarPark) => void;
+}
+
+export function useReturnCarPark(trip: Trip, position: Position): ReturnCarParkChoice {
+  const { data: carParks } = useCarParks();
+  const { destination } = useDestination();
+  const now = useCurrentMinute();
+  const [selectedId, setSelectedId] = useState<string>();
+  const target = destination && !isBatteryLow(trip.vehicle) ? destination : position;
+
+  return {
+    carParks,
+    returnCarPark:
+      carParks?.find(({ id }) => id === selectedId) ?? suggestReturnCarPark(carParks ?? [], target, now),
+    selectCarPark: ({ id }) => setSelectedId(id),
+  };
+}

@@ -1,0 +1,56 @@
+import { AUTOMATIC_FINISH_MINUTES, type Trip } from '@garbi/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { hasErrorCode } from '../../../api/errors';
+import { useI18n } from '../../../i18n/use-i18n';
+import { useIsOnline } from '../../../runtime/use-is-online';
+import { InlineAlert } from '../../../ui/InlineAlert';
+import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
+import { PluggedInAlert } from '../PluggedInAlert';
+import { OutsideCarParkAlert } from './OutsideCarParkAlert';
+
+interface FinishAlertProps {
+  trip: Trip;
+  /** The failure of the latest finish request. */
+  error: Error | null;
+}
+
+export function FinishAlert({ trip, error }: FinishAlertProps): ReactNode {
+  const { t } = useI18n();
+  const isOnline = useIsOnline();
+  const isResolvedByPlugIn =
+    trip.meterStoppedAt !== null && hasErrorCode(error, 'not_charging', 'outside_car_park');
+
+  if (trip.state === 'ending')
+    return <InlineAlert tone="primary" icon={Lock} message={t('trip.end.lockingNote')} />;
+  if (!isOnline) {
+    const message = t('trip.end.offline', { minutes: AUTOMATIC_FINISH_MINUTES });
+    return (
+      <InlineAlert tone="warning" icon={WifiOff} title={t('trip.alerts.offline.title')} message={message} />
+    );
+  }
+  if (!error || isResolvedByPlugIn) return <PluggedInAlert trip={trip} />;
+  if (hasErrorCode(error, 'outside_car_park'))
+    return <OutsideCarParkAlert nearestCarPark={error.body.nearestCarPark} />;
+  if (hasErrorCode(error, 'not_charging'))
+    return <InlineAlert tone="warning" icon={PlugZap} title={t('trip.end.notCharging')} />;
+  if (hasErrorCode(error, 'vehicle_moving')) {
+    return (
+      <InlineAlert tone="warning" title={t('trip.end.moving.title')} message={t('trip.end.moving.message')} />
+    );
+  }
+  if (hasErrorCode(error, 'vehicle_unreachable')) {
+    return (
+      <InlineAlert
+        tone="warning"
+        icon={RadioTower}
+        title={t('trip.end.unreachable.title')}
+        message={t('trip.end.unreachable.message')}
+      />
+    );
+  }
+  return <RequestErrorAlert error={error} />;
+}

@@ -1,0 +1,98 @@
+import type { Trip } from '@garbi/shared';
+import { router } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useState, type ReactNode } from 'react';
+import { hasErrorCode } from '../../../api/errors';
+import { useFinishTrip } from '../../../api/trips';
+import { useI18n } from '../../../i18n/use-i18n';
+import { useIsOnline } from '../../../runtime/use-is-online';
+import { Button } from '../../../ui/Button';
+import { GroupedList } from '../../../ui/GroupedList';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { ScreenTitle } from '../../../ui/ScreenTitle';
+import { CannotFinishSheet } from './CannotFinishSheet';
+import { CompactTripMeter } from './CompactTripMeter';
+import { FinishAlert } from './FinishAlert';
+import { RETURN_SCENES, RETURN_STEPS } from './return-steps';
+import { ReturnStepItem } from './ReturnStepItem';
+import { useFirstFinishAttempt } from './use-first-finish-attempt';
+import { useReturnStep } from './use-return-step';
+
+const SCENE_HEIGHT = 192;
+
+function getFinishStatus(trip: Trip, isPending: boolean): 'locking' | 'checking' | 'idle' {
+  if (trip.state === 'ending') return 'locking';
+  return isPending ? 'checking' : 'idle';
+}
+
+export function ReturnChecklist({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useI18n();
+  const isOnline = useIsOnline();
+  const finish = useFinishTrip(trip.id);
+  const [currentStep, selectStep] = useReturnStep(trip);
+  const { firstAttemptAt, recordAttempt } = useFirstFinishAttempt(trip.id);
+  const [isReportOpen, setIsReportOpen] = useState(false);
+  const finishStatus = getFinishStatus(trip, finish.isPending);
+  const Scene = RETURN_SCENES[currentStep];
+
+  function finishTrip(): void {
+    recordAttempt();
+    finish.mutate(undefined, {
+      onError: (error) => {
+        if (hasErrorCode(error, 'not_charging')) selectStep('plugIn');
+      },
+    });
+  }
+
+  function openReport(): void {
+    recordAttempt();
+    setIsReportOpen(true);
+  }
+
+  const header = (
+    <ScreenHeader>
+      <CompactTripMeter trip={trip} />
+      <IconButton icon={LifeBuoy} label={t('common.help')} onPress={() => router.push('/trip/help')} />
+    </ScreenHeader>
+  );
+  const footer = (
+    <>
+      <FinishAlert trip={trip} error={finish.error} />
+      <Button
+        label={t(`trip.end.finish.${finishStatus}`)}
+        isLoading={finishStatus !== 'idle'}
+        isDisabled={!isOnline}
+        onPress={finishTrip}
+      />
+      {finishStatus !== 'locking' && (
+        <Button variant="text" label={t('trip.cannotFinish.action')} onPress={openReport} />
+      )}
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Scene height={SCENE_HEIGHT} />
+      <ScreenTitle title={t('trip.end.title')} accent={t('trip.end.accent')} />
+      <GroupedList>
+        {RETURN_STEPS.map((step) => (
+          <ReturnStepItem
+            key={step}
+            step={step}
+            currentStep={currentStep}
+            onSelect={() => selectStep(step)}
+          />
+        ))}
+      </GroupedList>
+      {firstAttemptAt ? (
+        <CannotFinishSheet
+          trip={trip}
+          firstAttemptAt={firstAttemptAt}
+          isOpen={isReportOpen}
+          onClose={() => setIsReportOpen(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

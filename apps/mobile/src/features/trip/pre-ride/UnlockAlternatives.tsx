@@ -1,0 +1,74 @@
+import type { Trip } from '@garbi/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useCarPark } from '../../../api/car-parks';
+import { useChangeVehicle } from '../../../api/reservations';
+import { useI18n } from '../../../i18n/use-i18n';
+import { navigateToMap } from '../../../navigation/navigate';
+import { Button } from '../../../ui/Button';
+import { IconPanel } from '../../../ui/IconPanel';
+import { InlineAlert } from '../../../ui/InlineAlert';
+import { QueryFallback } from '../../../ui/QueryFallback';
+import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { ScreenTitle } from '../../../ui/ScreenTitle';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { useCancellation } from '../../reservation/use-cancellation';
+import { VehicleCard } from '../../reservation/VehicleCard';
+
+/** After repeated failures, offers another motorbike of the same car park and a free cancellation. */
+export function UnlockAlternatives({ trip, onRetry }: { trip: Trip; onRetry: () => void }): ReactNode {
+  const { reservationId, startCarPark } = trip;
+  const { t } = useI18n();
+  const carParkQuery = useCarPark(startCarPark.id);
+  const cancellation = useCancellation(reservationId);
+  const vehicleChange = useChangeVehicle();
+  const otherVehicle = carParkQuery.data?.vehicles.find(({ id }) => id !== trip.vehicleId);
+  const description = t('trip.unlock.exhausted.message', { plate: trip.vehicle.plate });
+  const carParkName = startCarPark.name;
+  useAnnouncement(description);
+
+  const footer = (
+    <>
+      <RequestErrorAlert error={vehicleChange.error ?? cancellation.error} />
+      {otherVehicle && (
+        <Button
+          label={t('trip.unlock.changeVehicle', { plate: otherVehicle.plate })}
+          isLoading={vehicleChange.isPending}
+          onPress={() => vehicleChange.mutate({ reservationId, newVehicleId: otherVehicle.id })}
+        />
+      )}
+      <Button
+        variant={otherVehicle ? 'tonal' : 'primary'}
+        label={t('trip.unlock.cancel')}
+        isLoading={cancellation.isPending}
+        onPress={() => cancellation.mutate()}
+      />
+    </>
+  );
+  const header = (
+    <ScreenHeader onBack={navigateToMap}>
+      <Button variant="neutral" size="small" label={t('common.retry')} onPress={onRetry} />
+    </ScreenHeader>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <IconPanel icon={Lock} tone="error" />
+      <ScreenTitle
+        title={t('trip.unlock.exhausted.title')}
+        accent={t('trip.unlock.exhausted.accent')}
+        tone="error"
+        description={description}
+        hasLineBreak
+      />
+      {!carParkQuery.data && <QueryFallback query={carParkQuery} placeholderHeights={[100]} />}
+      {carParkQuery.data && !otherVehicle && (
+        <InlineAlert message={t('reservation.ended.noVehicles', { carParkName })} />
+      )}
+      {otherVehicle && (
+        <VehicleCard vehicle={otherVehicle} caption={t('reservation.ended.availableAt', { carParkName })} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Trip } from '@garbi/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import { hasErrorCode, NetworkError } from '../../../api/errors';
+import { useI18n } from '../../../i18n/use-i18n';
+import { navigateToMap } from '../../../navigation/navigate';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Footnote } from '../../../ui/Footnote';
+import { IconPanel } from '../../../ui/IconPanel';
+import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { ScreenTitle } from '../../../ui/ScreenTitle';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { RateBreakdown } from '../../insurance/RateBreakdown';
+import { useCancellation } from '../../reservation/use-cancellation';
+import { UnlockButton } from './UnlockButton';
+import type { Unlock } from './use-unlock';
+
+function getUnlockStatus({ isPending, error }: Unlock): 'unlocking' | 'unanswered' | 'locked' {
+  if (isPending) return 'unlocking';
+  return hasErrorCode(error, 'unlock_timeout') || error instanceof NetworkError ? 'unanswered' : 'locked';
+}
+
+/** Shows the trip's own cover and rates, which are the ones billed. */
+export function UnlockAttempt({ trip, unlock }: { trip: Trip; unlock: Unlock }): ReactNode {
+  const { t } = useI18n();
+  const cancellation = useCancellation(trip.reservationId);
+  const status = getUnlockStatus(unlock);
+  const tone = unlock.isPending ? 'primary' : 'error';
+  const description = t(`trip.unlock.${status}.message`, { plate: trip.vehicle.plate });
+  useAnnouncement(description);
+
+  const footer = (
+    <>
+      <RequestErrorAlert error={cancellation.error} />
+      <UnlockButton unlock={unlock} label={t('common.retry')} onPress={() => unlock.unlockTrip(trip)} />
+      {unlock.isPending ? (
+        <Footnote>{t('trip.unlock.meterNote')}</Footnote>
+      ) : (
+        <Button
+          variant="text"
+          label={t('trip.unlock.cancel')}
+          isLoading={cancellation.isPending}
+          onPress={() => cancellation.mutate()}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen header={<ScreenHeader onBack={navigateToMap} />} footer={footer}>
+      <IconPanel icon={unlock.isPending ? LockOpen : Lock} tone={tone} />
+      <ScreenTitle
+        title={t(`trip.unlock.${status}.title`)}
+        accent={t(`trip.unlock.${status}.accent`)}
+        tone={tone}
+        description={description}
+        hasLineBreak
+      />
+      <Card padding="$md">
+        <RateBreakdown insurance={trip.insurance} rates={trip} />
+      </Card>
+    </Screen>
+  );
+}

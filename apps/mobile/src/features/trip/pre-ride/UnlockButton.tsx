@@ -1,0 +1,45 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { hasErrorCode } from '../../../api/errors';
+import { useI18n } from '../../../i18n/use-i18n';
+import { useIsOnline } from '../../../runtime/use-is-online';
+import { Button } from '../../../ui/Button';
+import { InlineAlert } from '../../../ui/InlineAlert';
+import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
+import type { Unlock } from './use-unlock';
+
+/** The whole screen changes to explain these, so they need no alert. */
+const SCREEN_LEVEL_ERRORS = [
+  'unlock_failed',
+  'unlock_timeout',
+  'reservation_expired',
+  'reservation_cancelled',
+  'invalid_trip_state',
+] as const;
+
+interface UnlockButtonProps {
+  unlock: Unlock;
+  label: string;
+  onPress: () => void;
+}
+
+export function UnlockButton({ unlock, label, onPress }: UnlockButtonProps): ReactNode {
+  const { t } = useI18n();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {!isOnline && <InlineAlert tone="warning" icon={WifiOff} message={t('reservation.start.offline')} />}
+      {isOnline && !hasErrorCode(unlock.error, ...SCREEN_LEVEL_ERRORS) && (
+        <RequestErrorAlert error={unlock.error} />
+      )}
+      <Button
+        icon={LockOpen}
+        label={unlock.isPending ? t('trip.unlock.pending') : label}
+        isLoading={unlock.isPending}
+        isDisabled={!isOnline}
+        onPress={onPress}
+      />
+    </>
+  );
+}

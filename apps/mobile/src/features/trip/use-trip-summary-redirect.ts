@@ -1,0 +1,37 @@
+import { idSchema } from '@garbi/shared';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useRiderStatus } from '../../api/me';
+import { useRiderValue, type RiderValueDefinition } from '../../runtime/use-rider-value';
+import { navigateToStage } from '../reservation/navigate-to-stage';
+import { useDestination } from '../search/use-destination';
+
+/** The started trip whose summary the rider has not seen yet. */
+const TRACKED_TRIP_ID: RiderValueDefinition<string | null> = {
+  key: 'trackedTripId',
+  schema: idSchema.nullable(),
+  defaultValue: null,
+};
+
+/** Opens the summary once when the rider's trip has ended, whoever ended it and even if the app was closed. */
+export function useTripSummaryRedirect(): void {
+  const trip = useRiderStatus().data?.trip;
+  const [trackedTripId, updateTrackedTripId] = useRiderValue(TRACKED_TRIP_ID);
+  const { setDestination } = useDestination();
+  const isFocused = useIsFocused();
+  const startedTripId = trip?.startAt ? trip.id : null;
+  const endedTripId = trip === null ? trackedTripId : null;
+
+  useEffect(() => {
+    if (startedTripId) updateTrackedTripId(() => startedTripId);
+  }, [startedTripId, updateTrackedTripId]);
+
+  useEffect(() => {
+    if (!endedTripId || !isFocused) return;
+    updateTrackedTripId(() => null);
+    setDestination(null);
+    void notificationAsync(NotificationFeedbackType.Success);
+    navigateToStage(`/trips/${endedTripId}`);
+  }, [endedTripId, isFocused, updateTrackedTripId, setDestination]);
+}
