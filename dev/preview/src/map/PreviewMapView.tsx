@@ -1,3 +1,46 @@
-export function PreviewMapView(): null {
-  return null;
+import type { MapViewProps } from '@garbi/mobile/services/map-view';
+import { toCoordinates } from '@garbi/shared';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+import { phoneStore } from '../simulated-phone';
+import { AreaLabels } from './AreaLabels';
+import './map.css';
+import { PreviewMarker } from './PreviewMarker';
+import { createSchematicStyle } from './schematic-style';
+import { useMapLibreMap } from './use-maplibre-map';
+
+/** Stands in for Mapbox with a bundled schematic of Barcelona, so it needs no network or access token. */
+export function PreviewMapView(props: MapViewProps): ReactNode {
+  const { camera, insets, markers, walkingPath, ridingZone, onTileAvailabilityChange } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const map = useMapLibreMap(containerRef, props);
+  const isDark = useColorScheme() === 'dark';
+  const hasTiles = useStore(phoneStore, ({ isOnline, areTilesAvailable }) => isOnline && areTilesAvailable);
+
+  useEffect(() => onTileAvailabilityChange?.(hasTiles), [hasTiles, onTileAvailabilityChange]);
+
+  useEffect(() => {
+    map?.setStyle(createSchematicStyle({ isDark, hasTiles, walkingPath, ridingZone }));
+  }, [map, isDark, hasTiles, walkingPath, ridingZone]);
+
+  useEffect(() => {
+    if (!camera) return;
+    const padding = { top: insets.top, bottom: insets.bottom, left: 0, right: 0 };
+    map?.easeTo({ center: toCoordinates(camera.center), zoom: camera.zoom, padding });
+  }, [map, camera, insets.top, insets.bottom]);
+
+  return (
+    <>
+      <div ref={containerRef} data-rendering style={{ flex: 1, isolation: 'isolate' }} />
+      {map && hasTiles && <AreaLabels map={map} />}
+      {map && markers.map(({ id, ...marker }) => <PreviewMarker key={id} map={map} {...marker} />)}
+      {hasTiles && (
+        <span className="schematic-caption" style={{ bottom: insets.bottom }}>
+          Schematic map
+        </span>
+      )}
+    </>
+  );
 }

@@ -1,1 +1,41 @@
-export const search = {};
+export const search = {
+  placeholder: 'Where are you going?',
+  clear: 'Clear the search',
+  resultCount: { one: '%{count} place found', other: '%{count} places found' },
+  intro: {
+    title: 'Plan where to park',
+    message:
+      'Search for a neighbourhood, station or landmark to see the nearest car parks and the likely cost.',
+  },
+  recent: { title: 'Recent', clear: 'Clear' },
+  noResults: {
+    title: 'No places found',
+    message: 'Check the spelling, or try a nearby neighbourhood, station or main street.',
+  },
+  offline: 'Searching needs a connection. Recent places still work.',
+  categories: {
+    car_park: 'Garbí car park',
+    neighbourhood: 'Neighbourhood',
+    town: 'Town',
+    station: 'Station',
+    airport: 'Airport',
+    landmark: 'Landmark',
+    park: 'Park',
+    hospital: 'Hospital',
+    university: 'University',
+    beach: 'Beach',
+    street: 'Street',
+  },
+  destination: {
+    label: 'To %{name}',
+    clear: 'Clear the destination',
+    returnNearby: 'Where to return the motorbike',
+    estimatedTime: 'Estimated ride',
+    estimatedCost: 'Estimated cost',
+    minutes: '%{minutes} min',
+    estimateBasis: 'From %{name}, with third-party cover.',
+    walkInstead: '%{name} is the nearest car park to both ends, so walking may be quicker.',
+    chooseMotorbike: 'Choose a motorbike',
+    save: 'Set as destination',
+  },
+};

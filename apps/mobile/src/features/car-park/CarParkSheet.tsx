@@ -1,0 +1,81 @@
+import { isCarParkOpen, type CarPark, type Position } from '@garbi/shared';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCarPark } from '../../api/car-parks';
+import { joinDetails } from '../../i18n/join-details';
+import { useI18n } from '../../i18n/use-i18n';
+import { useCurrentMinute } from '../../runtime/use-current-minute';
+import { MapSheet } from '../../ui/MapSheet';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { SheetHeader } from '../../ui/SheetHeader';
+import { CarParkFacts } from './CarParkFacts';
+import { formatWalkingTime } from './format-walking-time';
+import { NearestAlternative } from './NearestAlternative';
+import { ReserveFooter } from './ReserveFooter';
+import { useReserveBlocker } from './use-reserve-blocker';
+import { useReserveForm } from './use-reserve-form';
+import { VEHICLE_OPTION_HEIGHT } from './VehicleOption';
+import { VehicleOptions } from './VehicleOptions';
+
+interface CarParkSheetProps {
+  /** From the cached list, so everything but the vehicles shows before the detail loads. */
+  carPark: CarPark;
+  riderPosition: Position | null;
+  onSelectCarPark: (carPark: CarPark) => void;
+  onHeightChange: (height: number) => void;
+  onClose: () => void;
+}
+
+export function CarParkSheet(props: CarParkSheetProps): ReactNode {
+  const { carPark, riderPosition, onSelectCarPark, onHeightChange, onClose } = props;
+  const i18n = useI18n();
+  const now = useCurrentMinute();
+  const detailQuery = useCarPark(carPark.id);
+  const vehicles = detailQuery.data?.vehicles;
+  const blocker = useReserveBlocker(carPark, now);
+  const form = useReserveForm(vehicles ?? [], () => {
+    onClose();
+    router.push('/reservation');
+  });
+
+  function renderVehicles(): ReactNode {
+    if (vehicles) {
+      return (
+        <VehicleOptions
+          vehicles={vehicles}
+          selectedVehicleId={form.selectedVehicle?.id}
+          onSelect={form.selectVehicle}
+        />
+      );
+    }
+    if (detailQuery.isPaused) {
+      return (
+        <SectionLabel>{i18n.t('carPark.availableCount', { count: carPark.availableCount })}</SectionLabel>
+      );
+    }
+    const placeholderHeights = Array.from({ length: carPark.availableCount }, () => VEHICLE_OPTION_HEIGHT);
+    return <QueryFallback query={detailQuery} placeholderHeights={placeholderHeights} />;
+  }
+
+  const subtitle = joinDetails(
+    carPark.address,
+    riderPosition && formatWalkingTime(i18n, riderPosition, carPark),
+  );
+  const hasVehicles = (vehicles?.length ?? carPark.availableCount) > 0;
+  const isOpen = isCarParkOpen(carPark, now);
+  return (
+    <MapSheet
+      header={<SheetHeader title={carPark.name} subtitle={subtitle} onClose={onClose} />}
+      footer={(hasVehicles || !isOpen) && <ReserveFooter form={form} blocker={blocker} />}
+      onHeightChange={onHeightChange}
+      onClose={onClose}
+    >
+      <CarParkFacts carPark={carPark} now={now} />
+      {isOpen && renderVehicles()}
+      {!(isOpen && hasVehicles) && (
+        <NearestAlternative carPark={carPark} now={now} onSelect={onSelectCarPark} />
+      )}
+    </MapSheet>
+  );
+}

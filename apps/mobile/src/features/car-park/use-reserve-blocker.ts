@@ -1,0 +1,55 @@
+import { findEligibilityRefusal, isCarParkOpen, type CarPark, type VerificationStatus } from '@garbi/shared';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import IdCard from 'lucide-react-native/icons/id-card';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useAccount } from '../../api/me';
+import { useServiceConfig } from '../../api/service-config';
+import { useI18n } from '../../i18n/use-i18n';
+import { useIsOnline } from '../../runtime/use-is-online';
+import type { InlineAlertProps } from '../../ui/InlineAlert';
+import { formatOpeningStatus } from './format-opening-status';
+
+const LICENCE_PROBLEMS = {
+  licenceMissing: { actionName: 'addLicence', route: '/onboarding' },
+  licencePending: { actionName: 'viewVerification', route: '/verification' },
+  licenceRejected: { actionName: 'viewVerification', route: '/verification' },
+  licenceExpired: { actionName: 'updateLicence', route: '/onboarding' },
+  licenceCategory: { actionName: 'updateLicence', route: '/onboarding' },
+} as const;
+
+type LicenceProblem = keyof typeof LICENCE_PROBLEMS;
+
+function getVerificationProblem(verification: VerificationStatus): LicenceProblem {
+  if (verification === 'pending_review') return 'licencePending';
+  return verification === 'rejected' ? 'licenceRejected' : 'licenceMissing';
+}
+
+function useLicenceProblem(now: Date): LicenceProblem | null {
+  const { data: account } = useAccount();
+  const acceptedLicenceCategories = useServiceConfig().data?.acceptedLicenceCategories;
+  if (!account || !acceptedLicenceCategories) return null;
+
+  const refusal = findEligibilityRefusal({ ...account, acceptedLicenceCategories, now });
+  if (refusal === 'licence_not_approved') return getVerificationProblem(account.user.verification);
+  if (refusal === 'licence_expired') return 'licenceExpired';
+  return refusal === 'licence_category_not_accepted' ? 'licenceCategory' : null;
+}
+
+/** Returns why Reserve is disabled, or `null`. Every other refusal comes from the API once the rider presses it. */
+export function useReserveBlocker(carPark: CarPark, now: Date): InlineAlertProps | null {
+  const { t } = useI18n();
+  const isOnline = useIsOnline();
+  const licenceProblem = useLicenceProblem(now);
+  const categories = useServiceConfig().data?.acceptedLicenceCategories.join(', ') ?? '';
+
+  if (!isOnline)
+    return { icon: WifiOff, title: t('map.notices.offline'), message: t('carPark.refusals.offline') };
+  if (licenceProblem) {
+    const { actionName, route } = LICENCE_PROBLEMS[licenceProblem];
+    const action = { label: t(`carPark.refusals.${actionName}`), onPress: () => router.push(route) };
+    return { icon: IdCard, message: t(`carPark.refusals.${licenceProblem}`, { categories }), action };
+  }
+  if (isCarParkOpen(carPark, now)) return null;
+  return { icon: Clock, title: `${formatOpeningStatus(t, carPark.openingHours, now)}.` };
+}

@@ -1,0 +1,108 @@
+import type { CarPark, Position } from '@garbi/shared';
+import { View } from '@tamagui/core';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useI18n } from '../../i18n/use-i18n';
+import { useServices } from '../../runtime/runtime-context';
+import { useCurrentMinute } from '../../runtime/use-current-minute';
+import type { MapMarker, MapViewProps } from '../../services/map-view';
+import { useMapLayout } from '../../ui/use-map-layout';
+import { CarParkPin, type PinContent } from './CarParkPin';
+import { groupCarParks, type CarParkGroup } from './group-car-parks';
+import {
+  createDestinationMarker,
+  createNamedMarker,
+  createRiderMarker,
+  type NamedPosition,
+} from './static-markers';
+import { useMapCamera, type MapFocus } from './use-map-camera';
+
+type ForwardedProps = Pick<
+  MapViewProps,
+  'walkingPath' | 'ridingZone' | 'onTileAvailabilityChange' | 'onPress'
+>;
+
+interface CarParkMapProps extends ForwardedProps {
+  focus: MapFocus;
+  /** The height of the sheet or the controls that cover the bottom of the map. */
+  bottomInset: number;
+  carParks?: readonly CarPark[];
+  pinContent?: PinContent;
+  /** Its pin is highlighted and never joins a cluster. */
+  selectedCarParkId?: string;
+  onSelectCarPark?: (carPark: CarPark) => void;
+  /** A car park whose pin shows its name. */
+  namedPin?: NamedPosition;
+  destination?: NamedPosition | null;
+  riderPosition?: Position | null;
+}
+
+/** Fills its parent with the map, or with a plain background in a build that has no map. */
+export function CarParkMap({
+  focus,
+  bottomInset,
+  carParks,
+  pinContent = 'motorbikes',
+  selectedCarParkId,
+  onSelectCarPark,
+  namedPin,
+  destination,
+  riderPosition,
+  ...forwardedProps
+}: CarParkMapProps): ReactNode {
+  const { t } = useI18n();
+  const { MapView } = useServices();
+  const isFocused = useIsFocused();
+  const now = useCurrentMinute();
+  const insets = { top: useMapLayout().topInset, bottom: bottomInset };
+  const { fittedCamera, camera, overrideCamera } = useMapCamera(focus, insets);
+  const [visibleCamera, setVisibleCamera] = useState(fittedCamera);
+  const pinCamera = camera ?? visibleCamera;
+
+  const groups = useMemo(() => {
+    if (!carParks) return [];
+    const otherCarParks = carParks.filter(({ id }) => id !== selectedCarParkId);
+    return [
+      ...groupCarParks(otherCarParks, pinCamera),
+      ...carParks.filter(({ id }) => id === selectedCarParkId),
+    ];
+  }, [carParks, selectedCarParkId, pinCamera]);
+
+  function handlePinPress(group: CarParkGroup): void {
+    if ('carParks' in group) overrideCamera({ center: group, zoom: group.expansionZoom });
+    else onSelectCarPark?.(group);
+  }
+
+  const markers = groups.map((group): MapMarker => {
+    const isSelected = group.id === selectedCarParkId;
+    const pinProps = { group, content: pinContent, isSelected, now };
+    return {
+      id: group.id,
+      position: group,
+      anchor: 'bottom',
+      isRaised: isSelected,
+      isInteractive: true,
+      element: <CarParkPin {...pinProps} onPress={() => handlePinPress(group)} />,
+    };
+  });
+  if (namedPin) markers.push(createNamedMarker(namedPin));
+  if (destination) markers.push(createDestinationMarker(destination));
+  if (riderPosition) markers.push(createRiderMarker(riderPosition, t('map.riderPosition')));
+
+  return (
+    <View position="absolute" inset={0} backgroundColor="$mapBackground">
+      {MapView && (
+        <MapView
+          {...forwardedProps}
+          initialCamera={pinCamera}
+          camera={camera}
+          insets={insets}
+          isVisible={isFocused}
+          markers={markers}
+          onGesture={() => overrideCamera(null)}
+          onMoveEnd={setVisibleCamera}
+        />
+      )}
+    </View>
+  );
+}

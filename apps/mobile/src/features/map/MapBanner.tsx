@@ -1,0 +1,47 @@
+import type { Position } from '@garbi/shared';
+import { router } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Landmark from 'lucide-react-native/icons/landmark';
+import type { ReactNode } from 'react';
+import { useRiderStatus } from '../../api/me';
+import { useI18n } from '../../i18n/use-i18n';
+import { getResumeRoute } from '../../navigation/resume-route';
+import { ActiveRentalBanner } from '../../ui/ActiveRentalBanner';
+import { ReservationBanner } from './ReservationBanner';
+import { TripBanner } from './TripBanner';
+
+/** Leads back to the rider's trip, reservation or unfinished sign-up step. Renders nothing without one. */
+export function MapBanner({ riderPosition }: { riderPosition: Position | null }): ReactNode {
+  const { t } = useI18n();
+  const { data: riderStatus } = useRiderStatus();
+  if (!riderStatus) return null;
+
+  const { trip, reservation, verification, mandateStatus } = riderStatus;
+  const route = getResumeRoute(riderStatus) ?? '/payment';
+  function openRoute(): void {
+    router.push(route);
+  }
+
+  if (trip) return <TripBanner trip={trip} onPress={openRoute} />;
+  if (reservation)
+    return <ReservationBanner reservation={reservation} riderPosition={riderPosition} onPress={openRoute} />;
+  if (verification !== 'approved') {
+    return (
+      <ActiveRentalBanner
+        icon={IdCard}
+        title={t(`map.banner.${verification}.title`)}
+        subtitle={t(`map.banner.${verification}.subtitle`)}
+        onPress={openRoute}
+      />
+    );
+  }
+  if (mandateStatus === 'active') return null;
+  return (
+    <ActiveRentalBanner
+      icon={Landmark}
+      title={t(`map.banner.mandate.${mandateStatus}.title`)}
+      subtitle={t(`map.banner.mandate.${mandateStatus}.subtitle`)}
+      onPress={openRoute}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { Position } from '@garbi/shared';
+import { MIN_MAP_ZOOM } from '../../services/map-overlays';
+import type { MapCamera } from '../../services/map-view';
+
+/** Plaça de Catalunya. */
+export const BARCELONA_CENTER: Position = { lat: 41.387, lon: 2.17 };
+
+/** At zoom 0, the 360 degrees of longitude are 512 points wide. Each zoom level doubles that. */
+const POINTS_PER_DEGREE = 512 / 360;
+
+/** Room for the pins at the edges, in points. */
+const HORIZONTAL_MARGIN = 90;
+const VERTICAL_MARGIN = 48;
+const MIN_FITTED_SIZE = 48;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+function measureRange(values: number[]): { middle: number; span: number } {
+  const minimum = Math.min(...values);
+  const maximum = Math.max(...values);
+  return { middle: (minimum + maximum) / 2, span: maximum - minimum };
+}
+
+function calculateZoom(spanDegrees: number, sizePoints: number): number {
+  return Math.log2(Math.max(sizePoints, MIN_FITTED_SIZE) / (spanDegrees * POINTS_PER_DEGREE));
+}
+
+/** Returns the closest camera, up to `maxZoom`, that shows all `positions` in `size`. With none, it shows Barcelona. */
+export function fitCamera(positions: readonly Position[], size: Size, maxZoom: number): MapCamera {
+  if (positions.length === 0) return { center: BARCELONA_CENTER, zoom: maxZoom };
+
+  const latitudes = measureRange(positions.map(({ lat }) => lat));
+  const longitudes = measureRange(positions.map(({ lon }) => lon));
+  const mercatorScale = 1 / Math.cos((latitudes.middle * Math.PI) / 180);
+  const zoom = Math.min(
+    calculateZoom(longitudes.span, size.width - 2 * HORIZONTAL_MARGIN),
+    calculateZoom(latitudes.span * mercatorScale, size.height - 2 * VERTICAL_MARGIN),
+    maxZoom,
+  );
+  return { center: { lat: latitudes.middle, lon: longitudes.middle }, zoom: Math.max(zoom, MIN_MAP_ZOOM) };
+}

@@ -1,0 +1,32 @@
+import type { Position } from '@garbi/shared';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useServices } from '../../runtime/runtime-context';
+import { useLocationPermission } from '../../runtime/use-permission';
+import type { LocationPermission } from '../../services/location-provider';
+
+const MAX_INITIAL_POSITION_AGE_MS = 5 * millisecondsInMinute;
+
+export function canReadPosition(permission: LocationPermission | undefined): boolean {
+  return permission === 'granted' || permission === 'approximate';
+}
+
+/** Follows the phone while the calling screen is on top. Returns `null` without permission or a fix; never prompts. */
+export function useRiderPosition(): Position | null {
+  const { locationProvider } = useServices();
+  const { status } = useLocationPermission();
+  const isFocused = useIsFocused();
+  const [position, setPosition] = useState<Position | null>(null);
+  const isPermitted = canReadPosition(status);
+
+  useEffect(() => {
+    if (!isPermitted || !isFocused) return undefined;
+    void locationProvider
+      .getLastPosition(MAX_INITIAL_POSITION_AGE_MS)
+      .then((lastPosition) => setPosition((currentPosition) => currentPosition ?? lastPosition));
+    return locationProvider.watchPosition(setPosition);
+  }, [locationProvider, isPermitted, isFocused]);
+
+  return isPermitted ? position : null;
+}
