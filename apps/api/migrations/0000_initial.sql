@@ -346,7 +346,8 @@ CREATE UNIQUE INDEX "mandates_active_user_unique" ON "mandates" USING btree ("us
 CREATE UNIQUE INDEX "mandates_pending_user_unique" ON "mandates" USING btree ("user_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_trip_id_attempt_number_index" ON "payments" USING btree ("trip_id","attempt_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_live_attempt_unique" ON "payments" USING btree ("trip_id") WHERE state <> 'failed';--> statement-breakpoint
-CREATE INDEX "payments_pending_index" ON "payments" USING btree ("queued_at") WHERE state = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_unsettled_index" ON "payments" USING btree ("state","queued_at") WHERE state in ('pending', 'submitted');--> statement-breakpoint
+CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_mandate_id_index" ON "payments" USING btree ("mandate_id");--> statement-breakpoint
 CREATE INDEX "payments_batch_id_state_index" ON "payments" USING btree ("batch_id","state");--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_active_user_unique" ON "reservations" USING btree ("user_id") WHERE state = 'active';--> statement-breakpoint
@@ -363,4 +364,5 @@ CREATE INDEX "support_messages_user_id_created_at_index" ON "support_messages" U
 CREATE INDEX "support_messages_trip_id_index" ON "support_messages" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "support_messages_replied_at_index" ON "support_messages" USING btree ("replied_at");--> statement-breakpoint
 CREATE INDEX "support_messages_unanswered_index" ON "support_messages" USING btree ("created_at") WHERE replied_at is null;--> statement-breakpoint
-CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin (array_to_tsvector(string_to_array(btrim(regexp_replace(lower(regexp_replace(normalize(coalesce(full_name, '') || ' ' || coalesce(email, '') || ' ' || coalesce(phone || ' ' || right(phone, 9), ''), nfkd), '[\u0300-\u036f\u00b7]', '', 'g')), '[[:space:][:punct:]]+', ' ', 'g')), ' ')));

@@ -4,6 +4,7 @@ export interface PaymentInstruction {
   paymentId: string;
   mandateReference: string;
   amountCents: number;
+  createdAt: Date;
 }
 
 export interface PaymentEvent {
@@ -13,7 +14,11 @@ export interface PaymentEvent {
   reasonCode?: string;
 }
 
-export type PaymentListener = (event: PaymentEvent) => Promise<void>;
+/**
+ * Returns the payment's state after `event`, or `null` for a withdrawn payment. A provider may debit the account only
+ * after its `submitted` event returns `submitted`: the payment of a disputed trip stays `pending`.
+ */
+export type PaymentListener = (event: PaymentEvent) => Promise<PaymentState | null>;
 
 export abstract class MandateProvider {
   /** Returns the URL at which the rider signs. `mandatePageUrl` is Garbí's own page for this request. */

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BankController } from './bank.controller';
 
-@Module({})
+@Module({ controllers: [BankController] })
 export class BankModule {}

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   check,
+  date,
   index,
   integer,
   pgEnum,
@@ -15,7 +16,7 @@ import { bytea, WITH_TIME_ZONE } from './columns';
 import { paymentStateEnum, trips } from './rentals';
 import { users } from './users';
 
-/** A mandate page that a rider has opened and not yet signed. */
+/** A rider's latest mandate page. It is signed once a mandate has its `reference`. */
 export const mandateRequests = pgTable('mandate_requests', {
   tokenHash: text().primaryKey(),
   userId: uuid()
@@ -67,6 +68,8 @@ export const payments = pgTable(
     batchId: uuid().references(() => collectionBatches.id),
     amountCents: integer().notNull(),
     state: paymentStateEnum().notNull(),
+    /** The collection date in the pre-notification; `null` when there was no mandate to debit. */
+    announcedDate: date(),
     failureReasonCode: text(),
     createdAt: timestamp(WITH_TIME_ZONE).notNull(),
     queuedAt: timestamp(WITH_TIME_ZONE),
@@ -77,16 +80,18 @@ export const payments = pgTable(
     uniqueIndex('payments_live_attempt_unique')
       .on(table.tripId)
       .where(sql`state <> 'failed'`),
-    index('payments_pending_index')
-      .on(table.createdAt)
-      .where(sql`state = 'pending'`),
+    index('payments_unsettled_index')
+      .on(table.state, table.queuedAt)
+      .where(sql`state in ('pending', 'submitted')`),
+    index().on(table.createdAt, table.id),
     index().on(table.mandateId),
-    index().on(table.batchId),
+    index().on(table.batchId, table.state),
     check('payments_amount_positive', sql`amount_cents > 0`),
   ],
 );
 export type PaymentRow = typeof payments.$inferSelect;
 
+/** Money that was collected above a trip's corrected total. It is due until `paidAt` is set. */
 export const refunds = pgTable('refunds', {
   id: uuid().primaryKey().defaultRandom(),
   tripId: uuid()

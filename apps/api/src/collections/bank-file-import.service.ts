@@ -1,0 +1,163 @@
+import {
+  ENTRY_OUTCOMES,
+  type BankFileImport,
+  type ImportBankFileRequest,
+} from '@garbi/shared/admin/collections';
+import { Injectable } from '@nestjs/common';
+import { desc, eq, or, sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { Clock } from '../adapters/clock';
+import { recordAuditEntry } from '../audit/record-audit-entry';
+import { Cipher } from '../crypto/cipher';
+import { Database } from '../database/database';
+import { getSingleRow } from '../database/query-results';
+import { bankFileEntries, bankFiles, collectionBatches, payments } from '../database/schema';
+import { PaymentEventsService } from '../payments/payment-events.service';
+import { transitionPayments } from '../payments/payment-transitions';
+import { BankFilesService } from './bank-files.service';
+import type { BankEntry } from './iso20022/bank-entry';
+import { parseBankFile } from './iso20022/parse-bank-file';
+import { isEndToEndId } from './iso20022/sepa-formats';
+import { matchBankEntries, type BatchedPayment, type EntryMatch } from './match-bank-entries';
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const CHUNK_SIZE = 1000;
+
+function* splitIntoChunks<T>(items: T[]): Generator<T[]> {
+  for (let index = 0; index < items.length; index += CHUNK_SIZE) yield items.slice(index, index + CHUNK_SIZE);
+}
+
+function isStateChange({ outcome }: EntryMatch): boolean {
+  return outcome === 'confirmed' || outcome === 'failed';
+}
+
+@Injectable()
+export class BankFileImportService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly cipher: Cipher,
+    private readonly paymentEvents: PaymentEventsService,
+    private readonly bankFilesService: BankFilesService,
+  ) {}
+
+  /**
+   * Commits in steps, so that a large file does not hold locks on thousands of riders. Each step is idempotent, so
+   * importing the file again completes an interrupted import and otherwise changes nothing.
+   */
+  async importBankFile(
+    staffId: string,
+    { fileName, content }: ImportBankFileRequest,
+  ): Promise<BankFileImport> {
+    const { format, entries } = parseBankFile(content);
+    const matches = matchBankEntries(entries, await this.findBatchedPayments(entries));
+    const report = await this.applyMatches(matches);
+
+    const contentHash = hash('sha256', content);
+    const earlierFileId = report.some(isStateChange) ? undefined : await this.findBankFileId(contentHash);
+    if (earlierFileId)
+      return { ...(await this.bankFilesService.getBankFile(earlierFileId)), isRepeated: true };
+
+    const encryptedFile = this.cipher.encryptBytes(Buffer.from(content));
+    const file = { fileName, format, contentHash, encryptedFile, createdAt: this.clock.getNow() };
+    const bankFileId = await this.insertBankFile(staffId, file, report);
+    return { ...(await this.bankFilesService.getBankFile(bankFileId)), isRepeated: false };
+  }
+
+  private async findBatchedPayments(entries: BankEntry[]): Promise<BatchedPayment[]> {
+    const messageIds = entries.flatMap(({ batchMessageId }) => batchMessageId ?? []);
+    const batchIds = this.database
+      .select({ id: collectionBatches.id })
+      .from(collectionBatches)
+      .where(sql`${collectionBatches.messageId} = any(${sql.param(messageIds)})`);
+    // PostgreSQL reads an end-to-end identifier as the payment's UUID.
+    const paymentIds = entries.flatMap(({ endToEndId }) => endToEndId ?? []).filter(isEndToEndId);
+
+    return this.database
+      .select({
+        id: payments.id,
+        tripId: payments.tripId,
+        amountCents: payments.amountCents,
+        state: payments.state,
+        batchMessageId: collectionBatches.messageId,
+      })
+      .from(payments)
+      .innerJoin(collectionBatches, eq(collectionBatches.id, payments.batchId))
+      .where(
+        or(
+          sql`${payments.id} = any(${sql.param(paymentIds)})`,
+          sql`${payments.batchId} = any(array${batchIds})`,
+        ),
+      );
+  }
+
+  /** Returns `matches`, with the outcome `unchanged` where the payment's state did not allow the change. */
+  private async applyMatches(matches: EntryMatch[]): Promise<EntryMatch[]> {
+    // Failures go first, so that a debit which the same file credits and returns is never seen as collected.
+    const appliedFailures = await this.applyFailures(matches.filter(({ outcome }) => outcome === 'failed'));
+    const appliedConfirmations = await this.applyConfirmations(
+      matches.filter(({ outcome }) => outcome === 'confirmed'),
+    );
+    const appliedMatches = new Set([...appliedFailures, ...appliedConfirmations]);
+
+    return matches.map((match) =>
+      isStateChange(match) && !appliedMatches.has(match) ? { ...match, outcome: 'unchanged' } : match,
+    );
+  }
+
+  private async applyFailures(matches: EntryMatch[]): Promise<EntryMatch[]> {
+    const appliedMatches: EntryMatch[] = [];
+    for (const match of matches) {
+      const { paymentId, reasonCode } = match;
+      if (paymentId && (await this.paymentEvents.failPayment(paymentId, reasonCode ?? undefined)))
+        appliedMatches.push(match);
+    }
+    return appliedMatches;
+  }
+
+  private async applyConfirmations(matches: EntryMatch[]): Promise<EntryMatch[]> {
+    const matchesByPaymentId = new Map(matches.map((match) => [match.paymentId, match]));
+    const confirmedIds: string[] = [];
+    for (const paymentIds of splitIntoChunks(matches.flatMap(({ paymentId }) => paymentId ?? []))) {
+      const changedIds = await this.database.transaction((transaction) =>
+        transitionPayments(transaction, paymentIds, { state: 'confirmed', changedAt: this.clock.getNow() }),
+      );
+      confirmedIds.push(...changedIds);
+    }
+    return confirmedIds.flatMap((paymentId) => matchesByPaymentId.get(paymentId) ?? []);
+  }
+
+  private async findBankFileId(contentHash: string): Promise<string | undefined> {
+    const [bankFile] = await this.database
+      .select({ id: bankFiles.id })
+      .from(bankFiles)
+      .where(eq(bankFiles.contentHash, contentHash))
+      .orderBy(desc(bankFiles.createdAt));
+    return bankFile?.id;
+  }
+
+  private insertBankFile(
+    staffId: string,
+    file: typeof bankFiles.$inferInsert,
+    report: EntryMatch[],
+  ): Promise<string> {
+    const sortedReport = ENTRY_OUTCOMES.flatMap((outcome) =>
+      report.filter((match) => match.outcome === outcome),
+    );
+
+    return this.database.transaction(async (transaction) => {
+      const { id } = getSingleRow(
+        await transaction.insert(bankFiles).values(file).returning({ id: bankFiles.id }),
+      );
+      const rows = sortedReport.map((match, index) => ({ ...match, bankFileId: id, entryNumber: index + 1 }));
+      for (const chunk of splitIntoChunks(rows)) await transaction.insert(bankFileEntries).values(chunk);
+      await recordAuditEntry(transaction, {
+        staffId,
+        action: 'bank_file_imported',
+        targetId: id,
+        createdAt: file.createdAt,
+      });
+      return id;
+    });
+  }
+}

@@ -1,0 +1,89 @@
+import type {
+  BankFile,
+  BankFileEntriesQuery,
+  BankFileEntry,
+  EntryOutcome,
+} from '@garbi/shared/admin/collections';
+import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { subMonths } from 'date-fns/subMonths';
+import { and, eq, gt, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../admin/pagination';
+import { selectInstant } from '../admin/select-instant';
+import { Database } from '../database/database';
+import { bankFileEntries, bankFiles, collectionBatches } from '../database/schema';
+import { createNotFoundError } from '../http/api-error';
+import { JobScheduler } from '../jobs/job-scheduler';
+
+/** An account holder can contest an unauthorised debit for 13 months. */
+const RETENTION_MONTHS = 14;
+
+@Injectable()
+export class BankFilesService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly jobScheduler: JobScheduler,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobScheduler.registerJob('purgeExpiredBankFiles', (now) => this.purgeExpiredBankFiles(now));
+  }
+
+  async listBankFiles({ cursor }: PageQuery): Promise<Page<BankFile>> {
+    const { condition, order } = buildNewestFirstKeyset(bankFiles.createdAt, bankFiles.id, cursor);
+    return buildPage(await this.selectBankFiles(condition, order), ({ createdAt, id }) =>
+      formatTimeCursor(createdAt, id),
+    );
+  }
+
+  async getBankFile(bankFileId: string): Promise<BankFile> {
+    const [bankFile] = await this.selectBankFiles(eq(bankFiles.id, bankFileId));
+    if (!bankFile) throw createNotFoundError('Bank file', bankFileId);
+    return bankFile;
+  }
+
+  async listEntries(bankFileId: string, { cursor }: BankFileEntriesQuery): Promise<Page<BankFileEntry>> {
+    const { entryNumber, outcome, reference, tripId, amount, currency, reasonCode } = bankFileEntries;
+    const rows = await this.database
+      .select({ id: entryNumber, outcome, reference, tripId, amount, currency, reasonCode })
+      .from(bankFileEntries)
+      .where(and(eq(bankFileEntries.bankFileId, bankFileId), gt(entryNumber, cursor)))
+      .orderBy(entryNumber)
+      .limit(PAGE_QUERY_LIMIT);
+    return buildPage(rows, ({ id }) => String(id));
+  }
+
+  private selectBankFiles(condition: SQL | undefined, order: SQL[] = []): Promise<BankFile[]> {
+    return this.database
+      .select({
+        id: bankFiles.id,
+        fileName: bankFiles.fileName,
+        format: bankFiles.format,
+        confirmedCount: this.countEntries(['confirmed']),
+        failedCount: this.countEntries(['failed']),
+        unchangedCount: this.countEntries(['unchanged']),
+        unmatchedCount: this.countEntries(['unmatched', 'amount_mismatch']),
+        createdAt: selectInstant(bankFiles.createdAt),
+      })
+      .from(bankFiles)
+      .where(condition)
+      .orderBy(...order)
+      .limit(PAGE_QUERY_LIMIT);
+  }
+
+  private countEntries(outcomes: EntryOutcome[]): SQL<number> {
+    return this.database.$count(
+      bankFileEntries,
+      and(eq(bankFileEntries.bankFileId, bankFiles.id), inArray(bankFileEntries.outcome, outcomes)),
+    );
+  }
+
+  private async purgeExpiredBankFiles(now: Date): Promise<void> {
+    const cutoff = subMonths(now, RETENTION_MONTHS);
+    await this.database.delete(bankFiles).where(lte(bankFiles.createdAt, cutoff));
+    await this.database
+      .update(collectionBatches)
+      .set({ encryptedFile: null })
+      .where(and(lte(collectionBatches.createdAt, cutoff), isNotNull(collectionBatches.encryptedFile)));
+  }
+}

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { reasonCodeSchema, referenceSchema, type BankEntry } from './bank-entry';
+
+/** Every other acceptance (`ACTC`, `ACCP`, `ACSP`) precedes settlement. */
+const SETTLED_STATUSES = new Set(['ACSC', 'ACCC']);
+
+/** These reject the second upload of a file. The bank still collects the first, so a retry would collect twice. */
+const DUPLICATE_REASON_PATTERN = /^(AM05|DUPL|DU0[1-5])$/;
+
+const reasonCodesSchema = z.array(reasonCodeSchema).default([]);
+
+const transactionSchema = z.object({
+  OrgnlEndToEndId: referenceSchema,
+  StsId: referenceSchema,
+  TxSts: z.string().optional(),
+  StsRsnInf: reasonCodesSchema,
+});
+
+const paymentInformationSchema = z.object({
+  OrgnlPmtInfId: referenceSchema,
+  PmtInfSts: z.string().optional(),
+  StsRsnInf: reasonCodesSchema,
+  TxInfAndSts: z.array(transactionSchema).default([]),
+});
+
+const groupSchema = z.object({
+  OrgnlMsgId: referenceSchema,
+  GrpSts: z.string().optional(),
+  StsRsnInf: reasonCodesSchema,
+});
+
+export const statusReportSchema = z.object({
+  OrgnlGrpInfAndSts: groupSchema,
+  OrgnlPmtInfAndSts: z.array(paymentInformationSchema).default([]),
+});
+
+function readStatus(
+  status: string | undefined,
+  reasonCodes: (string | undefined)[],
+): Pick<BankEntry, 'state' | 'reasonCode'> {
+  if (status && SETTLED_STATUSES.has(status)) return { state: 'confirmed' };
+  const reasonCode = reasonCodes.find(Boolean);
+  const isFailure = status === 'RJCT' && !DUPLICATE_REASON_PATTERN.test(reasonCode ?? '');
+  return { state: isFailure ? 'failed' : null, reasonCode };
+}
+
+/** A level without its own status or reason inherits that of the level above. */
+function readPaymentInformation(
+  information: z.infer<typeof paymentInformationSchema>,
+  group: z.infer<typeof groupSchema>,
+): BankEntry[] {
+  const status = information.PmtInfSts ?? group.GrpSts;
+  const reasonCodes = [...information.StsRsnInf, ...group.StsRsnInf];
+  const batchEntry = { batchMessageId: information.OrgnlPmtInfId, ...readStatus(status, reasonCodes) };
+  const paymentEntries = information.TxInfAndSts.map((transaction) => ({
+    endToEndId: transaction.OrgnlEndToEndId,
+    bankReference: transaction.StsId,
+    ...readStatus(transaction.TxSts ?? status, [...transaction.StsRsnInf, ...reasonCodes]),
+  }));
+
+  if (!batchEntry.state && paymentEntries.length > 0) return paymentEntries;
+  return [...paymentEntries, batchEntry];
+}
+
+export function readPain002(report: z.infer<typeof statusReportSchema>): BankEntry[] {
+  const group = report.OrgnlGrpInfAndSts;
+  if (report.OrgnlPmtInfAndSts.length === 0) {
+    return [{ batchMessageId: group.OrgnlMsgId, ...readStatus(group.GrpSts, group.StsRsnInf) }];
+  }
+  return report.OrgnlPmtInfAndSts.flatMap((information) => readPaymentInformation(information, group));
+}

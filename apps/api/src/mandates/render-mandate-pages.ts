@@ -1,0 +1,38 @@
+import { formatCents, type Language } from '@garbi/shared';
+import type { Creditor } from '../config/app-config';
+import { loadTemplate } from '../pages/load-template';
+import { renderPage } from '../pages/render-page';
+import type { BankAccount, BankAccountErrors } from './bank-account';
+import { MANDATE_PAGE_TEXTS } from './mandate-page-texts';
+import { getMandateWording } from './mandate-wording';
+
+interface MandateForm {
+  language: Language;
+  creditor: Creditor;
+  creditorAddress: string;
+  reference: string;
+  outstandingCents: number;
+  values: BankAccount;
+  errors: BankAccountErrors;
+}
+
+const renderFormContent = loadTemplate<object>('mandate-form');
+const renderNoticeContent = loadTemplate<{ lead: string }>('mandate-notice');
+
+export function renderMandateForm({ language, outstandingCents, errors, ...form }: MandateForm): string {
+  const texts = MANDATE_PAGE_TEXTS[language];
+  const contentHtml = renderFormContent({
+    ...form,
+    texts,
+    wording: getMandateWording(language, form.creditor.name),
+    outstandingNotice: outstandingCents > 0 && texts.outstanding(formatCents(outstandingCents, language)),
+    accountHolderError: errors.accountHolder && texts.errors[errors.accountHolder],
+    ibanError: errors.iban && texts.errors[errors.iban],
+  });
+  return renderPage({ language, title: texts.title, contentHtml });
+}
+
+export function renderMandateNotice(language: Language, notice: 'signed' | 'expired'): string {
+  const { title, lead } = MANDATE_PAGE_TEXTS[language][notice];
+  return renderPage({ language, title, contentHtml: renderNoticeContent({ lead }) });
+}

@@ -1,0 +1,3 @@
+export function sumAmountCents(items: readonly { amountCents: number }[]): number {
+  return items.reduce((totalCents, { amountCents }) => totalCents + amountCents, 0);
+}
