@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { WalkingRoutesController } from './walking-routes.controller';
 
-@Module({})
+@Module({ controllers: [WalkingRoutesController] })
 export class WalkingRoutesModule {}
