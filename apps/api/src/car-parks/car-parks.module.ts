@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { CarParksController } from './car-parks.controller';
+import { CarParksService } from './car-parks.service';
 
-@Module({})
+@Module({ controllers: [CarParksController], providers: [CarParksService], exports: [CarParksService] })
 export class CarParksModule {}

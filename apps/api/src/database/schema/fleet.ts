@@ -35,6 +35,7 @@ export const vehicles = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     plate: text().notNull().unique(),
+    /** `null` from the start of a trip until it completes. */
     carParkId: uuid().references(() => carParks.id),
     state: vehicleStateEnum().notNull(),
     /** Unique, which limits a rider to one vehicle across reservations and trips. */
@@ -42,6 +43,10 @@ export const vehicles = pgTable(
       .unique('vehicles_current_user_id_unique')
       .references(() => users.id),
     isUnlockedByStaff: boolean().notNull().default(false),
+    /** The latest lock command that the vehicle has not confirmed. No process repeats it until it expires. */
+    lockRequestedAt: timestamp(WITH_TIME_ZONE),
+    /** The latest confirmed lock or unlock. A report taken before it does not change `isLocked`. */
+    commandConfirmedAt: timestamp(WITH_TIME_ZONE),
 
     // The latest telemetry. `lat` and `lon` are the last known position.
     reportedAt: timestamp(WITH_TIME_ZONE),

@@ -82,6 +82,8 @@ export const trips = pgTable(
     minutes: integer().notNull().default(0),
     totalCents: integer().notNull().default(0),
     paymentState: paymentStateEnum().notNull().default('pending'),
+    /** The first unlock command. Only a report taken from then on can start the trip. */
+    unlockRequestedAt: timestamp(WITH_TIME_ZONE),
     failedUnlockCount: integer().notNull().default(0),
     disputedAt: timestamp(WITH_TIME_ZONE),
   },
@@ -91,6 +93,7 @@ export const trips = pgTable(
     index().on(table.userId, table.startAt, table.id),
     index().on(table.vehicleId, table.startAt),
     index().on(table.createdAt, table.id),
+    index().on(table.endAt, table.id),
     check(
       'trips_total_matches_rates',
       sql`total_cents = minutes * (per_minute_cents + insurance_cents_per_minute)`,

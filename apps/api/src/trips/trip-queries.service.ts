@@ -1,0 +1,104 @@
+import {
+  BILLED_TRIP_STATES,
+  getServiceMonth,
+  SERVICE_TIME_ZONE,
+  UNFINISHED_TRIP_STATES,
+  type Trip,
+  type TripPage,
+} from '@garbi/shared';
+import { Injectable } from '@nestjs/common';
+import { and, count, desc, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
+import { Clock } from '../adapters/clock';
+import { Database } from '../database/database';
+import { trips } from '../database/schema';
+import { createNotFoundError } from '../http/api-error';
+import { selectTripRecords } from './select-trip-records';
+import { toTrip, type TripRecord } from './to-trip';
+import { checkReturn } from './trip-billing';
+
+const HISTORY_PAGE_SIZE = 20;
+
+@Injectable()
+export class TripQueriesService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns any rider's trip. */
+  async getTrip(tripId: string): Promise<Trip> {
+    const [trip] = await this.selectTrips(eq(trips.id, tripId));
+    if (!trip) throw createNotFoundError('Trip', tripId);
+    return trip;
+  }
+
+  async getRiderTrip(userId: string, tripId: string): Promise<Trip> {
+    const trip = await this.getTrip(tripId);
+    if (trip.userId !== userId) throw createNotFoundError('Trip', tripId);
+    return trip;
+  }
+
+  async findUnfinishedTrip(userId: string): Promise<Trip | null> {
+    const [trip] = await this.selectTrips(
+      and(eq(trips.userId, userId), inArray(trips.state, UNFINISHED_TRIP_STATES)),
+    );
+    return trip ?? null;
+  }
+
+  /** Returns the rider's trips in every state. */
+  listAllTrips(userId: string): Promise<Trip[]> {
+    return this.selectTrips(eq(trips.userId, userId));
+  }
+
+  /** `cursor` is the id of the last trip of the previous page. */
+  async getHistoryPage(userId: string, cursor?: string): Promise<TripPage> {
+    const isInHistory = and(eq(trips.userId, userId), inArray(trips.state, BILLED_TRIP_STATES));
+    const isAfterCursor = cursor ? this.buildCursorCondition(userId, cursor) : undefined;
+    const loadedTrips = await this.selectTrips(and(isInHistory, isAfterCursor), HISTORY_PAGE_SIZE + 1);
+
+    const items = loadedTrips.slice(0, HISTORY_PAGE_SIZE);
+    const lastItem = items.at(-1);
+    return {
+      items,
+      months: await this.selectMonthTotals(isInHistory, items),
+      nextCursor: lastItem && loadedTrips.length > HISTORY_PAGE_SIZE ? lastItem.id : null,
+    };
+  }
+
+  private buildCursorCondition(userId: string, cursor: string): SQL {
+    const cursorKey = this.database
+      .select({ startAt: trips.startAt, id: trips.id })
+      .from(trips)
+      .where(and(eq(trips.id, cursor), eq(trips.userId, userId)));
+    return sql`(${trips.startAt}, ${trips.id}) < ${cursorKey}`;
+  }
+
+  private selectMonthTotals(condition: SQL | undefined, items: Trip[]): Promise<TripPage['months']> {
+    const months = items.flatMap(({ startAt }) => (startAt ? [getServiceMonth(new Date(startAt))] : []));
+    const startMonth = sql<string>`to_char(${trips.startAt} at time zone ${SERVICE_TIME_ZONE}, 'YYYY-MM')`;
+    return this.database
+      .select({
+        month: startMonth.as('month'),
+        tripCount: count(),
+        totalCents: sum(trips.totalCents).mapWith(Number),
+      })
+      .from(trips)
+      .where(and(condition, inArray(startMonth, months)))
+      .groupBy(({ month }) => month)
+      .orderBy(({ month }) => desc(month));
+  }
+
+  private async selectTrips(condition: SQL | undefined, limit?: number): Promise<Trip[]> {
+    const records = await selectTripRecords(this.database, condition, limit);
+    const now = this.clock.getNow();
+    return Promise.all(
+      records.map(async (record) => toTrip(record, await this.findMeterStoppedAt(record), now)),
+    );
+  }
+
+  private async findMeterStoppedAt({ trip, vehicle }: TripRecord): Promise<Date | null> {
+    if (trip.state !== 'active' || !vehicle.isPluggedIn) return null;
+    const { end } = await checkReturn(this.database, trip, vehicle);
+    return end?.endAt ?? null;
+  }
+}
