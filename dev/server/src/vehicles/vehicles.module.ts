@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { VehiclesController } from './vehicles.controller';
 
-@Module({})
+@Module({ controllers: [VehiclesController] })
 export class VehiclesModule {}
