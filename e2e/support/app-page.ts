@@ -41,6 +41,8 @@ export class AppPage {
   /** Waits for `expectedText`, then saves a screenshot and checks accessibility. */
   async checkState(stateName: string, expectedText: string | RegExp) {
     await this.expectText(expectedText);
+    // The preview's map has this attribute until it has drawn its view.
+    await expect(this.page.locator('[data-rendering]:visible')).toHaveCount(0);
     await checkState(this.page, stateName);
   }
 }

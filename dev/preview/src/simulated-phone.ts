@@ -4,6 +4,7 @@ import {
   phoneStateSchema,
   type PhoneState,
 } from '@garbi/dev-server/phone/phone-state';
+import { focusManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { createStore } from 'zustand';
 import { API_URL } from './api-url';
@@ -11,7 +12,8 @@ import { API_URL } from './api-url';
 const SYNC_INTERVAL_MS = 500;
 const PHONE_URL = `${API_URL}/dev/phone`;
 
-type PermissionName = 'locationPermission' | 'notificationPermission' | 'cameraPermission';
+const PERMISSION_NAMES = ['locationPermission', 'notificationPermission', 'cameraPermission'] as const;
+type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 /** The phone's position, network state and permissions, as set in the development console. */
 export const phoneStore = createStore<PhoneState>(() => ({
@@ -25,7 +27,13 @@ export async function syncPhoneState(): Promise<void> {
   if (response) phoneStore.setState(phoneStateSchema.parse(response.data));
 }
 
+/** On a phone, changing a permission means leaving the app and returning to it. */
+function refocusAfterPermissionChange(state: PhoneState, previousState: PhoneState): void {
+  if (PERMISSION_NAMES.some((name) => state[name] !== previousState[name])) focusManager.onFocus();
+}
+
 export async function startPhoneSync(): Promise<void> {
+  phoneStore.subscribe(refocusAfterPermissionChange);
   await syncPhoneState();
   setInterval(() => void syncPhoneState(), SYNC_INTERVAL_MS);
 }

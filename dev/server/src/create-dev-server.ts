@@ -34,8 +34,8 @@ export async function createDevServer({
   logger,
   frozenAt,
 }: DevServerOptions): Promise<DevServer> {
-  await migrateDatabase(database);
   const store = await DevStateStore.open(database);
+  await migrateDatabase(database);
   const clock = await AdjustableClock.load(store, frozenAt);
   const context = { database, store, clock, isClockFrozen: frozenAt !== undefined };
   const vehicleSimulator = await VehicleSimulator.load(context);

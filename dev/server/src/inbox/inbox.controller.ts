@@ -1,6 +1,7 @@
 import type { Email } from '@garbi/api/adapters/mailer';
+import { createNotFoundError } from '@garbi/api/http/api-error';
 import { emailSchema } from '@garbi/shared';
-import { Get, Query } from '@nestjs/common';
+import { Get, Header, Param, ParseIntPipe, Query } from '@nestjs/common';
 import { z } from 'zod';
 import { DevController } from '../dev-controller';
 import { SmtpInbox } from './smtp-inbox';
@@ -15,5 +16,13 @@ export class InboxController {
   @Get()
   listEmails(@Query({ schema: inboxQuerySchema }) { to }: InboxQuery): Email[] {
     return this.inbox.listEmails(to);
+  }
+
+  @Get(':index')
+  @Header('Content-Type', 'text/html; charset=utf-8')
+  getEmailHtml(@Param('index', ParseIntPipe) emailIndex: number): string {
+    const email = this.inbox.listEmails()[emailIndex];
+    if (!email) throw createNotFoundError('Email', String(emailIndex));
+    return email.html;
   }
 }

@@ -1,0 +1,57 @@
+import { Clock } from '@garbi/api/adapters/clock';
+import { Database } from '@garbi/api/database/database';
+import { carParks, trips, users } from '@garbi/api/database/schema/index';
+import { Injectable } from '@nestjs/common';
+import { desc, eq, getTableColumns, gt } from 'drizzle-orm';
+import { SmtpInbox } from '../inbox/smtp-inbox';
+import { PhoneSimulator } from '../phone/phone-simulator';
+import { VehicleSimulator } from '../vehicles/vehicle-simulator';
+import type { ConsolePanel } from './console-panel';
+import { buildPhonePanel } from './phone-panel';
+import { buildDevicePanel, buildInboxPanel, LOGINS_PANEL } from './sign-in-panels';
+import { buildBankPanel, buildClockPanel, buildVehiclePanel } from './simulation-panels';
+
+const SHOWN_PAYMENT_COUNT = 2;
+
+@Injectable()
+export class ConsoleService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly inbox: SmtpInbox,
+    private readonly phone: PhoneSimulator,
+    private readonly vehicleSimulator: VehicleSimulator,
+  ) {}
+
+  async listPanels(): Promise<ConsolePanel[]> {
+    const recentTrips = await this.database
+      .select({ ...getTableColumns(trips), email: users.email })
+      .from(trips)
+      .innerJoin(users, eq(users.id, trips.userId))
+      .where(gt(trips.totalCents, 0))
+      .orderBy(desc(trips.createdAt))
+      .limit(SHOWN_PAYMENT_COUNT);
+
+    return [
+      LOGINS_PANEL,
+      await buildInboxPanel(this.inbox.listEmails()),
+      await buildDevicePanel(),
+      ...(await this.listVehiclePanels()),
+      buildClockPanel(this.clock.getNow()),
+      buildPhonePanel(await this.phone.getState()),
+      buildBankPanel(recentTrips),
+    ];
+  }
+
+  private async listVehiclePanels(): Promise<ConsolePanel[]> {
+    const vehicles = await this.vehicleSimulator.listVehicles();
+    const rentedVehicles = vehicles.filter(
+      ({ state, isAutomatic }) => state === 'reserved' || state === 'in_trip' || !isAutomatic,
+    );
+    if (rentedVehicles.length === 0)
+      return [{ title: 'Motorbike', rows: [], emptyText: 'Reserve a motorbike to control it here.' }];
+
+    const carParkRows = await this.database.select().from(carParks);
+    return rentedVehicles.map((vehicle) => buildVehiclePanel(vehicle, carParkRows));
+  }
+}

@@ -1,0 +1,80 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { resolveResourcePath } from '@garbi/api/resource-path';
+import { SAMPLE_CREDITOR } from '../dev-config';
+import { SmtpInbox } from '../inbox/smtp-inbox';
+import { findFreePort } from './find-free-port';
+import { MqttBroker } from './mqtt/mqtt-broker';
+import { TemporaryDatabase } from './temporary-database';
+import { waitUntil } from './wait-until';
+
+const READY_MESSAGES = ['Server listening', 'MQTT subscription is active'];
+
+export interface ApiProcess {
+  url: string;
+  child: ChildProcess;
+}
+
+export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals): Promise<void> {
+  if (child.exitCode !== null || child.signalCode !== null) return;
+  child.kill(signal);
+  await once(child, 'exit');
+}
+
+/** The built API with no fake, against a temporary database, an SMTP server and an MQTT broker on loopback. */
+export class ProductionStack {
+  private readonly children: ChildProcess[] = [];
+
+  private constructor(
+    readonly temporaryDatabase: TemporaryDatabase,
+    readonly inbox: SmtpInbox,
+    readonly broker: MqttBroker,
+    readonly environment: NodeJS.ProcessEnv,
+  ) {}
+
+  static async create(): Promise<ProductionStack> {
+    const temporaryDatabase = await TemporaryDatabase.create();
+    const inbox = new SmtpInbox();
+    const broker = await MqttBroker.create();
+    return new ProductionStack(temporaryDatabase, inbox, broker, {
+      DATABASE_URL: temporaryDatabase.url,
+      SMTP_URL: await inbox.listen(),
+      MQTT_URL: broker.getUrl(),
+      MAIL_FROM: 'hola@garbi.example',
+      BACK_OFFICE_URL: 'http://localhost:3001',
+      ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+      SEPA_CREDITOR_NAME: SAMPLE_CREDITOR.name,
+      SEPA_CREDITOR_ID: SAMPLE_CREDITOR.identifier,
+      SEPA_CREDITOR_IBAN: SAMPLE_CREDITOR.iban,
+    });
+  }
+
+  /** Starts `dist/main.js`, and resolves once it listens and receives vehicles' messages. */
+  async startApiProcess(): Promise<ApiProcess> {
+    const port = await findFreePort();
+    const url = `http://127.0.0.1:${port}`;
+    const env = { ...this.environment, PORT: String(port), PUBLIC_URL: url };
+    const child = spawn(process.execPath, [resolveResourcePath('dist/main.js')], {
+      env,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    this.children.push(child);
+
+    let log = '';
+    const logReader = createInterface(child.stdout).on('line', (line) => (log += line));
+    await waitUntil('the API process to start', () =>
+      READY_MESSAGES.every((message) => log.includes(message)),
+    );
+    logReader.close();
+    // Unread output would fill the pipe and block the process.
+    child.stdout.resume();
+    return { url, child };
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.children.map((child) => stopProcess(child, 'SIGKILL')));
+    await Promise.all([this.broker.stop(), this.inbox.close(), this.temporaryDatabase.drop()]);
+  }
+}
