@@ -6,6 +6,7 @@ import { Mailer } from './adapters/mailer';
 import { MandateProvider } from './adapters/mandate-provider';
 import { VehicleGateway } from './adapters/vehicle-gateway';
 import { AdminModule } from './admin/admin.module';
+import { AppLinksModule } from './app-links/app-links.module';
 import { AuthModule } from './auth/auth.module';
 import { CarParksModule } from './car-parks/car-parks.module';
 import { CollectionsModule } from './collections/collections.module';
@@ -48,6 +49,7 @@ export interface Adapters {
     AccessModule,
     HealthModule,
     AdminModule,
+    AppLinksModule,
     AuthModule,
     CarParksModule,
     CollectionsModule,

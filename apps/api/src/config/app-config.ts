@@ -29,4 +29,7 @@ export abstract class AppConfig {
   /** 32 bytes, for AES-256-GCM. */
   abstract readonly encryptionKey: Buffer;
   abstract readonly creditor: Creditor;
+  /** Identify the store builds of the app, for universal links and app links. */
+  abstract readonly appleTeamId: string | undefined;
+  abstract readonly androidCertificateFingerprints: readonly string[];
 }

@@ -2,6 +2,7 @@ import { drizzle, NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 import type { Logger } from '../logging/logger';
+import { StartupError } from '../startup-error';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -15,19 +16,17 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** A `Database` or a `Transaction`. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
-export class DatabaseUnreachableError extends Error {
-  constructor(databaseUrl: string, cause: unknown) {
-    const address = new URL(databaseUrl);
-    address.password = '';
-    address.search = '';
-    const reason = cause instanceof Error && cause.message ? cause.message : 'connection refused';
-    super(
-      `Cannot connect to PostgreSQL at ${address.href} (${reason}). Start the server, or set DATABASE_URL.`,
-    );
-  }
+function createUnreachableError(databaseUrl: string, cause: unknown): StartupError {
+  const address = new URL(databaseUrl);
+  address.password = '';
+  address.search = '';
+  const reason = cause instanceof Error && cause.message ? cause.message : 'connection refused';
+  return new StartupError(
+    `Cannot connect to PostgreSQL at ${address.href} (${reason}). Start the server, or set DATABASE_URL.`,
+  );
 }
 
-/** Opens a pool on `databaseUrl`. Throws `DatabaseUnreachableError` when the server does not answer. */
+/** Opens a pool on `databaseUrl`. Throws `StartupError` when the server does not answer. */
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
 
@@ -40,7 +39,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     await pool.query('select 1');
   } catch (error) {
     await pool.end();
-    throw new DatabaseUnreachableError(databaseUrl, error);
+    throw createUnreachableError(databaseUrl, error);
   }
   return drizzle({ client: pool, casing: 'snake_case' });
 }
