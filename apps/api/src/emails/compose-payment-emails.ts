@@ -1,5 +1,6 @@
 import { formatCents, formatDate, type Language } from '@garbi/shared';
 import type { Creditor } from '../config/app-config';
+import { getMandateWording } from '../mandates/mandate-wording';
 import type { EmailContent, EmailRow } from './email-content';
 import type {
   DirectDebitNotice,
@@ -58,12 +59,13 @@ export function composeMandateSigned(
   language: Language,
   creditor: Creditor,
 ): EmailContent {
-  const { labels, describeMandate } = EMAIL_TEXTS[language];
+  const { labels, mandateSigned } = EMAIL_TEXTS[language];
   const signedAt = `${formatDate(email.signedAt, 'numeric', language)}, ${formatDate(email.signedAt, 'time', language)}`;
   const rows = [
     { label: labels.accountHolder, value: email.accountHolder },
     ...listMandateRows(email, language, creditor),
     { label: labels.signatureDate, value: signedAt },
   ];
-  return { ...describeMandate(creditor.name), tables: [rows] };
+  const wording = getMandateWording(language, creditor.name).join('\n\n');
+  return { ...mandateSigned, quotes: [{ label: labels.authorisation, value: wording }], tables: [rows] };
 }

@@ -14,6 +14,7 @@ function listTripRows(email: TripReceiptEmail, language: Language): EmailRow[] {
     },
     { label: `${labels.return} · ${formatDate(email.endAt, 'time', language)}`, value: email.endCarParkName },
     { label: labels.motorbike, value: email.plate },
+    { label: labels.tripReference, value: email.tripId },
   ];
 }
 

@@ -1,6 +1,6 @@
 import { darkColors, lightColors, type ColorName, type Colors, type Language } from '@garbi/shared';
 import type { Email } from '../adapters/mailer';
-import { loadDocumentTemplate } from '../pages/load-template';
+import { loadTemplate } from '../pages/load-template';
 import type { EmailContent } from './email-content';
 
 interface EmailDocument extends EmailContent {
@@ -14,7 +14,7 @@ interface EmailTheme {
   darkStyleElement: string;
 }
 
-const renderHtml = loadDocumentTemplate<EmailDocument & EmailTheme>('email');
+const renderHtml = loadTemplate<EmailDocument & EmailTheme>('email');
 
 function createTheme(accentName: ColorName): EmailTheme {
   return {

@@ -6,9 +6,3 @@ import { resolveResourcePath } from '../resource-path';
 export function loadTemplate<Values>(name: string): (values: Values) => string {
   return Handlebars.compile<Values>(readFileSync(resolveResourcePath(`templates/${name}.hbs`), 'utf8'));
 }
-
-/** Compiles the template of a whole document. The doctype is added here because Prettier removes it from a template. */
-export function loadDocumentTemplate<Values>(name: string): (values: Values) => string {
-  const renderTemplate = loadTemplate<Values>(name);
-  return (values) => `<!doctype html>\n${renderTemplate(values)}`;
-}

@@ -1,7 +1,7 @@
 import { darkColors, lightColors, type Colors, type Language } from '@garbi/shared';
 import { readFileSync } from 'node:fs';
 import { resolveResourcePath } from '../resource-path';
-import { loadDocumentTemplate } from './load-template';
+import { loadTemplate } from './load-template';
 
 interface Page {
   language: Language;
@@ -22,7 +22,7 @@ const STYLE_ELEMENT = `<style>
 @media (prefers-color-scheme: dark) { :root { ${formatColorVariables(darkColors)} } }
 ${readFileSync(resolveResourcePath('templates/page.css'), 'utf8')}</style>`;
 
-const renderLayout = loadDocumentTemplate<Page & { styleElement: string }>('page');
+const renderLayout = loadTemplate<Page & { styleElement: string }>('page');
 
 /** Returns a branded HTML document, light or dark as the browser prefers, with no script and no other request. */
 export function renderPage(page: Page): string {

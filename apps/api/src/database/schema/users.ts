@@ -1,6 +1,7 @@
 import { LANGUAGES, MANDATE_STATUSES, REJECTION_REASONS, VERIFICATION_STATUSES } from '@garbi/shared';
 import { date, index, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { bytea, WITH_TIME_ZONE } from './columns';
+import { RIDER_SEARCH_VECTOR } from './rider-search';
 
 export const languageEnum = pgEnum('language', LANGUAGES);
 export const verificationStatusEnum = pgEnum('verification_status', VERIFICATION_STATUSES);
@@ -25,7 +26,10 @@ export const users = pgTable(
     createdAt: timestamp(WITH_TIME_ZONE).notNull(),
     deletedAt: timestamp(WITH_TIME_ZONE),
   },
-  (table) => [index().on(table.createdAt, table.id)],
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index('users_search_index').using('gin', RIDER_SEARCH_VECTOR),
+  ],
 );
 export type UserRow = typeof users.$inferSelect;
 

@@ -1,10 +1,4 @@
-import {
-  CATEGORY_B_MINIMUM_YEARS,
-  MINIMUM_AGE,
-  PRE_NOTIFICATION_DAYS,
-  SIGN_IN_LINK_MINUTES,
-  VAT_PERCENT,
-} from '@garbi/shared';
+import { CATEGORY_B_MINIMUM_YEARS, MINIMUM_AGE, SIGN_IN_LINK_MINUTES, VAT_PERCENT } from '@garbi/shared';
 import type { EmailTexts } from './email-texts';
 
 /** "El dia" precedes a date because the article alone elides before 1 and 11. */
@@ -18,6 +12,7 @@ export const ca: EmailTexts = {
     motorbike: 'Moto',
     pickUp: 'Recollida',
     return: 'Devolució',
+    tripReference: 'Referència',
     riding: 'Conducció',
     included: 'Inclosa',
     total: 'Total',
@@ -26,6 +21,7 @@ export const ca: EmailTexts = {
     outstanding: 'Pendent',
     account: 'Compte',
     accountHolder: 'Titular',
+    authorisation: 'La teva autorització',
     signatureDate: 'Signatura',
     mandateReference: 'Mandat',
     creditor: 'Creditor',
@@ -106,16 +102,13 @@ export const ca: EmailTexts = {
     paragraphs: [`Aquest avís en substitueix qualsevol d’anterior sobre el teu viatge del dia ${tripDate}.`],
     note: 'No has de fer res. Pots seguir el pagament a Historial.',
   }),
-  describeMandate: (creditorName) => ({
+  mandateSigned: {
     subject: 'La teva ordre de domiciliació SEPA',
     title: 'La teva còpia del',
     titleAccent: 'mandat SEPA',
-    paragraphs: [
-      `En signar aquesta ordre de domiciliació de pagaments recurrents, has autoritzat ${creditorName} a enviar instruccions a la teva entitat per fer càrrecs al teu compte, i la teva entitat a fer-los seguint aquestes instruccions.`,
-      `Et comunicarem cada import per correu almenys ${PRE_NOTIFICATION_DAYS} dies abans del càrrec.`,
-    ],
-    note: 'Tens dret al reemborsament per part de la teva entitat en els termes del contracte que hi tens subscrit. L’has de demanar dins de les 8 setmanes següents a la data del càrrec.',
-  }),
+    paragraphs: ['Aquesta és l’ordre de domiciliació de pagaments recurrents que has signat.'],
+    note: 'Desa aquest correu com a justificant. Pots canviar de compte des de Perfil a l’app.',
+  },
   describeDebit: (amount, collectionDate) =>
     `Carregarem ${amount} al teu compte el dia ${collectionDate} o poc després.`,
   noCharge: 'No has de pagar res.',

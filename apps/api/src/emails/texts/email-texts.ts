@@ -10,6 +10,7 @@ type LabelName =
   | 'motorbike'
   | 'pickUp'
   | 'return'
+  | 'tripReference'
   | 'riding'
   | 'included'
   | 'total'
@@ -18,6 +19,7 @@ type LabelName =
   | 'outstanding'
   | 'account'
   | 'accountHolder'
+  | 'authorisation'
   | 'signatureDate'
   | 'mandateReference'
   | 'creditor'
@@ -32,11 +34,11 @@ export interface EmailTexts {
   licenceApproved: EmailCopy;
   licenceRejected: EmailCopy;
   supportReply: EmailCopy;
+  mandateSigned: EmailCopy;
   describeLicenceExpiry: (expiry: string) => EmailCopy;
   describeReceipt: (total: string, tripDate: string) => EmailCopy;
   describeFailedPayment: (amount: string, tripDate: string) => EmailCopy;
   describeScheduledPayment: (amount: string, tripDate: string) => EmailCopy;
-  describeMandate: (creditorName: string) => EmailCopy;
   describeDebit: (amount: string, collectionDate: string) => string;
   noCharge: string;
   noActiveMandate: string;

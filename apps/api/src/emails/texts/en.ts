@@ -1,10 +1,4 @@
-import {
-  CATEGORY_B_MINIMUM_YEARS,
-  MINIMUM_AGE,
-  PRE_NOTIFICATION_DAYS,
-  SIGN_IN_LINK_MINUTES,
-  VAT_PERCENT,
-} from '@garbi/shared';
+import { CATEGORY_B_MINIMUM_YEARS, MINIMUM_AGE, SIGN_IN_LINK_MINUTES, VAT_PERCENT } from '@garbi/shared';
 import type { EmailTexts } from './email-texts';
 
 export const en: EmailTexts = {
@@ -17,6 +11,7 @@ export const en: EmailTexts = {
     motorbike: 'Motorbike',
     pickUp: 'Pick-up',
     return: 'Return',
+    tripReference: 'Reference',
     riding: 'Riding',
     included: 'Included',
     total: 'Total',
@@ -25,6 +20,7 @@ export const en: EmailTexts = {
     outstanding: 'Outstanding',
     account: 'Account',
     accountHolder: 'Account holder',
+    authorisation: 'Your authorisation',
     signatureDate: 'Signed',
     mandateReference: 'Mandate',
     creditor: 'Creditor',
@@ -105,16 +101,13 @@ export const en: EmailTexts = {
     paragraphs: [`This notice replaces any earlier one for your trip on ${tripDate}.`],
     note: 'There’s nothing you need to do. You can follow the payment in History.',
   }),
-  describeMandate: (creditorName) => ({
+  mandateSigned: {
     subject: 'Your SEPA direct debit mandate',
     title: 'Your copy of the',
     titleAccent: 'SEPA mandate',
-    paragraphs: [
-      `By signing this mandate for recurrent payments, you authorised ${creditorName} to send instructions to your bank to debit your account, and your bank to debit your account in accordance with those instructions.`,
-      `We’ll email you each amount at least ${PRE_NOTIFICATION_DAYS} days before it is debited.`,
-    ],
-    note: 'You are entitled to a refund from your bank under the terms of your agreement with it. A refund must be claimed within 8 weeks from the date on which your account was debited.',
-  }),
+    paragraphs: ['This is the mandate for recurrent payments that you signed.'],
+    note: 'Keep this email for your records. You can change your account from Profile in the app.',
+  },
   describeDebit: (amount, collectionDate) =>
     `We’ll collect ${amount} by direct debit on or shortly after ${collectionDate}.`,
   noCharge: 'There is nothing to pay.',

@@ -1,10 +1,4 @@
-import {
-  CATEGORY_B_MINIMUM_YEARS,
-  MINIMUM_AGE,
-  PRE_NOTIFICATION_DAYS,
-  SIGN_IN_LINK_MINUTES,
-  VAT_PERCENT,
-} from '@garbi/shared';
+import { CATEGORY_B_MINIMUM_YEARS, MINIMUM_AGE, SIGN_IN_LINK_MINUTES, VAT_PERCENT } from '@garbi/shared';
 import type { EmailTexts } from './email-texts';
 
 export const es: EmailTexts = {
@@ -17,6 +11,7 @@ export const es: EmailTexts = {
     motorbike: 'Moto',
     pickUp: 'Recogida',
     return: 'Devolución',
+    tripReference: 'Referencia',
     riding: 'Conducción',
     included: 'Incluido',
     total: 'Total',
@@ -25,6 +20,7 @@ export const es: EmailTexts = {
     outstanding: 'Pendiente',
     account: 'Cuenta',
     accountHolder: 'Titular',
+    authorisation: 'Tu autorización',
     signatureDate: 'Firma',
     mandateReference: 'Mandato',
     creditor: 'Acreedor',
@@ -107,16 +103,13 @@ export const es: EmailTexts = {
     paragraphs: [`Este aviso sustituye a cualquier otro anterior sobre tu viaje del ${tripDate}.`],
     note: 'No tienes que hacer nada. Puedes seguir el pago en Historial.',
   }),
-  describeMandate: (creditorName) => ({
+  mandateSigned: {
     subject: 'Tu orden de domiciliación SEPA',
     title: 'Tu copia del',
     titleAccent: 'mandato SEPA',
-    paragraphs: [
-      `Al firmar esta orden de domiciliación de pagos recurrentes, has autorizado a ${creditorName} a enviar instrucciones a tu entidad para adeudar tu cuenta, y a tu entidad a efectuar los adeudos siguiendo esas instrucciones.`,
-      `Te comunicaremos cada importe por correo al menos ${PRE_NOTIFICATION_DAYS} días antes del cargo.`,
-    ],
-    note: 'Tienes derecho al reembolso por tu entidad en los términos del contrato suscrito con ella. Debes solicitarlo dentro de las 8 semanas siguientes a la fecha del adeudo.',
-  }),
+    paragraphs: ['Esta es la orden de domiciliación de pagos recurrentes que has firmado.'],
+    note: 'Guarda este correo como justificante. Puedes cambiar de cuenta desde Perfil en la app.',
+  },
   describeDebit: (amount, collectionDate) =>
     `Cargaremos ${amount} en tu cuenta el ${collectionDate} o poco después.`,
   noCharge: 'No tienes nada que pagar.',

@@ -1,0 +1,91 @@
+import type { Licence, SupportMessage, Trip, User } from '@garbi/shared';
+import { Injectable } from '@nestjs/common';
+import { eq, inArray } from 'drizzle-orm';
+import { lockUser } from '../access/lock-user';
+import { Clock } from '../adapters/clock';
+import { Database } from '../database/database';
+import {
+  licenceApprovals,
+  licences,
+  payments,
+  refunds,
+  reservations,
+  trips,
+  type PaymentRow,
+  type ReservationRow,
+  type UserRow,
+} from '../database/schema';
+import { LicencePhotosService } from '../licences/licence-photos.service';
+import { MandateRecordsService, type MandateRecord } from '../mandates/mandate-records.service';
+import { SupportService } from '../support/support.service';
+import { TripQueriesService } from '../trips/trip-queries.service';
+import { toUser } from './to-user';
+
+interface ExportedLicence extends Pick<Licence, 'category' | 'expiry' | 'submittedAt'> {
+  frontPhotoBase64: string;
+  backPhotoBase64: string;
+}
+
+export interface DataExport {
+  exportedAt: Date;
+  user: User & Pick<UserRow, 'termsVersion' | 'termsAcceptedAt'>;
+  licence: ExportedLicence | null;
+  licenceApproval: typeof licenceApprovals.$inferSelect | null;
+  mandates: MandateRecord[];
+  reservations: ReservationRow[];
+  trips: Trip[];
+  payments: PaymentRow[];
+  refunds: (typeof refunds.$inferSelect)[];
+  supportMessages: SupportMessage[];
+}
+
+@Injectable()
+export class DataExportService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly photos: LicencePhotosService,
+    private readonly mandateRecords: MandateRecordsService,
+    private readonly tripQueries: TripQueriesService,
+    private readonly support: SupportService,
+  ) {}
+
+  /** Returns the data that is stored about the rider, decrypted. */
+  async exportData(userId: string): Promise<DataExport> {
+    const { database } = this;
+    const user = await database.transaction((transaction) => lockUser(transaction, userId));
+    const [licenceApproval = null] = await database
+      .select()
+      .from(licenceApprovals)
+      .where(eq(licenceApprovals.userId, userId));
+    const tripIds = database.select({ id: trips.id }).from(trips).where(eq(trips.userId, userId));
+
+    return {
+      exportedAt: this.clock.getNow(),
+      user: { ...toUser(user), termsVersion: user.termsVersion, termsAcceptedAt: user.termsAcceptedAt },
+      licence: await this.exportLicence(userId),
+      licenceApproval,
+      mandates: await this.mandateRecords.listMandateRecords(database, userId),
+      reservations: await database.select().from(reservations).where(eq(reservations.userId, userId)),
+      trips: await this.tripQueries.listAllTrips(userId),
+      payments: await database.select().from(payments).where(inArray(payments.tripId, tripIds)),
+      refunds: await database.select().from(refunds).where(inArray(refunds.tripId, tripIds)),
+      supportMessages: await this.support.listMessages(userId),
+    };
+  }
+
+  private async exportLicence(userId: string): Promise<ExportedLicence | null> {
+    const [licence] = await this.database.select().from(licences).where(eq(licences.userId, userId));
+    if (!licence) return null;
+
+    const frontPhoto = await this.photos.getOwnPhoto(userId, licence.id, 'front');
+    const backPhoto = await this.photos.getOwnPhoto(userId, licence.id, 'back');
+    return {
+      category: licence.category,
+      expiry: licence.expiry,
+      submittedAt: licence.submittedAt.toISOString(),
+      frontPhotoBase64: frontPhoto.toString('base64'),
+      backPhotoBase64: backPhoto.toString('base64'),
+    };
+  }
+}
