@@ -29,16 +29,33 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+/** The zero-width space and the direction marks, which text copied from a contact or a web page often contains. */
+const INVISIBLE_MARK_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
+function removeInvisibleMarks(text: string): string {
+  return text.replace(INVISIBLE_MARK_PATTERN, '');
+}
+
+export const emailSchema = z
+  .string()
+  .overwrite(removeInvisibleMarks)
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email());
 
 export const personNameSchema = createTextSchema(120)
-  .normalize('NFC')
+  .overwrite(removeInvisibleMarks)
   .overwrite((name) => name.replace(/\s+/g, ' '))
-  .refine((name) => /\p{L}/u.test(name), 'Expected a name with at least one letter');
+  .trim()
+  .normalize('NFC')
+  .refine((name) => /\p{L}/u.test(name), 'Expected a name with at least one letter')
+  .refine((name) => !/\p{Cc}/u.test(name), 'Expected a name without control characters');
 
 /** Accepts separators and a `+` or `00` prefix, reads a number without a prefix as Spanish, and outputs E.164. */
 export const phoneSchema = z
   .string()
+  .overwrite(removeInvisibleMarks)
   .trim()
   .max(32)
   .transform((text, context): string => {
