@@ -4,9 +4,9 @@ import { Cipher } from '@garbi/api/crypto/cipher';
 import { Database, type Transaction } from '@garbi/api/database/database';
 import { getSingleRow } from '@garbi/api/database/query-results';
 import { licenceApprovals, licencePhotos, licences, mandates, users } from '@garbi/api/database/schema/index';
+import { TERMS_VERSION } from '@garbi/api/terms/terms-version';
 import { toUser } from '@garbi/api/users/to-user';
 import {
-  addCalendarYears,
   calendarDateSchema,
   emailSchema,
   languageSchema,
@@ -20,18 +20,20 @@ import {
 import { Injectable } from '@nestjs/common';
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
-import { getSampleLicencePhoto } from './sample-licence-photo';
+import { buildSampleMandate } from '../bank/sample-mandate';
+import { getSampleApproval } from './sample-approval';
+import { getSampleLicencePhoto, SAMPLE_LICENCE } from './sample-licence-photo';
 
 export const riderOptionsSchema = z
   .object({
     email: emailSchema.default(() => `rider-${randomBytes(4).toString('hex')}@example.com`),
-    fullName: personNameSchema.default('Laia Serra'),
+    fullName: personNameSchema.default(SAMPLE_LICENCE.fullName),
     language: languageSchema.default('en'),
-    birthDate: calendarDateSchema.default('1991-04-23'),
+    birthDate: calendarDateSchema.default(SAMPLE_LICENCE.birthDate),
     verification: z.enum(VERIFICATION_STATUSES).default('approved'),
     mandateStatus: z.enum(MANDATE_STATUSES).default('active'),
-    licenceCategory: licenceCategorySchema.default('A2'),
-    licenceExpiry: calendarDateSchema.default('2036-03-15'),
+    licenceCategory: licenceCategorySchema.default(SAMPLE_LICENCE.category),
+    licenceExpiry: calendarDateSchema.default(SAMPLE_LICENCE.expiry),
   })
   .prefault({});
 export type RiderOptions = z.infer<typeof riderOptionsSchema>;
@@ -57,7 +59,13 @@ export class RiderFactory {
       mandateStatus,
       createdAt,
       rejectionReason: verification === 'rejected' ? 'photo_unreadable' : null,
-      ...(hasOnboarded && { fullName, birthDate, phone: '+34612345678' }),
+      ...(hasOnboarded && {
+        fullName,
+        birthDate,
+        phone: '+34612345678',
+        termsVersion: TERMS_VERSION,
+        termsAcceptedAt: createdAt,
+      }),
     };
 
     return this.database.transaction(async (transaction) => {
@@ -84,14 +92,14 @@ export class RiderFactory {
     );
 
     for (const side of LICENCE_SIDES) {
-      const encryptedJpeg = this.cipher.encryptBytes(await getSampleLicencePhoto(side));
+      const jpeg = await getSampleLicencePhoto(side, { fullName, birthDate, category, expiry });
+      const encryptedJpeg = this.cipher.encryptBytes(jpeg);
       await transaction.insert(licencePhotos).values({ licenceId: licence.id, side, encryptedJpeg });
     }
     if (verification !== 'approved') return;
-    const issueDate = addCalendarYears(birthDate, 18);
     await transaction
       .insert(licenceApprovals)
-      .values({ userId, fullName, licenceNumber: '99999999R', issueDate, approvedAt: now });
+      .values({ userId, fullName, ...getSampleApproval(birthDate), approvedAt: now });
   }
 
   private async insertMandate(
@@ -99,17 +107,11 @@ export class RiderFactory {
     userId: string,
     options: RiderOptions,
   ): Promise<void> {
-    if (options.mandateStatus === 'none') return;
-    await transaction.insert(mandates).values({
-      userId,
-      reference: `GARBI-${randomBytes(6).toString('hex').toUpperCase()}`,
-      state: options.mandateStatus,
-      maskedIban: 'ES•• •••• 1332',
-      encryptedDetails: this.cipher.encryptJson({
-        accountHolder: options.fullName,
-        iban: 'ES9121000418450200051332',
-      }),
-      signedAt: this.clock.getNow(),
-    });
+    const { fullName: accountHolder, mandateStatus: state } = options;
+    if (state === 'none') return;
+    const signedAt = this.clock.getNow();
+    await transaction
+      .insert(mandates)
+      .values(buildSampleMandate(this.cipher, { userId, accountHolder, state, signedAt }));
   }
 }
