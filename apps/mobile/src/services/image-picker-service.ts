@@ -1,8 +1,11 @@
 import type { PermissionStatus } from './permission-status';
 
+export const MAX_PHOTO_EDGE_PX = 1600;
+export const PHOTO_JPEG_QUALITY = 0.85;
+
 export type PhotoSource = 'camera' | 'gallery';
 
-/** A photo is the URI of a JPEG of at most 1,600 px, which survives a restart until `deleteAllPhotos`. */
+/** A photo is the URI of a JPEG of at most `MAX_PHOTO_EDGE_PX`, which survives a restart until `deleteAllPhotos`. */
 export interface ImagePickerService {
   getCameraPermission: () => Promise<PermissionStatus>;
   requestCameraPermission: () => Promise<PermissionStatus>;

@@ -1,3 +1,141 @@
 import type { onboarding as english } from '../en/onboarding';
 
-export const onboarding: typeof english = {};
+export const onboarding: typeof english = {
+  draftRestored: 'Hemos guardado lo que habías puesto.',
+  startOver: 'Empezar de nuevo',
+  fields: {
+    fullName: 'Nombre y apellidos',
+    birthDate: 'Fecha de nacimiento',
+    phone: 'Teléfono',
+    phoneHint: '¿No es de España? Empieza por el prefijo del país.',
+    category: 'Clase de permiso',
+    expiry: 'Fecha de caducidad',
+    expiryHint: 'Es el campo 4b de un carnet europeo.',
+    datePlaceholder: 'DD/MM/AAAA',
+  },
+  errors: {
+    fullName: 'Escribe tu nombre tal como aparece en el carnet.',
+    date: 'Escribe una fecha real como DD/MM/AAAA.',
+    futureBirthDate: 'La fecha de nacimiento debe ser anterior a hoy.',
+    phone: 'Escribe un número como 612 34 56 78 o +44 7400 123456.',
+    category: 'Elige la clase que figura en tu carnet.',
+    expiredLicence: 'Este carnet ha caducado. Necesitas uno en vigor para viajar.',
+    terms: 'Acepta las condiciones para continuar.',
+  },
+  eligibility: {
+    underAge:
+      'Garbí es para personas de %{minimumAge} años o más. Puedes registrarte ya y viajar a partir del %{date}.',
+    categoryB: 'El permiso B sirve para una moto de 125 cc cuando tiene %{years} años de antigüedad.',
+    categoryNotAccepted:
+      'Por ahora no puedes viajar con el permiso %{category}. Aceptamos %{acceptedCategories}.',
+  },
+  details: {
+    title: 'Cuéntanos',
+    accent: 'quién eres',
+    message: 'Escribe tus datos tal como aparecen en tu carnet de conducir.',
+  },
+  licence: {
+    title: 'Tu carnet',
+    accent: 'de conducir',
+    message: 'Si tienes varios permisos, elige el más alto de moto.',
+  },
+  photo: {
+    title: 'Fotografía tu carnet',
+    front: {
+      accent: 'por delante',
+      message: 'Ponlo en plano para que se lea todo bien.',
+      label: 'Carnet por delante',
+    },
+    back: {
+      accent: 'por detrás',
+      message: 'Dale la vuelta para que veamos las fechas de cada permiso.',
+      label: 'Carnet por detrás',
+    },
+    goodLight: 'Buena luz',
+    wholeCard: 'Entero',
+    noFlash: 'Sin flash',
+    privacy: 'Solo lo verá nuestro equipo de revisión.',
+    cameraExplanation: 'Te pediremos usar la cámara, solo para estas fotos.',
+    cameraDenied: 'Garbí no puede usar la cámara. Elige una foto de tu galería o permite el acceso.',
+    allowCamera: 'Permitir la cámara',
+    openCamera: 'Abrir la cámara',
+    openGallery: 'Elegir de la galería',
+    pickFailed: 'No hemos podido obtener la foto. Vuelve a intentarlo o elige otra de tu galería.',
+    preview: {
+      title: '¿Se lee',
+      accent: 'todo bien?',
+      message: 'Comprueba que se ven las cuatro esquinas, sin reflejos ni zonas borrosas.',
+    },
+    use: 'Usar esta foto',
+    retake: 'Repetir la foto',
+  },
+  review: {
+    title: 'Revisa',
+    accent: 'y envía',
+    editDetails: 'Editar tus datos',
+    editLicence: 'Editar tu carnet',
+    acceptTerms: 'Acepto las condiciones de uso y he leído el aviso de privacidad.',
+    readTerms: 'Leer las condiciones y el aviso',
+    reviewWarning: 'No podrás reservar hasta que lo volvamos a revisar.',
+    submit: 'Enviar a revisión',
+    uploading: 'Subiendo tus fotos… %{percent} %',
+    uploadFailed:
+      'El envío no se ha completado. No has perdido nada: revisa tu conexión y vuelve a intentarlo.',
+    unreadablePhoto: {
+      front: 'No hemos podido leer la foto de delante.',
+      back: 'No hemos podido leer la foto de detrás.',
+    },
+    termsOutdated: 'Nuestras condiciones acaban de cambiar. Lee y acepta la nueva versión.',
+  },
+  verification: {
+    statuses: {
+      none: 'Sin enviar',
+      pending_review: 'En revisión',
+      approved: 'Aprobado',
+      rejected: 'Rechazado',
+      expired: 'Caducado',
+    },
+    none: {
+      title: 'Añade tu',
+      accent: 'carnet de conducir',
+      message: 'Necesitamos tus datos y dos fotos. Son unos dos minutos.',
+    },
+    pending_review: {
+      title: 'Tu carnet está',
+      accent: 'pendiente de revisión',
+      message: 'Te avisaremos por correo cuando esté revisado.',
+    },
+    approved: {
+      title: 'Tu carnet está',
+      accent: 'aprobado',
+      message: 'Todo en orden. Si lo renuevas, sube aquí el nuevo.',
+    },
+    rejected: {
+      title: 'No hemos podido',
+      accent: 'aprobar tu carnet',
+      message: 'Hemos guardado tus datos, así que volver a enviarlo es rápido.',
+    },
+    expired: {
+      title: 'Tu carnet',
+      accent: 'ha caducado',
+      message: 'Sube tu carnet renovado para seguir viajando.',
+    },
+    paymentHint: 'Mientras tanto, puedes configurar el pago.',
+    rejectionReasons: {
+      photo_unreadable: 'Las fotos están demasiado borrosas u oscuras.',
+      photo_incomplete: 'En las fotos falta una parte del carnet.',
+      details_mismatch: 'Los datos que has escrito no coinciden con el carnet.',
+      licence_expired: 'El carnet de las fotos ha caducado.',
+      licence_not_valid: 'Este documento no es un carnet de conducir válido en España.',
+      category_b_too_recent: 'El permiso B debe tener %{years} años de antigüedad.',
+    },
+    submissionStep: 'Datos y fotos',
+    reviewStep: 'Revisión del carnet',
+    mandateStep: 'Orden SEPA',
+    reupload: 'Reenviar',
+    addLicence: 'Añadir mi carnet',
+    uploadAgain: 'Volver a subir mi carnet',
+    setUpPayment: 'Configurar el pago',
+    viewMap: 'Ver el mapa',
+  },
+};
