@@ -32,6 +32,7 @@ export const profile: typeof english = {
       'Tancar la sessió no cancel·la la reserva. Hauràs de tornar a entrar per iniciar el viatge.',
     tripWarning:
       'El viatge continua en curs, i el comptador també. Hauràs de tornar a entrar per finalitzar-lo.',
+    confirm: 'Sí, tanca-la',
     cancel: 'Mantén la sessió',
   },
   deletion: {

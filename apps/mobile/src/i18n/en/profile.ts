@@ -28,6 +28,7 @@ export const profile = {
     reservationWarning:
       'Signing out doesn’t cancel your reservation. You’ll need to sign in again to start the trip.',
     tripWarning: 'Your trip keeps running, and so does the meter. You’ll need to sign in again to finish it.',
+    confirm: 'Yes, sign out',
     cancel: 'Stay signed in',
   },
   deletion: {

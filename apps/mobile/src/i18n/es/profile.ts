@@ -32,6 +32,7 @@ export const profile: typeof english = {
       'Cerrar la sesión no cancela tu reserva. Tendrás que volver a entrar para iniciar el viaje.',
     tripWarning:
       'Tu viaje sigue en curso, y el contador también. Tendrás que volver a entrar para finalizarlo.',
+    confirm: 'Sí, cerrarla',
     cancel: 'Mantener la sesión',
   },
   deletion: {

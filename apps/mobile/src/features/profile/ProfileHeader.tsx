@@ -1,0 +1,54 @@
+import { View } from '@tamagui/core';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../api/me';
+import { useI18n } from '../../i18n/use-i18n';
+import { HeaderPanel } from '../../ui/HeaderPanel';
+import { InlineAlert } from '../../ui/InlineAlert';
+import { LoadingPlaceholder } from '../../ui/LoadingPlaceholder';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { getInitials } from './get-initials';
+
+/** A failure stays inside the header, because language, help and sign-out also work without the account. */
+export function ProfileHeader(): ReactNode {
+  const { t } = useI18n();
+  const { data: account, isPaused, isError, refetch } = useAccount();
+
+  if (!account && isPaused)
+    return <InlineAlert tone="warning" icon={WifiOff} message={t('history.offline')} />;
+  if (!account && isError) {
+    const retryAction = { label: t('common.retry'), onPress: () => void refetch() };
+    return <InlineAlert tone="warning" message={t('profile.detailsUnavailable')} action={retryAction} />;
+  }
+  if (!account) return <LoadingPlaceholder blockHeights={[88]} />;
+
+  const { fullName, email } = account.user;
+  return (
+    <HeaderPanel circleSize={88}>
+      <Row gap="$md" padding="$lg">
+        <View
+          aria-hidden
+          width={56}
+          height={56}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="$full"
+          backgroundColor="$inverseSurface"
+        >
+          <Text variant="heading" color="$inverseText" allowFontScaling={false}>
+            {getInitials(fullName ?? email)}
+          </Text>
+        </View>
+        <View flex={1}>
+          <Text variant="heading" paddingRight="$xxl">
+            {fullName ?? t('profile.unnamedRider')}
+          </Text>
+          <Text variant="caption" color="$textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+        </View>
+      </Row>
+    </HeaderPanel>
+  );
+}
