@@ -8,6 +8,7 @@ export const AUDIT_ACTIONS = [
   'trip_ended',
   'dispute_upheld',
   'dispute_corrected',
+  'refund_account_viewed',
   'refund_paid',
   'plate_looked_up',
   'car_park_created',

@@ -35,5 +35,5 @@ export const auditEntries = pgTable(
     targetId: uuid(),
     createdAt: timestamp(WITH_TIME_ZONE).notNull(),
   },
-  (table) => [index().on(table.targetId)],
+  (table) => [index().on(table.action, table.id)],
 );

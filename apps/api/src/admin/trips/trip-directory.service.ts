@@ -1,0 +1,83 @@
+import { idSchema, UNFINISHED_TRIP_STATES } from '@garbi/shared';
+import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
+import type { TripDetail, TripFilter, TripQuery, TripSummary } from '@garbi/shared/admin/trips';
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { Clock } from '../../adapters/clock';
+import { Database } from '../../database/database';
+import { tripEvents, trips, users, vehicles } from '../../database/schema';
+import { TripQueriesService } from '../../trips/trip-queries.service';
+import { buildNewestFirstKeyset, buildOldestFirstKeyset, buildPage } from '../pagination';
+import { matchRiders, matchSubstring } from '../search-conditions';
+import { selectInstant } from '../select-instant';
+import { selectTripSummaries } from './select-trip-summaries';
+
+const FILTER_CONDITIONS: Record<TripFilter, SQL> = {
+  unfinished: inArray(trips.state, UNFINISHED_TRIP_STATES),
+  completed: eq(trips.state, 'completed'),
+  cancelled: eq(trips.state, 'cancelled'),
+  payment_failed: eq(trips.paymentState, 'failed'),
+};
+
+/** Binds the IDs as one array, because `inArray` binds each one and a statement has at most 65,535 parameters. */
+function matchAnyId(column: Column, rows: { id: string }[]): SQL {
+  return rows.length > 0 ? sql`${column} = any(${sql.param(rows.map(({ id }) => id))})` : sql`false`;
+}
+
+@Injectable()
+export class TripDirectoryService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly tripQueries: TripQueriesService,
+  ) {}
+
+  async listTrips({ q, filter, riderId, vehicleId, cursor }: TripQuery): Promise<Page<TripSummary>> {
+    const keyset = buildNewestFirstKeyset(trips.createdAt, trips.id, cursor);
+    const condition = and(
+      q ? await this.buildSearchCondition(q) : undefined,
+      filter && FILTER_CONDITIONS[filter],
+      riderId ? eq(trips.userId, riderId) : undefined,
+      vehicleId ? eq(trips.vehicleId, vehicleId) : undefined,
+      keyset.condition,
+    );
+    const rows = await selectTripSummaries(this.database, condition, keyset.order);
+    return buildPage(rows, ({ createdAt, id }) => formatTimeCursor(createdAt, id));
+  }
+
+  async listDisputes({ cursor }: PageQuery): Promise<Page<TripSummary>> {
+    const keyset = buildOldestFirstKeyset(trips.disputedAt, trips.id, cursor);
+    const rows = await selectTripSummaries(
+      this.database,
+      and(eq(trips.state, 'disputed'), keyset.condition),
+      keyset.order,
+    );
+    return buildPage(rows, ({ disputedAt, createdAt, id }) => formatTimeCursor(disputedAt ?? createdAt, id));
+  }
+
+  async getTrip(tripId: string): Promise<TripDetail> {
+    const trip = await this.tripQueries.getTrip(tripId);
+    const { id, type, detail, createdAt } = tripEvents;
+    const events = await this.database
+      .select({ id, type, detail, createdAt: selectInstant(createdAt) })
+      .from(tripEvents)
+      .where(eq(tripEvents.tripId, tripId))
+      .orderBy(id);
+    return { ...trip, events, serverTime: this.clock.getNow().toISOString() };
+  }
+
+  /** Resolves the riders and vehicles first, so that the planner knows their number when it chooses an index. */
+  private async buildSearchCondition(searchText: string): Promise<SQL | undefined> {
+    if (idSchema.safeParse(searchText).success) return eq(trips.id, searchText);
+
+    const matchingRiders = await this.database
+      .select({ id: users.id })
+      .from(users)
+      .where(matchRiders(searchText));
+    const matchingVehicles = await this.database
+      .select({ id: vehicles.id })
+      .from(vehicles)
+      .where(matchSubstring(vehicles.plate, searchText));
+    return or(matchAnyId(trips.userId, matchingRiders), matchAnyId(trips.vehicleId, matchingVehicles));
+  }
+}
