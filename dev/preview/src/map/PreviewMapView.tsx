@@ -1,15 +1,16 @@
 import type { MapViewProps } from '@garbi/mobile/services/map-view';
 import { toCoordinates } from '@garbi/shared';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { phoneStore } from '../simulated-phone';
 import { AreaLabels } from './AreaLabels';
-import './map.css';
+import { MAP_CSS } from './map-css';
 import { PreviewMarker } from './PreviewMarker';
 import { createSchematicStyle } from './schematic-style';
 import { useMapLibreMap } from './use-maplibre-map';
+
+const CONTAINER_STYLE = { position: 'absolute', inset: 0, overflow: 'clip', isolation: 'isolate' } as const;
 
 /** Stands in for Mapbox with a bundled schematic of Barcelona, so it needs no network or access token. */
 export function PreviewMapView(props: MapViewProps): ReactNode {
@@ -33,7 +34,8 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
 
   return (
     <>
-      <div ref={containerRef} data-rendering style={{ flex: 1, isolation: 'isolate' }} />
+      <style>{MAP_CSS}</style>
+      <div ref={containerRef} data-rendering style={CONTAINER_STYLE} />
       {map && hasTiles && <AreaLabels map={map} />}
       {map && markers.map(({ id, ...marker }) => <PreviewMarker key={id} map={map} {...marker} />)}
       {hasTiles && (
