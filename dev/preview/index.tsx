@@ -2,7 +2,6 @@ import '@expo/metro-runtime';
 import { App } from '@garbi/mobile/App';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
-import './src/phone.css';
 import { previewServices } from './src/preview-services';
 import { startPhoneSync } from './src/simulated-phone';
 
