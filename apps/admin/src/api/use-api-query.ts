@@ -8,7 +8,7 @@ export const POLL_INTERVAL_MS = 15_000;
 export interface ApiQueryOptions {
   params?: object;
   refetchInterval?: number;
-  staleTime?: number;
+  staleTime?: number | 'static';
   gcTime?: number;
 }
 

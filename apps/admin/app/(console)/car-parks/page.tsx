@@ -1,0 +1,1 @@
+export { CarParksPage as default } from '../../../src/features/car-parks/CarParksPage';

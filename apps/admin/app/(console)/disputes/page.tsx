@@ -1,0 +1,1 @@
+export { DisputesPage as default } from '../../../src/features/trips/DisputesPage';

@@ -1,0 +1,1 @@
+export { FinesPage as default } from '../../../src/features/fines/FinesPage';

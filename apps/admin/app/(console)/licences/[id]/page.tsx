@@ -1,0 +1,1 @@
+export { LicencePage as default } from '../../../../src/features/licences/LicencePage';

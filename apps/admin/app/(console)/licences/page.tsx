@@ -1,0 +1,1 @@
+export { LicenceQueuePage as default } from '../../../src/features/licences/LicenceQueuePage';

@@ -1,0 +1,1 @@
+export { RiderPage as default } from '../../../../src/features/riders/RiderPage';

@@ -1,0 +1,1 @@
+export { RidersPage as default } from '../../../src/features/riders/RidersPage';

@@ -1,0 +1,1 @@
+export { VerifyLinkPage as default } from '../../../src/features/auth/VerifyLinkPage';
