@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { PlacesController } from './places.controller';
+import { PlacesService } from './places.service';
 
-@Module({})
+@Module({ controllers: [PlacesController], providers: [PlacesService], exports: [PlacesService] })
 export class PlacesModule {}

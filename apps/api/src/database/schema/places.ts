@@ -14,3 +14,4 @@ export const places = pgTable(
   },
   (table) => [unique().on(table.name, table.lat, table.lon)],
 );
+export type PlaceRow = typeof places.$inferSelect;
