@@ -54,15 +54,11 @@ export const openingHoursSchema = createLineSchema(100).transform((text, context
   return z.NEVER;
 });
 
-export const positionInputSchema = z.object({
-  lat: z.number('Enter a latitude in degrees, such as 41.3874').min(-90).max(90),
-  lon: z.number('Enter a longitude in degrees, such as 2.1686').min(-180).max(180),
-});
-
 export const carParkInputSchema = z.object({
   name: createLineSchema(80).min(1, 'Enter a name'),
   address: createLineSchema(200).min(1, 'Enter an address'),
-  ...positionInputSchema.shape,
+  lat: z.number('Enter a latitude in degrees, such as 41.3874').min(-90).max(90),
+  lon: z.number('Enter a longitude in degrees, such as 2.1686').min(-180).max(180),
   openingHours: openingHoursSchema,
   chargerCount: createIntegerSchema(1, 500),
   accessNotes: createTextSchema(500).default(''),

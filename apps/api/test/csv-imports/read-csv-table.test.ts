@@ -1,0 +1,64 @@
+import { IMPORT_COLUMNS } from '@garbi/shared/admin/csv-columns';
+import { expect, it } from 'vitest';
+import { readCsvTable } from '../../src/csv-imports/read-csv-table';
+
+function readPlaces(text: string, encoding: BufferEncoding = 'utf8') {
+  return readCsvTable(Buffer.from(text, encoding), IMPORT_COLUMNS.places);
+}
+
+it.each([
+  ['commas', 'name,lat,lon\n"Gràcia, centre",41.4,2.15\n'],
+  ['semicolons and decimal commas', 'name;lat;lon\nGràcia, centre;41,4;2,15'],
+  ['quoted decimal commas', '"name","lat","lon"\n"Gràcia, centre","41,4","2,15"'],
+  ['tabs', 'name\tlat\tlon\nGràcia, centre\t41.4\t2.15'],
+  ['tabs around an empty cell', 'name\tcategory\tlat\tlon\nGràcia, centre\t\t41.4\t2.15'],
+  ['a byte order mark and CRLF', '\uFEFFname;lat;lon\r\nGràcia, centre;41,4;2,15\r\n'],
+  ['a title and empty rows', 'Lugares, enero;;\n\nname;lat;lon\n;;\nGràcia, centre;41,4;2,15\n;;'],
+  ['Spanish headers in another case', 'NOMBRE; Latitud ;Longitud\nGràcia, centre;41,4;2,15'],
+  ['extra and reordered columns', 'lon;notes;name;lat;\n2,15;new;Gràcia, centre;41,4;'],
+  ['a repeated header', 'name;lat;lon\nGràcia, centre;41,4;2,15\nname;lat;lon'],
+  ['decomposed accents and padding', 'name;lat;lon\n Gra\u0300cia, centre\u00A0; 41,4 ;2,15'],
+])('reads a file with %s', (_variant, text) => {
+  const { rows } = readPlaces(text);
+
+  expect(rows.map(({ input }) => input)).toEqual([{ name: 'Gràcia, centre', lat: 41.4, lon: 2.15 }]);
+});
+
+it('numbers rows as a spreadsheet does', () => {
+  const { rows } = readPlaces('Title\n\nname;lat;lon\n"Two\nlines";41;2\n;;\n\nLast;41;2');
+
+  expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([4, 7]);
+});
+
+it('keeps a name of digits as text', () => {
+  expect(readPlaces('name,lat,lon\n007,41,2').rows[0]?.input.name).toBe('007');
+});
+
+it('lists the headers that it ignores', () => {
+  expect(readPlaces('name,source,lat,lon\nA,osm,41,2').ignoredHeaders).toEqual(['source']);
+});
+
+it('reports a row whose unquoted decimal commas shift its cells', () => {
+  const table = readPlaces('name,lat,lon\nGràcia,41,2,2,15');
+
+  expect(table).toMatchObject({ rows: [], errors: [{ rowNumber: 2, field: null }] });
+});
+
+it.each(['latin1', 'utf16le'] as const)('says how to save a file that is in %s', (encoding) => {
+  expect(() => readPlaces('\uFEFFname,lat,lon\nGràcia,41,2', encoding)).toThrow('"CSV UTF-8"');
+});
+
+it.each([
+  ['no content', '', 'no header row'],
+  ['no header', 'Gràcia,41.4,2.15', 'Add one with the columns "name", "lat", "lon"'],
+  ['only a header', 'name,lat,lon\n', 'no rows below its header'],
+  ['a missing column', 'name,lat\nGràcia,41.4', 'no column for "lon"'],
+  ['two columns for one field', 'name,nombre,lat,lon\nA,B,41,2', 'several columns for "name"'],
+  [
+    'an unclosed quotation mark',
+    'name,lat,lon\nA,41,2\n"B,41,2\n\nC,41,2',
+    'Row 3 has a misplaced quotation mark',
+  ],
+])('refuses a file with %s', (_fault, text, expectedMessage) => {
+  expect(() => readPlaces(text)).toThrow(expectedMessage);
+});

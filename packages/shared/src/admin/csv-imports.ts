@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+export const IMPORT_KINDS = ['car-parks', 'vehicles', 'places'] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+export const MAX_IMPORT_MEGABYTES = 10;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+
+export const importParamsSchema = z.object({ kind: z.enum(IMPORT_KINDS) });
+export type ImportParams = z.infer<typeof importParamsSchema>;
+
+/** What an import does with a valid row, in the order in which a report lists the rows. */
+export const ROW_ACTIONS = ['skip', 'update', 'create', 'keep'] as const;
+export type RowAction = (typeof ROW_ACTIONS)[number];
+
+const importRowSchema = z.object({
+  /** As a spreadsheet numbers it, counting title, header and empty rows. */
+  rowNumber: z.int(),
+  action: z.enum(ROW_ACTIONS),
+  /** The normalised values, by `ImportColumn.field`. */
+  values: z.record(z.string(), z.union([z.string(), z.number()])),
+  /** The fields of `values` that differ from the stored record. */
+  changedFields: z.array(z.string()),
+});
+export type ImportRow = z.infer<typeof importRowSchema>;
+
+const rowErrorSchema = z.object({
+  rowNumber: z.int(),
+  /** An `ImportColumn.field`, or `null` when the error concerns the whole row. */
+  field: z.string().nullable(),
+  value: z.string(),
+  message: z.string(),
+});
+export type RowError = z.infer<typeof rowErrorSchema>;
+
+/** `rows` and `errors` hold only the first of a large file. The counts cover all of it. */
+export const importReportSchema = z.object({
+  rowCounts: z.record(z.enum(ROW_ACTIONS), z.int()),
+  rows: z.array(importRowSchema),
+  errorCount: z.int(),
+  errors: z.array(rowErrorSchema),
+  ignoredHeaders: z.array(z.string()),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;
+
+export function getTemplateFileName(kind: ImportKind): string {
+  return `garbi-${kind}-template.csv`;
+}
