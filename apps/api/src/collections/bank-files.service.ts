@@ -14,9 +14,7 @@ import { Database } from '../database/database';
 import { bankFileEntries, bankFiles, collectionBatches } from '../database/schema';
 import { createNotFoundError } from '../http/api-error';
 import { JobScheduler } from '../jobs/job-scheduler';
-
-/** An account holder can contest an unauthorised debit for 13 months. */
-const RETENTION_MONTHS = 14;
+import { BANK_FILE_MONTHS } from '../terms/retention-periods';
 
 @Injectable()
 export class BankFilesService implements OnModuleInit {
@@ -79,7 +77,7 @@ export class BankFilesService implements OnModuleInit {
   }
 
   private async purgeExpiredBankFiles(now: Date): Promise<void> {
-    const cutoff = subMonths(now, RETENTION_MONTHS);
+    const cutoff = subMonths(now, BANK_FILE_MONTHS);
     await this.database.delete(bankFiles).where(lte(bankFiles.createdAt, cutoff));
     await this.database
       .update(collectionBatches)

@@ -1,6 +1,13 @@
 import { createTextSchema } from '@garbi/shared';
 import { z } from 'zod';
 
+/** An element whose children are all optional. The parser outputs an empty element as an empty string. */
+export function createElementSchema<Shape extends z.ZodRawShape>(
+  shape: Shape,
+): z.ZodType<z.infer<z.ZodObject<Shape>>> {
+  return z.preprocess((element) => element || {}, z.object(shape)).prefault({});
+}
+
 export const referenceSchema = createTextSchema(140).toUpperCase().optional();
 
 export const amountSchema = z
@@ -9,9 +16,9 @@ export const amountSchema = z
 export type Amount = z.infer<typeof amountSchema>;
 
 /** Outputs the code of a status reason or a return reason. */
-export const reasonCodeSchema = z
-  .object({ Rsn: z.object({ Cd: referenceSchema, Prtry: referenceSchema }).optional() })
-  .transform(({ Rsn }) => Rsn?.Cd ?? Rsn?.Prtry);
+export const reasonCodeSchema = createElementSchema({
+  Rsn: z.object({ Cd: referenceSchema, Prtry: referenceSchema }).optional(),
+}).transform(({ Rsn }) => Rsn?.Cd ?? Rsn?.Prtry);
 
 /** What a bank file says about one payment or, without `endToEndId`, about a whole batch. */
 export interface BankEntry {

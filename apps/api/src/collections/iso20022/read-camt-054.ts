@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { amountSchema, reasonCodeSchema, referenceSchema, type BankEntry } from './bank-entry';
+import {
+  amountSchema,
+  createElementSchema,
+  reasonCodeSchema,
+  referenceSchema,
+  type BankEntry,
+} from './bank-entry';
 
 /** A refund is a credit transfer and can quote its debit's identifier, but it does not return that debit. */
 const CREDIT_TRANSFER_FAMILIES = new Set(['ICDT', 'RCDT', 'IRCT', 'RRCT']);
@@ -14,19 +20,22 @@ const isTransferOrFeeSchema = z
   .catch(false);
 
 const directionSchema = z.enum(['CRDT', 'DBIT']);
+const amountDetailsSchema = createElementSchema({ InstdAmt: z.object({ Amt: amountSchema }).optional() });
 
-const transactionSchema = z.object({
-  Refs: z
-    .object({ EndToEndId: referenceSchema, PmtInfId: referenceSchema, MsgId: referenceSchema })
-    .default({}),
+const transactionSchema = createElementSchema({
+  Refs: createElementSchema({
+    EndToEndId: referenceSchema,
+    PmtInfId: referenceSchema,
+    MsgId: referenceSchema,
+  }),
   Amt: amountSchema.optional(),
-  AmtDtls: z.object({ InstdAmt: z.object({ Amt: amountSchema }).optional() }).default({}),
+  AmtDtls: amountDetailsSchema,
   CdtDbtInd: directionSchema.optional(),
   RtrInf: reasonCodeSchema.optional(),
 });
 
-const detailsSchema = z.object({
-  Btch: z.object({ PmtInfId: referenceSchema, MsgId: referenceSchema }).default({}),
+const detailsSchema = createElementSchema({
+  Btch: createElementSchema({ PmtInfId: referenceSchema, MsgId: referenceSchema }),
   TxDtls: z.array(transactionSchema).default([]),
 });
 
@@ -34,7 +43,7 @@ const entrySchema = z.object({
   NtryRef: referenceSchema,
   AcctSvcrRef: referenceSchema,
   Amt: amountSchema,
-  AmtDtls: transactionSchema.shape.AmtDtls,
+  AmtDtls: amountDetailsSchema,
   CdtDbtInd: directionSchema,
   // Versions before 001.07 have the status code as the element's text.
   Sts: z.union([z.string(), z.object({ Cd: z.string().optional() }).transform(({ Cd }) => Cd)]),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { reasonCodeSchema, referenceSchema, type BankEntry } from './bank-entry';
+import { createElementSchema, reasonCodeSchema, referenceSchema, type BankEntry } from './bank-entry';
 
 /** Every other acceptance (`ACTC`, `ACCP`, `ACSP`) precedes settlement. */
 const SETTLED_STATUSES = new Set(['ACSC', 'ACCC']);
@@ -9,7 +9,7 @@ const DUPLICATE_REASON_PATTERN = /^(AM05|DUPL|DU0[1-5])$/;
 
 const reasonCodesSchema = z.array(reasonCodeSchema).default([]);
 
-const transactionSchema = z.object({
+const transactionSchema = createElementSchema({
   OrgnlEndToEndId: referenceSchema,
   StsId: referenceSchema,
   TxSts: z.string().optional(),
