@@ -1,0 +1,1 @@
+export { BankFilePage as default } from '../../../../../src/features/collections/BankFilePage';

@@ -1,0 +1,1 @@
+export { CollectionsPage as default } from '../../../src/features/collections/CollectionsPage';
