@@ -1,0 +1,5 @@
+export interface CheckResult {
+  name: string;
+  /** Empty when the check passed. */
+  errors: string[];
+}

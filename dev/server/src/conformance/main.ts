@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { checkGbfs } from './check-gbfs';
+import { checkIso20022 } from './check-iso20022';
+
+const [directory = '.'] = process.argv.slice(2);
+const iso20022Directory = resolve(directory, 'iso20022');
+const gbfsDirectory = resolve(directory, 'gbfs-3.1');
+
+const missingDirectory = [iso20022Directory, gbfsDirectory].find((path) => !existsSync(path));
+if (missingDirectory) {
+  console.error(`${missingDirectory} does not exist.\nUsage: npm run test:conformance -- <directory>`);
+  process.exit(2);
+}
+
+const results = [...(await checkIso20022(iso20022Directory)), ...(await checkGbfs(gbfsDirectory))];
+for (const { name, errors } of results) {
+  console.log([`${errors.length === 0 ? 'PASS' : 'FAIL'} ${name}`, ...errors].join('\n     '));
+}
+if (results.some(({ errors }) => errors.length > 0)) process.exitCode = 1;
