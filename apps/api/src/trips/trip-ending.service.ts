@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { setTimeout } from 'node:timers/promises';
 import { vehicles, type TripRow } from '../database/schema';
 import { BackgroundTasks } from '../jobs/background-tasks';
@@ -29,10 +29,9 @@ export class TripEndingService {
 
   /** Repeats a lock command that has expired, or that a terminated process never sent or never applied. */
   async retryLock(trip: TripRow): Promise<void> {
-    const isClaimed = await this.vehicleCommands.claimLockCommand(
-      trip.vehicleId,
-      eq(vehicles.currentUserId, trip.userId),
-    );
+    // A vehicle that has been unplugged since may be waiting at a traffic light.
+    const isStillReturned = and(eq(vehicles.currentUserId, trip.userId), vehicles.isPluggedIn);
+    const isClaimed = await this.vehicleCommands.claimLockCommand(trip.vehicleId, isStillReturned);
     if (isClaimed) await this.requestLock(trip);
     else await this.completeIfLocked(trip.id);
   }
