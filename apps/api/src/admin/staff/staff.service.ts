@@ -5,15 +5,26 @@ import type {
   UpdateStaffMemberRequest,
 } from '@garbi/shared/admin/staff';
 import { Injectable } from '@nestjs/common';
-import { eq, gt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { recordAuditEntry } from '../../audit/record-audit-entry';
-import { Database } from '../../database/database';
+import { Database, type Transaction } from '../../database/database';
 import { staffMembers, staffSessions } from '../../database/schema';
 import { ApiError, createNotFoundError } from '../../http/api-error';
 import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
-import { lockActiveAdmins } from './lock-active-admins';
 import { toStaffMember } from './to-staff-member';
+
+const IS_ACTIVE_ADMIN = and(eq(staffMembers.role, 'admin'), eq(staffMembers.isActive, true));
+
+/** Serialises changes to staff, so that two admins cannot demote each other at the same time. */
+async function lockActiveAdmins(transaction: Transaction): Promise<void> {
+  await transaction
+    .select()
+    .from(staffMembers)
+    .where(IS_ACTIVE_ADMIN)
+    .orderBy(staffMembers.id)
+    .for('no key update');
+}
 
 @Injectable()
 export class StaffService {
@@ -58,18 +69,17 @@ export class StaffService {
   ): Promise<StaffMember> {
     const createdAt = this.clock.getNow();
     return this.database.transaction(async (transaction) => {
-      const hasOtherAdmin = (await lockActiveAdmins(transaction)).some((adminId) => adminId !== targetId);
-      const willBeActiveAdmin = request.role === 'admin' && request.isActive;
-      if (!hasOtherAdmin && !willBeActiveAdmin) {
-        throw new ApiError('last_admin', `Staff member ${targetId} is the only active admin`);
-      }
-
+      await lockActiveAdmins(transaction);
       const [row] = await transaction
         .update(staffMembers)
         .set(request)
         .where(eq(staffMembers.id, targetId))
         .returning();
       if (!row) throw createNotFoundError('Staff member', targetId);
+      if ((await transaction.$count(staffMembers, IS_ACTIVE_ADMIN)) === 0) {
+        throw new ApiError('last_admin', `Staff member ${targetId} is the only active admin`);
+      }
+
       // Otherwise a later reactivation would make the old sessions valid again.
       if (!row.isActive) await transaction.delete(staffSessions).where(eq(staffSessions.staffId, targetId));
       await recordAuditEntry(transaction, { staffId, action: 'staff_member_updated', targetId, createdAt });
