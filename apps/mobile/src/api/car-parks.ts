@@ -46,7 +46,11 @@ export function refreshCarParks(queryClient: QueryClient): Promise<void> {
  * Lowers the cached count at once. It does not reload, because another API process may still answer with the
  * previous count.
  */
-export function removeReservedVehicle(queryClient: QueryClient, { carPark, vehicleId }: Reservation): void {
+export async function removeReservedVehicle(
+  queryClient: QueryClient,
+  { carPark, vehicleId }: Reservation,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: [PERSISTED_QUERIES.carParks] });
   const detail = queryClient.setQueryData<CarParkDetail>(getDetailKey(carPark.id), (cachedDetail) => {
     if (!cachedDetail) return undefined;
     const vehicles = cachedDetail.vehicles.filter(({ id }) => id !== vehicleId);

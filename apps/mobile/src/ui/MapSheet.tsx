@@ -42,7 +42,7 @@ export function MapSheet({ header, footer, onHeightChange, onClose, children }: 
           {header}
         </View>
       </NativeView>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView focusable>
         <NativeView onLayout={measureContent}>
           <View gap="$md" paddingHorizontal="$lg" paddingBottom="$xs">
             {children}

@@ -30,6 +30,14 @@ export function CarParkFacts({ carPark, now }: { carPark: CarPark; now: Date }):
           message={t('carPark.closingSoon.message')}
         />
       )}
+      {openingStatus.state === 'closed' && (
+        <InlineAlert
+          tone="warning"
+          icon={Clock}
+          title={t('carPark.closed.title', { openingTime: openingStatus.openingTime })}
+          message={t('carPark.closed.message')}
+        />
+      )}
       {accessNotes ? <InlineAlert message={accessNotes} /> : null}
     </>
   );

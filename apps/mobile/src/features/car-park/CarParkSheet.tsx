@@ -33,7 +33,7 @@ export function CarParkSheet(props: CarParkSheetProps): ReactNode {
   const now = useCurrentMinute();
   const detailQuery = useCarPark(carPark.id);
   const vehicles = detailQuery.data?.vehicles;
-  const blocker = useReserveBlocker(carPark, now);
+  const blocker = useReserveBlocker(now);
   const form = useReserveForm(vehicles ?? [], () => {
     onClose();
     router.push('/reservation');
@@ -49,33 +49,33 @@ export function CarParkSheet(props: CarParkSheetProps): ReactNode {
         />
       );
     }
-    if (detailQuery.isPaused) {
-      return (
-        <SectionLabel>{i18n.t('carPark.availableCount', { count: carPark.availableCount })}</SectionLabel>
-      );
-    }
     const placeholderHeights = Array.from({ length: carPark.availableCount }, () => VEHICLE_OPTION_HEIGHT);
-    return <QueryFallback query={detailQuery} placeholderHeights={placeholderHeights} />;
+    return (
+      <>
+        <SectionLabel>{i18n.t('carPark.availableCount', { count: carPark.availableCount })}</SectionLabel>
+        {!detailQuery.isPaused && (
+          <QueryFallback query={detailQuery} placeholderHeights={placeholderHeights} />
+        )}
+      </>
+    );
   }
 
   const subtitle = joinDetails(
     carPark.address,
     riderPosition && formatWalkingTime(i18n, riderPosition, carPark),
   );
-  const hasVehicles = (vehicles?.length ?? carPark.availableCount) > 0;
   const isOpen = isCarParkOpen(carPark, now);
+  const canPickUp = isOpen && (vehicles?.length ?? carPark.availableCount) > 0;
   return (
     <MapSheet
       header={<SheetHeader title={carPark.name} subtitle={subtitle} onClose={onClose} />}
-      footer={(hasVehicles || !isOpen) && <ReserveFooter form={form} blocker={blocker} />}
+      footer={canPickUp && <ReserveFooter form={form} blocker={blocker} />}
       onHeightChange={onHeightChange}
       onClose={onClose}
     >
       <CarParkFacts carPark={carPark} now={now} />
       {isOpen && renderVehicles()}
-      {!(isOpen && hasVehicles) && (
-        <NearestAlternative carPark={carPark} now={now} onSelect={onSelectCarPark} />
-      )}
+      {!canPickUp && <NearestAlternative carPark={carPark} now={now} onSelect={onSelectCarPark} />}
     </MapSheet>
   );
 }

@@ -3,10 +3,10 @@ import { View } from '@tamagui/core';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SmartphoneCharging from 'lucide-react-native/icons/smartphone-charging';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
@@ -25,7 +25,7 @@ const FEATURES = [
   { name: 'modes', icon: SlidersHorizontal },
   { name: 'range', icon: BatteryFull },
   { name: 'speed', icon: Gauge },
-  { name: 'helmets', icon: UsersRound },
+  { name: 'helmets', icon: HardHat },
   { name: 'grips', icon: Flame },
   { name: 'phoneHolder', icon: SmartphoneCharging },
   { name: 'reverse', icon: Undo2 },

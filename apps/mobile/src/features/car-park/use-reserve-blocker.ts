@@ -1,6 +1,5 @@
-import { findEligibilityRefusal, isCarParkOpen, type CarPark, type VerificationStatus } from '@garbi/shared';
+import { findEligibilityRefusal, type VerificationStatus } from '@garbi/shared';
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
 import IdCard from 'lucide-react-native/icons/id-card';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useAccount } from '../../api/me';
@@ -8,7 +7,6 @@ import { useServiceConfig } from '../../api/service-config';
 import { useI18n } from '../../i18n/use-i18n';
 import { useIsOnline } from '../../runtime/use-is-online';
 import type { InlineAlertProps } from '../../ui/InlineAlert';
-import { formatOpeningStatus } from './format-opening-status';
 
 const LICENCE_PROBLEMS = {
   licenceMissing: { actionName: 'addLicence', route: '/onboarding' },
@@ -37,19 +35,18 @@ function useLicenceProblem(now: Date): LicenceProblem | null {
 }
 
 /** Returns why Reserve is disabled, or `null`. Every other refusal comes from the API once the rider presses it. */
-export function useReserveBlocker(carPark: CarPark, now: Date): InlineAlertProps | null {
+export function useReserveBlocker(now: Date): InlineAlertProps | null {
   const { t } = useI18n();
   const isOnline = useIsOnline();
   const licenceProblem = useLicenceProblem(now);
   const categories = useServiceConfig().data?.acceptedLicenceCategories.join(', ') ?? '';
 
-  if (!isOnline)
+  if (!isOnline) {
     return { icon: WifiOff, title: t('map.notices.offline'), message: t('carPark.refusals.offline') };
-  if (licenceProblem) {
-    const { actionName, route } = LICENCE_PROBLEMS[licenceProblem];
-    const action = { label: t(`carPark.refusals.${actionName}`), onPress: () => router.push(route) };
-    return { icon: IdCard, message: t(`carPark.refusals.${licenceProblem}`, { categories }), action };
   }
-  if (isCarParkOpen(carPark, now)) return null;
-  return { icon: Clock, title: `${formatOpeningStatus(t, carPark.openingHours, now)}.` };
+  if (!licenceProblem) return null;
+
+  const { actionName, route } = LICENCE_PROBLEMS[licenceProblem];
+  const action = { label: t(`carPark.refusals.${actionName}`), onPress: () => router.push(route) };
+  return { icon: IdCard, message: t(`carPark.refusals.${licenceProblem}`, { categories }), action };
 }

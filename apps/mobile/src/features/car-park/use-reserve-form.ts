@@ -1,7 +1,8 @@
 import type { Vehicle } from '@garbi/shared';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { hasErrorCode } from '../../api/errors';
+import { useRiderStatus } from '../../api/me';
 import { useReserveVehicle } from '../../api/reservations';
 
 export interface ReserveForm {
@@ -19,8 +20,16 @@ export function useReserveForm(vehicles: readonly Vehicle[], onReserved: () => v
   const mutation = useReserveVehicle();
   const [chosenVehicleId, setChosenVehicleId] = useState<string>();
   const selectedVehicle = vehicles.find(({ id }) => id === chosenVehicleId) ?? vehicles[0];
-  const isReserving = mutation.isPending || mutation.isSuccess;
+  // A request whose response was lost may have succeeded, which the reloaded status then shows.
+  const reservedVehicleId = useRiderStatus().data?.reservation?.vehicleId;
+  const hasReserved = mutation.isSuccess || (mutation.isError && mutation.variables === reservedVehicleId);
+  const isReserving = mutation.isPending || hasReserved;
   const isChoiceMissing = chosenVehicleId !== undefined && chosenVehicleId !== selectedVehicle?.id;
+
+  const handleReserved = useEffectEvent(onReserved);
+  useEffect(() => {
+    if (hasReserved) handleReserved();
+  }, [hasReserved]);
 
   function selectVehicle(vehicleId: string): void {
     if (isReserving) return;
@@ -37,7 +46,7 @@ export function useReserveForm(vehicles: readonly Vehicle[], onReserved: () => v
   function reserveSelectedVehicle(): void {
     if (!selectedVehicle) return;
     setChosenVehicleId(selectedVehicle.id);
-    mutation.mutate(selectedVehicle.id, { onSuccess: onReserved, onError: handleRefusal });
+    mutation.mutate(selectedVehicle.id, { onError: handleRefusal });
   }
 
   return {

@@ -4,11 +4,12 @@ import { useI18n } from '../../i18n/use-i18n';
 import { InlineAlert, type InlineAlertProps } from '../../ui/InlineAlert';
 import { SheetFrame } from '../../ui/SheetFrame';
 import { Text } from '../../ui/Text';
+import { TAB_BAR_HEIGHT, useBottomInset } from '../../ui/use-bottom-inset';
 import { useMapLayout } from '../../ui/use-map-layout';
 import { CarParkList, type CarParkListProps } from './CarParkList';
 import type { ListMode, ListModeState } from './use-list-mode';
 
-const HALF_HEIGHT_RATIO = 0.56;
+const HALF_HEIGHT_RATIO = 0.62;
 const MODES_BY_SNAP_INDEX: readonly ListMode[] = ['half', 'full'];
 
 interface CarParkListSheetProps extends CarParkListProps, ListModeState {
@@ -19,6 +20,7 @@ interface CarParkListSheetProps extends CarParkListProps, ListModeState {
 export function CarParkListSheet(props: CarParkListSheetProps): ReactNode {
   const { listMode, setListMode, notice, onHeightChange, ...listProps } = props;
   const { t } = useI18n();
+  const maskHeight = useBottomInset() + TAB_BAR_HEIGHT / 2;
   const fullHeight = useMapLayout().maxSheetHeight;
   const halfHeight = Math.round(fullHeight * HALF_HEIGHT_RATIO);
   const snapPoints = useMemo(() => [halfHeight, fullHeight], [halfHeight, fullHeight]);
@@ -32,19 +34,30 @@ export function CarParkListSheet(props: CarParkListSheetProps): ReactNode {
   }
 
   return (
-    <SheetFrame
-      snapPoints={snapPoints}
-      snapIndex={MODES_BY_SNAP_INDEX.indexOf(listMode)}
-      onSnap={handleSnap}
-      onClose={setListMode && (() => setListMode('hidden'))}
-    >
-      <View gap="$md" paddingHorizontal="$lg" paddingBottom="$md">
-        <Text role="heading" aria-level={1} variant="heading">
-          {t('map.list.title')}
-        </Text>
-        {notice && <InlineAlert tone="warning" {...notice} />}
-      </View>
-      <CarParkList {...listProps} />
-    </SheetFrame>
+    <>
+      <SheetFrame
+        snapPoints={snapPoints}
+        snapIndex={MODES_BY_SNAP_INDEX.indexOf(listMode)}
+        onSnap={handleSnap}
+        onClose={setListMode && (() => setListMode('hidden'))}
+      >
+        <View gap="$md" paddingHorizontal="$lg" paddingBottom="$md">
+          <Text role="heading" aria-level={1} variant="heading">
+            {t('map.list.title')}
+          </Text>
+          {notice && <InlineAlert tone="warning" {...notice} />}
+        </View>
+        <CarParkList {...listProps} />
+      </SheetFrame>
+      {/* Hides the rows that would show below the floating tab bar. */}
+      <View
+        position="absolute"
+        left={0}
+        right={0}
+        bottom={0}
+        height={maskHeight}
+        backgroundColor="$background"
+      />
+    </>
   );
 }

@@ -3,8 +3,11 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { useLocationPermission } from '../../runtime/use-permission';
-import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { IconPanel } from '../../ui/IconPanel';
+import { ModalSheet } from '../../ui/ModalSheet';
+import { Text } from '../../ui/Text';
 import { useLocationRemedy } from './use-location-remedy';
 import { canReadPosition } from './use-rider-position';
 
@@ -15,34 +18,40 @@ export function LocateButton({ onLocate }: { onLocate: () => void }): ReactNode 
   const remedy = useLocationRemedy('findCarParks');
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const isRefused = status === 'denied' || status === 'blocked' || status === 'services_off';
+  const icon = isRefused ? LocateOff : LocateFixed;
 
   function handlePress(): void {
     onLocate();
     setIsExplanationOpen(!canReadPosition(status));
   }
 
-  function handleConfirm(): void {
+  function closeExplanation(): void {
     setIsExplanationOpen(false);
+  }
+
+  function handleConfirm(): void {
+    closeExplanation();
     remedy?.action.onPress();
   }
 
   return (
     <>
-      <IconButton
-        variant="floating"
-        icon={isRefused ? LocateOff : LocateFixed}
-        label={t('map.locate')}
-        onPress={handlePress}
-      />
+      <IconButton variant="floating" icon={icon} label={t('map.locate')} onPress={handlePress} />
       {remedy && (
-        <ConfirmationSheet
+        <ModalSheet
           isOpen={isExplanationOpen}
           title={remedy.title}
-          message={remedy.message}
-          confirmButton={{ label: remedy.action.label, onPress: handleConfirm }}
-          cancelLabel={t('map.location.notNow')}
-          onCancel={() => setIsExplanationOpen(false)}
-        />
+          onClose={closeExplanation}
+          footer={
+            <>
+              <Button label={remedy.action.label} onPress={handleConfirm} />
+              <Button variant="text" label={t('map.location.notNow')} onPress={closeExplanation} />
+            </>
+          }
+        >
+          <IconPanel icon={icon} tone={isRefused ? 'warning' : 'primary'} height={180} />
+          <Text color="$textSecondary">{remedy.message}</Text>
+        </ModalSheet>
       )}
     </>
   );

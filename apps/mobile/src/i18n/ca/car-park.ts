@@ -15,6 +15,7 @@ export const carPark: typeof english = {
     closed: 'Tancat fins a les %{openingTime}',
   },
   closingSoon: { title: 'Tanca a les %{closingTime}.', message: 'Recull la moto abans d’aquesta hora.' },
+  closed: { title: 'Tancat fins a les %{openingTime}.', message: 'Hi podràs reservar quan obri.' },
   empty: { title: 'Ara no hi ha motos aquí.', message: 'Apareixeran tan bon punt estiguin a punt.' },
   nearestAlternative: 'El més proper amb motos',
   reserve: 'Reserva',

@@ -15,7 +15,7 @@ export const search: typeof english = {
   },
   offline: 'Cal connexió per cercar. Els llocs recents continuen disponibles.',
   categories: {
-    car_park: 'Aparcament Garbí',
+    car_park: 'Aparcament',
     neighbourhood: 'Barri',
     town: 'Municipi',
     station: 'Estació',

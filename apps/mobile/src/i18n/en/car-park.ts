@@ -13,6 +13,7 @@ export const carPark = {
     closed: 'Closed until %{openingTime}',
   },
   closingSoon: { title: 'Closes at %{closingTime}.', message: 'Pick up your motorbike before then.' },
+  closed: { title: 'Closed until %{openingTime}.', message: 'You can reserve here once it opens.' },
   empty: { title: 'No motorbikes here right now.', message: 'They appear as soon as they’re ready to ride.' },
   nearestAlternative: 'Nearest with motorbikes',
   reserve: 'Reserve',

@@ -14,7 +14,7 @@ export const search = {
   },
   offline: 'Searching needs a connection. Recent places still work.',
   categories: {
-    car_park: 'Garbí car park',
+    car_park: 'Car park',
     neighbourhood: 'Neighbourhood',
     town: 'Town',
     station: 'Station',

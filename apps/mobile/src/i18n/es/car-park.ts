@@ -15,6 +15,7 @@ export const carPark: typeof english = {
     closed: 'Cerrado hasta las %{openingTime}',
   },
   closingSoon: { title: 'Cierra a las %{closingTime}.', message: 'Recoge la moto antes de esa hora.' },
+  closed: { title: 'Cerrado hasta las %{openingTime}.', message: 'Podrás reservar aquí cuando abra.' },
   empty: { title: 'Ahora no hay motos aquí.', message: 'Aparecerán en cuanto estén listas.' },
   nearestAlternative: 'El más cercano con motos',
   reserve: 'Reservar',

@@ -16,7 +16,7 @@ export const search: typeof english = {
   },
   offline: 'Necesitas conexión para buscar. Los lugares recientes siguen disponibles.',
   categories: {
-    car_park: 'Aparcamiento Garbí',
+    car_park: 'Aparcamiento',
     neighbourhood: 'Barrio',
     town: 'Municipio',
     station: 'Estación',
