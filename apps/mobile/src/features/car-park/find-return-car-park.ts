@@ -1,12 +1,11 @@
 import { isCarParkOpen, sortByDistance, type CarPark, type Position } from '@garbi/shared';
 
-/** Returns the nearest car park to `destination` that is open and has a free charger. */
+/** Returns the open car park nearest to `destination`, preferring one with a free charger. */
 export function findReturnCarPark(
   carParks: readonly CarPark[],
   destination: Position,
   now: Date,
 ): CarPark | undefined {
-  return sortByDistance(carParks, destination).find(
-    (carPark) => carPark.freeChargerCount > 0 && isCarParkOpen(carPark, now),
-  );
+  const openCarParks = sortByDistance(carParks, destination).filter((carPark) => isCarParkOpen(carPark, now));
+  return openCarParks.find(({ freeChargerCount }) => freeChargerCount > 0) ?? openCarParks[0];
 }

@@ -1,4 +1,4 @@
-import { RESERVATION_REMINDER_MINUTES, type Reservation } from '@garbi/shared';
+import { isWithinStartDistance, RESERVATION_REMINDER_MINUTES, type Reservation } from '@garbi/shared';
 import { View } from '@tamagui/core';
 import { subMinutes } from 'date-fns/subMinutes';
 import { useState, type ReactNode } from 'react';
@@ -22,6 +22,7 @@ export function ActiveReservation({ reservation }: { reservation: Reservation })
   const [sheetHeight, setSheetHeight] = useState(0);
   const riderPosition = useRiderPosition();
   const { data: route } = useWalkingRoute(riderPosition, carPark);
+  const hasArrived = riderPosition !== null && isWithinStartDistance(riderPosition, carPark);
   const isExpiringSoon = useServerTime((now) => now >= subMinutes(expiresAt, RESERVATION_REMINDER_MINUTES));
 
   return (
@@ -38,14 +39,14 @@ export function ActiveReservation({ reservation }: { reservation: Reservation })
         onHeightChange={setSheetHeight}
         footer={
           <>
-            <StartTripButton reservation={reservation} />
+            <StartTripButton reservation={reservation} hasArrived={hasArrived} />
             <CancelReservationButton reservation={reservation} />
           </>
         }
       >
         <Countdown reservation={reservation} isExpiringSoon={isExpiringSoon} />
         <VehicleCard vehicle={vehicle} caption={t('reservation.lookForPlate')} />
-        <WalkingDirections carPark={carPark} route={route} />
+        <WalkingDirections carPark={carPark} route={hasArrived ? undefined : route} />
         {!isExpiringSoon && <ReminderPermissionNote />}
       </MapSheet>
     </View>

@@ -19,7 +19,7 @@ export function StartCheckAlert({ result }: { result: StartCheckResult | undefin
   if (!isOnline)
     return <InlineAlert tone="warning" icon={WifiOff} message={t('reservation.start.offline')} />;
   if (status !== 'granted') return <LocationPermissionAlert />;
-  if (result?.outcome === 'no_position') {
+  if (result === 'no_position') {
     return (
       <InlineAlert
         tone="warning"
@@ -29,14 +29,13 @@ export function StartCheckAlert({ result }: { result: StartCheckResult | undefin
       />
     );
   }
-  if (result?.outcome !== 'too_far') return null;
+  if (result !== 'too_far') return null;
   return (
     <InlineAlert
       tone="warning"
       icon={Footprints}
       title={t('reservation.start.tooFarTitle')}
       message={t('reservation.start.tooFarMessage', {
-        distance: formatDistance(result.distanceMeters),
         maxDistance: formatDistance(MAX_START_DISTANCE_METERS),
       })}
     />

@@ -1,6 +1,6 @@
 import type { Reservation } from '@garbi/shared';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { useIsOnline } from '../../runtime/use-is-online';
 import { useLocationPermission } from '../../runtime/use-permission';
@@ -8,16 +8,28 @@ import { Button } from '../../ui/Button';
 import { StartCheckAlert } from './StartCheckAlert';
 import { useStartCheck, type StartCheckResult } from './use-start-check';
 
-function openPreRideIfPassed({ outcome }: StartCheckResult): void {
-  if (outcome === 'passed') router.push('/pre-ride');
+function openPreRideIfPassed(result: StartCheckResult): void {
+  if (result === 'passed') router.push('/pre-ride');
 }
 
-export function StartTripButton({ reservation }: { reservation: Reservation }): ReactNode {
+interface StartTripButtonProps {
+  reservation: Reservation;
+  hasArrived: boolean;
+}
+
+export function StartTripButton({ reservation, hasArrived }: StartTripButtonProps): ReactNode {
   const { t } = useI18n();
   const isOnline = useIsOnline();
   const { status } = useLocationPermission();
   const startCheck = useStartCheck(reservation);
   const needsSettings = status === 'blocked' || status === 'approximate' || status === 'services_off';
+
+  const clearOutdatedResult = useEffectEvent(() => {
+    if (startCheck.isSuccess) startCheck.reset();
+  });
+  useEffect(() => {
+    if (hasArrived) clearOutdatedResult();
+  }, [hasArrived]);
 
   return (
     <>

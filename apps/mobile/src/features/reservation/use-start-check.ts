@@ -1,16 +1,10 @@
-import {
-  calculateDistanceMeters,
-  isWithinStartDistance,
-  type Position,
-  type Reservation,
-} from '@garbi/shared';
+import { isWithinStartDistance, type Position, type Reservation } from '@garbi/shared';
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../../runtime/runtime-context';
 import { useLocationPermission } from '../../runtime/use-permission';
 import { locateRider } from './locate-rider';
 
-export type StartCheckResult =
-  { outcome: 'passed' | 'no_permission' | 'no_position' } | { outcome: 'too_far'; distanceMeters: number };
+export type StartCheckResult = 'passed' | 'no_permission' | 'no_position' | 'too_far';
 
 function getStartPositionKey(reservation: Reservation): string[] {
   return ['start-position', reservation.id];
@@ -28,15 +22,14 @@ export function useStartCheck(reservation: Reservation): UseMutationResult<Start
 
   async function checkPosition(): Promise<StartCheckResult> {
     const permission = status === 'granted' ? status : await requestPermission();
-    if (permission !== 'granted') return { outcome: 'no_permission' };
+    if (permission !== 'granted') return 'no_permission';
 
     const position = await locateRider(services.locationProvider);
-    if (!position) return { outcome: 'no_position' };
-    if (!isWithinStartDistance(position, reservation.carPark)) {
-      return { outcome: 'too_far', distanceMeters: calculateDistanceMeters(position, reservation.carPark) };
-    }
+    if (!position) return 'no_position';
+    if (!isWithinStartDistance(position, reservation.carPark)) return 'too_far';
+
     queryClient.setQueryData(getStartPositionKey(reservation), position);
-    return { outcome: 'passed' };
+    return 'passed';
   }
 
   return useMutation({ mutationFn: checkPosition });

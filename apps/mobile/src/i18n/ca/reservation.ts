@@ -28,7 +28,7 @@ export const reservation: typeof english = {
     locating: 'Et localitzem…',
     offline: 'No tens connexió. Busca cobertura per començar.',
     tooFarTitle: 'Acosta’t a l’aparcament.',
-    tooFarMessage: 'Ets a %{distance} i cal ser a menys de %{maxDistance}.',
+    tooFarMessage: 'Cal ser a menys de %{maxDistance}.',
     noPositionTitle: 'No et podem localitzar.',
     noPositionMessage: 'Ves cap a l’entrada i torna-ho a provar.',
   },

@@ -82,9 +82,9 @@ export const trip: typeof english = {
       third: 'Gira la clau 45° a l’esquerra',
     },
     returnKey: {
-      title: 'Deixa la clau',
-      accent: 'sota el seient',
-      description: 'La persona següent la necessita per obrir el bagul.',
+      title: 'Desa',
+      accent: 'la clau',
+      description: 'Es queda sota el seient, perquè la persona següent pugui obrir el bagul.',
       first: 'Treu la clau del bagul',
       second: 'Desa-la sota el seient amb el casc',
       third: 'Tanca bé el seient',

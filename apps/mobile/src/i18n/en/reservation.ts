@@ -26,7 +26,7 @@ export const reservation = {
     locating: 'Checking your location…',
     offline: 'You’re offline. Find a signal to start your trip.',
     tooFarTitle: 'Move closer to the car park.',
-    tooFarMessage: 'You’re %{distance} away, and you can start within %{maxDistance}.',
+    tooFarMessage: 'You can start within %{maxDistance} of it.',
     noPositionTitle: 'We can’t find your location.',
     noPositionMessage: 'Go towards the car park entrance and try again.',
   },

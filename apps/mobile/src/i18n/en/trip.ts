@@ -79,9 +79,9 @@ export const trip = {
       third: 'Turn the key 45° to the left',
     },
     returnKey: {
-      title: 'Leave the key',
-      accent: 'under the seat',
-      description: 'The next rider needs it to open the top case.',
+      title: 'Put back',
+      accent: 'the key',
+      description: 'It stays under the seat, so that the next rider can open the top case.',
       first: 'Take the key out of the top case',
       second: 'Put it under the seat with your helmet',
       third: 'Press the seat shut',

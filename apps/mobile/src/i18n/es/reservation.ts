@@ -28,7 +28,7 @@ export const reservation: typeof english = {
     locating: 'Comprobando tu ubicación…',
     offline: 'No tienes conexión. Busca cobertura para empezar el viaje.',
     tooFarTitle: 'Acércate al aparcamiento.',
-    tooFarMessage: 'Estás a %{distance} y puedes empezar a menos de %{maxDistance}.',
+    tooFarMessage: 'Puedes empezar a menos de %{maxDistance}.',
     noPositionTitle: 'No encontramos tu ubicación.',
     noPositionMessage: 'Ve hacia la entrada del aparcamiento y vuelve a intentarlo.',
   },

@@ -82,9 +82,9 @@ export const trip: typeof english = {
       third: 'Gira la llave 45° a la izquierda',
     },
     returnKey: {
-      title: 'Deja la llave',
-      accent: 'bajo el asiento',
-      description: 'La siguiente persona la necesita para abrir el baúl.',
+      title: 'Guarda',
+      accent: 'la llave',
+      description: 'Se queda bajo el asiento, para que la siguiente persona pueda abrir el baúl.',
       first: 'Saca la llave del baúl',
       second: 'Guárdala bajo el asiento con tu casco',
       third: 'Cierra bien el asiento',

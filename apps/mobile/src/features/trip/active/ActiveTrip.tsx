@@ -13,6 +13,7 @@ import { StatusBadge } from '../../../ui/StatusBadge';
 import { CarParkMap } from '../../map/CarParkMap';
 import { useRiderPosition } from '../../map/use-rider-position';
 import { RentalMapControls } from '../../reservation/RentalMapControls';
+import { useDestination } from '../../search/use-destination';
 import { ReturnCarParkCard } from './ReturnCarParkCard';
 import { TripAlerts } from './TripAlerts';
 import { TripChips } from './TripChips';
@@ -25,6 +26,7 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactNode {
   const { t } = useI18n();
   const [sheetHeight, setSheetHeight] = useState(0);
   const ridingZone = useServiceConfig().data?.ridingZone;
+  const { destination } = useDestination();
   const position = useRiderPosition() ?? trip.vehiclePosition ?? trip.startCarPark;
   const choice = useReturnCarPark(trip, position);
   // Android rejects the deactivation once its activity is destroyed.
@@ -43,6 +45,7 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactNode {
         pinContent="chargers"
         selectedCarParkId={choice.returnCarPark?.id}
         onSelectCarPark={choice.selectCarPark}
+        destination={destination}
         riderPosition={position}
         ridingZone={ridingZone}
       />

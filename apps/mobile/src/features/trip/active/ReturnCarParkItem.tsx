@@ -1,6 +1,7 @@
 import { calculateDistanceMeters, isCarParkOpen, type CarPark, type Position } from '@garbi/shared';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
+import { joinDetails } from '../../../i18n/join-details';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useCurrentMinute } from '../../../runtime/use-current-minute';
 import { ListItem } from '../../../ui/ListItem';
@@ -27,7 +28,7 @@ export function ReturnCarParkItem({ carPark, position, onPress }: ReturnCarParkI
       icon={isCompact ? undefined : SquareParking}
       iconTone={isOpen && carPark.freeChargerCount > 0 ? 'primary' : 'neutral'}
       title={carPark.name}
-      subtitle={`${formatDistance(calculateDistanceMeters(position, carPark))} · ${availability}`}
+      subtitle={joinDetails(formatDistance(calculateDistanceMeters(position, carPark)), availability)}
       onPress={onPress}
     />
   );

@@ -2,9 +2,9 @@ import type { CarPark, Position, Trip } from '@garbi/shared';
 import { useState } from 'react';
 import { useCarParks } from '../../../api/car-parks';
 import { useCurrentMinute } from '../../../runtime/use-current-minute';
+import { findReturnCarPark } from '../../car-park/find-return-car-park';
 import { useDestination } from '../../search/use-destination';
 import { isBatteryLow } from './is-battery-low';
-import { suggestReturnCarPark } from './suggest-return-car-park';
 
 export interface ReturnCarParkChoice {
   carParks: CarPark[] | undefined;
@@ -23,7 +23,7 @@ export function useReturnCarPark(trip: Trip, position: Position): ReturnCarParkC
   return {
     carParks,
     returnCarPark:
-      carParks?.find(({ id }) => id === selectedId) ?? suggestReturnCarPark(carParks ?? [], target, now),
+      carParks?.find(({ id }) => id === selectedId) ?? findReturnCarPark(carParks ?? [], target, now),
     selectCarPark: ({ id }) => setSelectedId(id),
   };
 }

@@ -47,6 +47,11 @@ export function CannotFinishSheet({
     });
   }
 
+  const supportPhoneCard = supportPhone ? (
+    <Card>
+      <SupportPhoneItem phoneNumber={supportPhone} />
+    </Card>
+  ) : null;
   if (report.isSuccess) {
     return (
       <ModalSheet
@@ -56,11 +61,7 @@ export function CannotFinishSheet({
         footer={<Button label={t('common.done')} onPress={onClose} />}
       >
         <InlineAlert tone="primary" message={t('trip.cannotFinish.sentMessage', { time })} />
-        {supportPhone ? (
-          <Card>
-            <SupportPhoneItem phoneNumber={supportPhone} />
-          </Card>
-        ) : null}
+        {supportPhoneCard}
       </ModalSheet>
     );
   }
@@ -100,6 +101,7 @@ export function CannotFinishSheet({
           </RadioCard>
         ))}
       </View>
+      {supportPhoneCard}
     </ModalSheet>
   );
 }

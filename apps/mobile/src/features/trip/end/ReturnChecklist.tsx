@@ -6,9 +6,9 @@ import { hasErrorCode } from '../../../api/errors';
 import { useFinishTrip } from '../../../api/trips';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useIsOnline } from '../../../runtime/use-is-online';
+import { AdaptiveButton } from '../../../ui/AdaptiveButton';
 import { Button } from '../../../ui/Button';
 import { GroupedList } from '../../../ui/GroupedList';
-import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
@@ -54,7 +54,12 @@ export function ReturnChecklist({ trip }: { trip: Trip }): ReactNode {
   const header = (
     <ScreenHeader>
       <CompactTripMeter trip={trip} />
-      <IconButton icon={LifeBuoy} label={t('common.help')} onPress={() => router.push('/trip/help')} />
+      <AdaptiveButton
+        variant="neutral"
+        icon={LifeBuoy}
+        label={t('common.help')}
+        onPress={() => router.push('/trip/help')}
+      />
     </ScreenHeader>
   );
   const footer = (

@@ -23,12 +23,17 @@ export function ReturnStepItem({ step, currentStep, onSelect }: ReturnStepItemPr
   const state = getStepState(step, currentStep);
   const title = t(`trip.end.steps.${step}.title`);
   const hint = t(`trip.end.steps.${step}.hint`);
-  const isGuideLink = step === 'topCase' && state === 'current';
+  const isGuideLink = step === 'topCase';
+
+  function handlePress(): void {
+    onSelect();
+    if (isGuideLink) router.push('/trip/closing-guide');
+  }
 
   return (
     <Touchable
       label={`${title}. ${hint}`}
-      onPress={isGuideLink ? () => router.push('/trip/closing-guide') : onSelect}
+      onPress={handlePress}
       flexDirection="row"
       alignItems="center"
       gap="$md"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useServices } from '../../../runtime/runtime-context';
 import { ListItem } from '../../../ui/ListItem';
+import { formatPhoneNumber } from '../../../ui/masks/phone-mask';
 
 export function SupportPhoneItem({ phoneNumber }: { phoneNumber: string }): ReactNode {
   const { t } = useI18n();
@@ -12,7 +13,7 @@ export function SupportPhoneItem({ phoneNumber }: { phoneNumber: string }): Reac
       icon={Phone}
       iconTone="primary"
       title={t('trip.help.callSupport')}
-      subtitle={phoneNumber}
+      subtitle={formatPhoneNumber(phoneNumber)}
       onPress={() => void device.callPhoneNumber(phoneNumber)}
     />
   );

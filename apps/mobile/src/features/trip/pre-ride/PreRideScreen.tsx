@@ -39,5 +39,5 @@ export function PreRideScreen(): ReactNode {
   const failureCount = Math.max(trip.failedUnlockCount, unlock.failedRequestCount);
   if (failureCount < MAX_FAILED_UNLOCK_COUNT || unlock.isPending)
     return <UnlockAttempt trip={trip} unlock={unlock} />;
-  return <UnlockAlternatives trip={trip} onRetry={() => unlock.unlockTrip(trip)} />;
+  return <UnlockAlternatives trip={trip} unlock={unlock} />;
 }

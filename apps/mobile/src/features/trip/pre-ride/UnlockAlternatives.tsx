@@ -2,6 +2,7 @@ import type { Trip } from '@garbi/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useCarPark } from '../../../api/car-parks';
+import { NetworkError } from '../../../api/errors';
 import { useChangeVehicle } from '../../../api/reservations';
 import { useI18n } from '../../../i18n/use-i18n';
 import { navigateToMap } from '../../../navigation/navigate';
@@ -16,9 +17,10 @@ import { ScreenTitle } from '../../../ui/ScreenTitle';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { useCancellation } from '../../reservation/use-cancellation';
 import { VehicleCard } from '../../reservation/VehicleCard';
+import type { Unlock } from './use-unlock';
 
 /** After repeated failures, offers another motorbike of the same car park and a free cancellation. */
-export function UnlockAlternatives({ trip, onRetry }: { trip: Trip; onRetry: () => void }): ReactNode {
+export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unlock }): ReactNode {
   const { reservationId, startCarPark } = trip;
   const { t } = useI18n();
   const carParkQuery = useCarPark(startCarPark.id);
@@ -27,11 +29,12 @@ export function UnlockAlternatives({ trip, onRetry }: { trip: Trip; onRetry: () 
   const otherVehicle = carParkQuery.data?.vehicles.find(({ id }) => id !== trip.vehicleId);
   const description = t('trip.unlock.exhausted.message', { plate: trip.vehicle.plate });
   const carParkName = startCarPark.name;
+  const networkError = unlock.error instanceof NetworkError ? unlock.error : null;
   useAnnouncement(description);
 
   const footer = (
     <>
-      <RequestErrorAlert error={vehicleChange.error ?? cancellation.error} />
+      <RequestErrorAlert error={vehicleChange.error ?? cancellation.error ?? networkError} />
       {otherVehicle && (
         <Button
           label={t('trip.unlock.changeVehicle', { plate: otherVehicle.plate })}
@@ -49,7 +52,12 @@ export function UnlockAlternatives({ trip, onRetry }: { trip: Trip; onRetry: () 
   );
   const header = (
     <ScreenHeader onBack={navigateToMap}>
-      <Button variant="neutral" size="small" label={t('common.retry')} onPress={onRetry} />
+      <Button
+        variant="neutral"
+        size="small"
+        label={t('common.retry')}
+        onPress={() => unlock.unlockTrip(trip)}
+      />
     </ScreenHeader>
   );
   return (
