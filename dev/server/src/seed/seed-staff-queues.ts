@@ -13,6 +13,7 @@ import { MaintenanceService } from '@garbi/api/vehicles/maintenance.service';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { seedCollections } from '../bank/seed-collections';
 import type { DevServer } from '../create-dev-server';
 import type { SampleRiderIds } from './seed-riders';
 
@@ -58,7 +59,7 @@ async function seedMessages({ database, clock }: DevServer, riderIds: SampleRide
   ]);
 }
 
-/** Leaves a failed payment, an unanswered message, an open dispute, a refund due and a vehicle in maintenance. */
+/** Leaves a failed payment, a message, a dispute, a refund, a vehicle in maintenance and payments to collect. */
 export async function seedStaffQueues(server: DevServer, riderIds: SampleRiderIds): Promise<void> {
   const { app, database } = server;
   const admin = getSingleRow(
@@ -85,4 +86,6 @@ export async function seedStaffQueues(server: DevServer, riderIds: SampleRiderId
     await database.select().from(vehicles).where(eq(vehicles.plate, MAINTENANCE_PLATE)),
   );
   await app.get(MaintenanceService).startMaintenance(admin.id, vehicle.id);
+
+  await seedCollections(server, admin.id, riderIds.regulars);
 }

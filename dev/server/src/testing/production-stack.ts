@@ -64,9 +64,11 @@ export class ProductionStack {
 
     let log = '';
     const logReader = createInterface(child.stdout).on('line', (line) => (log += line));
-    await waitUntil('the API process to start', () =>
-      READY_MESSAGES.every((message) => log.includes(message)),
-    );
+    await waitUntil('the API process to start', () => {
+      if (child.exitCode !== null)
+        throw new Error(`The API process exited with code ${child.exitCode} while starting`);
+      return READY_MESSAGES.every((message) => log.includes(message));
+    });
     logReader.close();
     // Unread output would fill the pipe and block the process.
     child.stdout.resume();

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { RiderSessionsService } from '../../src/access/rider-sessions.service';
+import { createAnonymousClient, createRider } from '../support/clients';
+import { advanceClock } from '../support/clock';
+import { it } from '../support/fixtures';
+
+const PUBLIC_ROUTES = [
+  'GET /auth/open',
+  'GET /config',
+  'GET /email-logo.png',
+  'GET /gbfs/{feedName}.json',
+  'GET /health',
+  'GET /terms',
+  'POST /admin/auth/link',
+  'POST /admin/auth/verify',
+  'POST /auth/link',
+  'POST /auth/verify',
+];
+
+async function advanceDays(server, days: number) {
+  await advanceClock(server, { days });
+  server.app.get(RiderSessionsService).clearCache();
+}
+
+it('refuses an anonymous caller on every documented route that is not public', async ({ server }) => {
+  const { body: openApi } = await createAnonymousClient(server).get('/openapi.json');
+
+  const openRoutes = [];
+  for (const [path, operations] of Object.entries<object>(openApi.paths)) {
+    for (const method of Object.keys(operations).map((name) => name.toUpperCase())) {
+      const response = await fetch(server.url + path.replace(/\{\w+\}/g, randomUUID()), { method });
+      if (response.status !== 401) openRoutes.push(`${method} ${path}`);
+    }
+  }
+
+  expect(openRoutes.sort()).toEqual(PUBLIC_ROUTES);
+});
+
+it('ends a session that was not used for 180 days', async ({ server }) => {
+  const rider = await createRider(server);
+
+  await advanceDays(server, 181);
+
+  expect((await rider.get('/me')).status).toBe(401);
+});
+
+it('renews a session that is in use', async ({ server }) => {
+  const rider = await createRider(server);
+  await advanceDays(server, 100);
+  await rider.get('/me');
+
+  await advanceDays(server, 100);
+
+  expect((await rider.get('/me')).status).toBe(200);
+});
+
+it('answers development routes for loopback clients only', async ({ server }) => {
+  const response = await server.app.inject({ method: 'GET', url: '/dev/emails', remoteAddress: '192.0.2.1' });
+
+  expect(response.statusCode).toBe(403);
+});

@@ -1,0 +1,118 @@
+import { ProductionStack, stopProcess } from '@garbi/dev-server/testing/production-stack';
+import { waitUntil } from '@garbi/dev-server/testing/wait-until';
+import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import supertest from 'supertest';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
+import { carParks, staffMembers, users } from '../../src/database/schema';
+import { resolveResourcePath } from '../../src/resource-path';
+import {
+  approveLicence,
+  collectPayments,
+  connectVehicle,
+  rideVehicle,
+  signInFirstAdmin,
+  signMandate,
+  signUpRider,
+} from './production-steps';
+
+beforeAll(() => {
+  execSync('npm run build', { cwd: resolveResourcePath('.') });
+});
+
+async function createStack() {
+  const stack = await ProductionStack.create();
+  onTestFinished(() => stack.close());
+  return stack;
+}
+
+it('takes a rider from sign-up to a payment that a bank file confirms', async () => {
+  const stack = await createStack();
+  const { url } = await stack.startApiProcess();
+  const admin = await signInFirstAdmin(stack, url);
+  const unit = await connectVehicle(stack, admin);
+
+  const rider = await signUpRider(stack, url);
+  await approveLicence(admin);
+  await signMandate(rider);
+  const tripId = await rideVehicle(rider, unit);
+  await collectPayments(admin);
+
+  const trip = await rider.get(`/trips/${tripId}`);
+  expect(trip.body).toMatchObject({ state: 'completed', totalCents: 55, paymentState: 'confirmed' });
+});
+
+it('has no development route', async () => {
+  const { url } = await (await createStack()).startApiProcess();
+
+  const response = await supertest(url).post('/dev/riders');
+
+  expect(response.status).toBe(404);
+});
+
+it('starts with no sample data or test login', async () => {
+  const stack = await createStack();
+
+  await stack.startApiProcess();
+
+  const { database } = stack.temporaryDatabase;
+  expect(await Promise.all([users, staffMembers, carParks].map((table) => database.$count(table)))).toEqual([
+    0, 0, 0,
+  ]);
+});
+
+it('bundles no development module', () => {
+  const sourceMapNames = readdirSync(resolveResourcePath('dist')).filter((name) => name.endsWith('.map'));
+
+  const sources = sourceMapNames.flatMap(
+    (name) => JSON.parse(readFileSync(resolveResourcePath(`dist/${name}`), 'utf8')).sources,
+  );
+
+  expect(sources).toContain('../src/main.ts');
+  expect(sources.filter((source) => /\/(dev|test)\//.test(source))).toEqual([]);
+});
+
+it('migrates an empty database when three processes start at once', async () => {
+  const stack = await createStack();
+
+  const apiProcesses = await Promise.all([
+    stack.startApiProcess(),
+    stack.startApiProcess(),
+    stack.startApiProcess(),
+  ]);
+
+  const responses = await Promise.all(apiProcesses.map(({ url }) => supertest(url).get('/config')));
+  expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+});
+
+it('answers a running request before it exits on SIGTERM', async () => {
+  const stack = await createStack();
+  const { url, child } = await stack.startApiProcess();
+  const blockingClient = await stack.temporaryDatabase.database.$client.connect();
+  await blockingClient.query('begin; lock table settings');
+  const response = fetch(`${url}/config`);
+  await waitUntil(
+    'the blocked query',
+    async () =>
+      (
+        await blockingClient.query(
+          `select from pg_locks where relation = 'settings'::regclass and not granted`,
+        )
+      ).rowCount,
+  );
+
+  const stopping = stopProcess(child, 'SIGTERM');
+  await waitUntil('the listener to close', () =>
+    supertest(url)
+      .get('/health')
+      .then(
+        ({ ok }) => !ok,
+        () => true,
+      ),
+  );
+  blockingClient.release(true);
+  await stopping;
+
+  expect((await response).status).toBe(200);
+  expect(child.exitCode).toBe(0);
+});
