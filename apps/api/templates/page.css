@@ -8,9 +8,10 @@ body {
   color: var(--text);
   font:
     1rem/1.45 Inter,
-    system-ui,
     -apple-system,
+    'Segoe UI',
     Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: break-word;
 }
@@ -151,7 +152,6 @@ a {
 
 .field input::placeholder {
   color: var(--textSecondary);
-  opacity: 0.7;
 }
 
 .field .iban {
@@ -182,4 +182,40 @@ a {
 
 .footnote {
   text-align: center;
+}
+
+.notice {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 16px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+}
+
+.notice svg {
+  flex: none;
+  padding: 11px;
+  border-radius: 50%;
+  background: var(--primaryContainer);
+  fill: none;
+  stroke: var(--primaryText);
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 2;
+}
+
+:target {
+  scroll-margin-top: 16px;
+}
+
+@media (max-height: 700px) {
+  h1 {
+    font-size: 1.5rem;
+  }
+
+  .brand {
+    margin-bottom: 0;
+    padding: 12px 16px;
+  }
 }

@@ -12,6 +12,7 @@ import { Cipher } from '../crypto/cipher';
 import { Database } from '../database/database';
 import { getSingleRow } from '../database/query-results';
 import { bankFileEntries, bankFiles, collectionBatches, payments } from '../database/schema';
+import { writeInBatches } from '../database/write-in-batches';
 import { PaymentEventsService } from '../payments/payment-events.service';
 import { transitionPayments } from '../payments/payment-transitions';
 import { BankFilesService } from './bank-files.service';
@@ -19,13 +20,6 @@ import type { BankEntry } from './iso20022/bank-entry';
 import { parseBankFile } from './iso20022/parse-bank-file';
 import { isEndToEndId } from './iso20022/sepa-formats';
 import { matchBankEntries, type BatchedPayment, type EntryMatch } from './match-bank-entries';
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const CHUNK_SIZE = 1000;
-
-function* splitIntoChunks<T>(items: T[]): Generator<T[]> {
-  for (let index = 0; index < items.length; index += CHUNK_SIZE) yield items.slice(index, index + CHUNK_SIZE);
-}
 
 function isStateChange({ outcome }: EntryMatch): boolean {
   return outcome === 'confirmed' || outcome === 'failed';
@@ -118,12 +112,13 @@ export class BankFileImportService {
   private async applyConfirmations(matches: EntryMatch[]): Promise<EntryMatch[]> {
     const matchesByPaymentId = new Map(matches.map((match) => [match.paymentId, match]));
     const confirmedIds: string[] = [];
-    for (const paymentIds of splitIntoChunks(matches.flatMap(({ paymentId }) => paymentId ?? []))) {
+    const paymentIds = matches.flatMap(({ paymentId }) => paymentId ?? []);
+    await writeInBatches(paymentIds, async (chunk) => {
       const changedIds = await this.database.transaction((transaction) =>
-        transitionPayments(transaction, paymentIds, { state: 'confirmed', changedAt: this.clock.getNow() }),
+        transitionPayments(transaction, chunk, { state: 'confirmed', changedAt: this.clock.getNow() }),
       );
       confirmedIds.push(...changedIds);
-    }
+    });
     return confirmedIds.flatMap((paymentId) => matchesByPaymentId.get(paymentId) ?? []);
   }
 
@@ -150,7 +145,7 @@ export class BankFileImportService {
         await transaction.insert(bankFiles).values(file).returning({ id: bankFiles.id }),
       );
       const rows = sortedReport.map((match, index) => ({ ...match, bankFileId: id, entryNumber: index + 1 }));
-      for (const chunk of splitIntoChunks(rows)) await transaction.insert(bankFileEntries).values(chunk);
+      await writeInBatches(rows, (chunk) => transaction.insert(bankFileEntries).values(chunk));
       await recordAuditEntry(transaction, {
         staffId,
         action: 'bank_file_imported',

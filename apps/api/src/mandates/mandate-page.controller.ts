@@ -15,7 +15,7 @@ import {
 import { MANDATE_FORM_PATH } from './mandates.service';
 
 const CONTENT_POLICY =
-  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'";
+  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:; form-action 'self'; base-uri 'none'";
 
 /** The token in the URL authenticates these pages, because a web view has no bearer token. */
 @Public()

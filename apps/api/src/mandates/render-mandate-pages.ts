@@ -17,7 +17,7 @@ interface MandateForm {
 }
 
 const renderFormContent = loadTemplate<object>('mandate-form');
-const renderNoticeContent = loadTemplate<{ lead: string }>('mandate-notice');
+const renderNoticeContent = loadTemplate<{ lead: string; isSigned: boolean }>('mandate-notice');
 
 export function renderMandateForm({ language, outstandingCents, errors, ...form }: MandateForm): string {
   const texts = MANDATE_PAGE_TEXTS[language];
@@ -34,5 +34,9 @@ export function renderMandateForm({ language, outstandingCents, errors, ...form 
 
 export function renderMandateNotice(language: Language, notice: 'signed' | 'expired'): string {
   const { title, lead } = MANDATE_PAGE_TEXTS[language][notice];
-  return renderPage({ language, title, contentHtml: renderNoticeContent({ lead }) });
+  return renderPage({
+    language,
+    title,
+    contentHtml: renderNoticeContent({ lead, isSigned: notice === 'signed' }),
+  });
 }

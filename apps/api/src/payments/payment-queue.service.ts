@@ -48,7 +48,7 @@ export class PaymentQueueService implements OnModuleInit {
     }
   }
 
-  /** Resolves a payment that has no mandate because the mandate failed, or was replaced, as the trip ran. */
+  /** A payment has no mandate when the rider's mandate failed during the trip. */
   private reconcileRider(userId: string): Promise<void> {
     return this.database.transaction(async (transaction) => {
       await lockMandateOwner(transaction, userId);

@@ -10,7 +10,6 @@ export async function lockMandateOwner(transaction: Transaction, userId: string)
   await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
 }
 
-/** Holds a shared lock, so the mandate cannot fail or be replaced without seeing the caller's new payments. */
 export async function findActiveMandate(
   transaction: Transaction,
   userId: string,
@@ -18,8 +17,7 @@ export async function findActiveMandate(
   const [mandate] = await transaction
     .select()
     .from(mandates)
-    .where(and(eq(mandates.userId, userId), eq(mandates.state, 'active')))
-    .for('share');
+    .where(and(eq(mandates.userId, userId), eq(mandates.state, 'active')));
   return mandate ?? null;
 }
 

@@ -17,7 +17,7 @@ import { setTripPaymentState } from './trip-payment-state';
 const startCarParks = alias(carParks, 'start_car_parks');
 const endCarParks = alias(carParks, 'end_car_parks');
 
-/** Each method expects `transaction` to have locked the trip and stored its new total. */
+/** Each method expects `transaction` to have locked the rider and the trip, and to have stored the new total. */
 @Injectable()
 export class TripChargesService {
   constructor(

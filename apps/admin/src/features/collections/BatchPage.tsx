@@ -39,7 +39,7 @@ export function BatchPage(): ReactNode {
       >
         Download file
       </Button>
-      {!batch.sentAt && (
+      {!batch.sentAt && countSubmittedPayments(batch) > 0 && (
         <DialogButton
           variant="primary"
           icon={Send}

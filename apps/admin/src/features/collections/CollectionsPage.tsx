@@ -1,7 +1,7 @@
 'use client';
 
 import { collectionsSummarySchema, type PaymentTotals } from '@garbi/shared/admin/collections';
-import { Hourglass, Plus, Scale, Wallet } from 'lucide-react';
+import { Hourglass, Scale, Wallet } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { POLL_INTERVAL_MS, useApiQuery } from '../../api/use-api-query';
 import { formatCount, formatEuros } from '../../formatting';
@@ -45,7 +45,6 @@ export function CollectionsPage(): ReactNode {
       actions={
         <DialogButton
           variant="primary"
-          icon={Plus}
           disabled={ready.paymentCount === 0}
           renderDialog={(onClose) => <CreateBatchDialog totals={ready} onClose={onClose} />}
         >
