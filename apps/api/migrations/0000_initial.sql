@@ -360,8 +360,11 @@ CREATE INDEX "trips_user_id_start_at_id_index" ON "trips" USING btree ("user_id"
 CREATE INDEX "trips_vehicle_id_start_at_index" ON "trips" USING btree ("vehicle_id","start_at");--> statement-breakpoint
 CREATE INDEX "trips_created_at_id_index" ON "trips" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "trips_end_at_id_index" ON "trips" USING btree ("end_at","id");--> statement-breakpoint
+CREATE INDEX "trips_state_created_at_id_index" ON "trips" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "trips_failed_payment_index" ON "trips" USING btree ("created_at","id") WHERE payment_state = 'failed';--> statement-breakpoint
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "support_messages_user_id_created_at_index" ON "support_messages" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "support_messages_created_at_id_index" ON "support_messages" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "support_messages_trip_id_index" ON "support_messages" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "support_messages_replied_at_index" ON "support_messages" USING btree ("replied_at");--> statement-breakpoint
 CREATE INDEX "support_messages_unanswered_index" ON "support_messages" USING btree ("created_at") WHERE replied_at is null;--> statement-breakpoint

@@ -94,6 +94,10 @@ export const trips = pgTable(
     index().on(table.vehicleId, table.startAt),
     index().on(table.createdAt, table.id),
     index().on(table.endAt, table.id),
+    index().on(table.state, table.createdAt, table.id),
+    index('trips_failed_payment_index')
+      .on(table.createdAt, table.id)
+      .where(sql`payment_state = 'failed'`),
     check(
       'trips_total_matches_rates',
       sql`total_cents = minutes * (per_minute_cents + insurance_cents_per_minute)`,
