@@ -36,8 +36,8 @@ export class ApiClient {
     }
   }
 
-  buildUrl(path: string, params?: object): string {
-    return this.httpClient.getUri({ url: path, params });
+  buildUrl(path: string): string {
+    return this.httpClient.getUri({ url: path });
   }
 }
 

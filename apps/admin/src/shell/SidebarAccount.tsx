@@ -15,7 +15,11 @@ export function SidebarAccount(): ReactNode {
   const showToast = useShowToast();
   const signOut = useMutation({
     mutationFn: () => apiClient.sendRequest(emptyResponseSchema, { method: 'DELETE', url: '/admin/session' }),
-    onSuccess: redirectToSignIn,
+    onSuccess: () => {
+      // Removes the reply drafts.
+      sessionStorage.clear();
+      redirectToSignIn();
+    },
     onError: (error) => showToast(describeError(error)),
   });
 

@@ -9,11 +9,11 @@ const MAX_EXCESS_CENTS = 1_000_000;
 
 const rateSchema = centsSchema.max(MAX_RATE_CENTS, 'Enter at most €5.00 a minute');
 
-function allowEmpty(schema: z.ZodType<string, string>, message: string): z.ZodType<string, string> {
+function allowEmpty(schema: z.ZodType<string, string>): z.ZodType<string, string> {
   return z
     .string()
     .trim()
-    .pipe(z.union([z.literal(''), schema], message));
+    .pipe(z.union([z.literal(''), schema]));
 }
 
 export const operatorSettingsSchema = z.object({
@@ -41,11 +41,11 @@ export const updateSettingsRequestSchema = z.object({
     .array(licenceCategorySchema)
     .min(1, 'Choose at least one category')
     .overwrite((categories) => LICENCE_CATEGORIES.filter((category) => categories.includes(category))),
-  supportPhone: allowEmpty(phoneSchema, 'Enter a phone number such as +34 931 23 45 67'),
+  supportPhone: allowEmpty(phoneSchema),
   operatorLegalName: createLineSchema(120),
   operatorTaxId: createLineSchema(20).toUpperCase(),
   operatorAddress: createLineSchema(200),
-  operatorEmail: allowEmpty(emailSchema, 'Enter an address such as name@example.com'),
+  operatorEmail: allowEmpty(emailSchema),
 });
 
 /** The settings that start empty, and that the terms, receipts and help screens need. */

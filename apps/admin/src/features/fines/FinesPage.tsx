@@ -8,6 +8,7 @@ import {
 import { Search } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
+import { addDateToHint } from '../../ui/add-date-to-hint';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Form } from '../../ui/Form';
@@ -42,7 +43,7 @@ export function FinesPage(): ReactNode {
             <TextField
               label="Date and time"
               type="datetime-local"
-              hint="Barcelona time"
+              hint={addDateToHint('Barcelona time', form.watch('localTime'))}
               {...form.registerField('localTime', fieldOptions)}
             />
           </Grid>

@@ -66,7 +66,7 @@ export function PlateMatches({ matches }: { matches: PlateMatch[] }): ReactNode 
               details={{
                 Motorbike: <LicencePlate plate={trip.plate} />,
                 Started: trip.startAt && formatDateTime(trip.startAt),
-                Ended: trip.endAt && formatDateTime(trip.endAt),
+                'Billed until': trip.endAt && formatDateTime(trip.endAt),
               }}
             />
           </Card>

@@ -6,6 +6,7 @@ import {
 import { Check, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
+import { addDateToHint } from '../../ui/add-date-to-hint';
 import { Alert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -46,7 +47,7 @@ export function DecisionForm({ licence }: { licence: LicenceDetail }): ReactNode
         <TextField
           label="Issue date"
           type="date"
-          hint={`Column 10 on the back, in row ${category}`}
+          hint={addDateToHint(`Column 10 of row ${category}`, form.watch('issueDate'))}
           {...form.registerField('issueDate')}
         />
         <RequestErrorAlert error={approveLicence.error} errorMessages={DECISION_ERROR_MESSAGES} />

@@ -1,6 +1,7 @@
 import type { LicenceSide } from '@garbi/shared';
 import { ImageOff, RotateCw, ZoomIn, ZoomOut } from 'lucide-react';
-import { useState, type PointerEvent, type ReactNode } from 'react';
+import { useRef, useState, type PointerEvent, type ReactNode } from 'react';
+import { flushSync } from 'react-dom';
 import { useApiClient } from '../../api/api-client';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -21,6 +22,17 @@ export function LicencePhoto({ licenceId, side }: { licenceId: string; side: Lic
   const [zoom, setZoom] = useState(1);
   const [rotationDegrees, setRotationDegrees] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
+  const viewportRef = useRef<HTMLDivElement>(null);
+
+  /** Keeps the same point of the photo in the centre of the viewport. */
+  function changeZoom(nextZoom: number): void {
+    const viewport = viewportRef.current;
+    if (!viewport) return;
+    const centerX = (viewport.scrollLeft + viewport.clientWidth / 2) * (nextZoom / zoom);
+    const centerY = (viewport.scrollTop + viewport.clientHeight / 2) * (nextZoom / zoom);
+    flushSync(() => setZoom(nextZoom));
+    viewport.scrollTo(centerX - viewport.clientWidth / 2, centerY - viewport.clientHeight / 2);
+  }
 
   if (hasFailed) {
     return (
@@ -43,14 +55,14 @@ export function LicencePhoto({ licenceId, side }: { licenceId: string; side: Lic
         size="small"
         icon={ZoomOut}
         aria-label={`Zoom out of the ${side}`}
-        onClick={() => setZoom(Math.max(1, zoom - 1))}
+        onClick={() => changeZoom(Math.max(1, zoom - 1))}
       />
       <output className={styles.zoom}>{zoom * 100}%</output>
       <Button
         size="small"
         icon={ZoomIn}
         aria-label={`Zoom in on the ${side}`}
-        onClick={() => setZoom(Math.min(MAX_ZOOM, zoom + 1))}
+        onClick={() => changeZoom(Math.min(MAX_ZOOM, zoom + 1))}
       />
       <Button
         size="small"
@@ -63,6 +75,7 @@ export function LicencePhoto({ licenceId, side }: { licenceId: string; side: Lic
   return (
     <Card title={TITLES[side]} actions={controls}>
       <div
+        ref={viewportRef}
         role="region"
         aria-label={`${TITLES[side]} photo`}
         tabIndex={0}

@@ -4,6 +4,7 @@ import { ButtonLink } from '../../ui/ButtonLink';
 import { Card } from '../../ui/Card';
 import { DetailList } from '../../ui/DetailList';
 import { QueryFallback } from '../../ui/QueryFallback';
+import { PhoneLink } from './PhoneLink';
 import { LANGUAGE_NAMES, MANDATE_BADGES, VERIFICATION_BADGES } from './rider-labels';
 import { RiderName } from './RiderName';
 import { useRider } from './use-rider';
@@ -26,7 +27,7 @@ export function RiderCard({ riderId }: { riderId: string }): ReactNode {
       {rider && !rider.deletedAt && (
         <DetailList
           details={{
-            Phone: rider.phone && <a href={`tel:${rider.phone}`}>{rider.phone}</a>,
+            Phone: rider.phone && <PhoneLink phone={rider.phone} />,
             Language: LANGUAGE_NAMES[rider.language],
             Licence: <Badge {...VERIFICATION_BADGES[rider.verification]} />,
             'Direct debit': <Badge {...MANDATE_BADGES[rider.mandateStatus]} />,

@@ -7,6 +7,7 @@ import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { DetailList } from '../../ui/DetailList';
 import { Grid } from '../../ui/Grid';
+import { PhoneLink } from './PhoneLink';
 import { LANGUAGE_NAMES, MANDATE_BADGES, REFUSAL_DESCRIPTIONS, VERIFICATION_BADGES } from './rider-labels';
 
 export function RiderProfile({ rider }: { rider: RiderDetail }): ReactNode {
@@ -24,7 +25,7 @@ export function RiderProfile({ rider }: { rider: RiderDetail }): ReactNode {
           <DetailList
             details={{
               Email: email,
-              Phone: phone && <a href={`tel:${phone}`}>{phone}</a>,
+              Phone: phone && <PhoneLink phone={phone} />,
               'Date of birth': birthDate && formatDay(birthDate),
               Language: LANGUAGE_NAMES[language],
             }}

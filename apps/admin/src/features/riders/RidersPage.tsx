@@ -1,5 +1,6 @@
 'use client';
 
+import { formatInternationalNumber } from '@garbi/shared/admin/phone-number';
 import { riderPageSchema, type RiderSummary } from '@garbi/shared/admin/riders';
 import { Users } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -27,7 +28,7 @@ const COLUMNS: Column<RiderSummary>[] = [
       </RowLink>
     ),
   },
-  { header: 'Phone', renderCell: ({ phone }) => phone ?? '—' },
+  { header: 'Phone', renderCell: ({ phone }) => (phone ? formatInternationalNumber(phone) : '—') },
   { header: 'Licence', renderCell: ({ verification }) => <Badge {...VERIFICATION_BADGES[verification]} /> },
   { header: 'Direct debit', renderCell: ({ mandateStatus }) => <Badge {...MANDATE_BADGES[mandateStatus]} /> },
   { header: 'Joined', align: 'end', isOptional: true, renderCell: ({ createdAt }) => formatDay(createdAt) },

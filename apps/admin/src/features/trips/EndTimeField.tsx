@@ -2,6 +2,7 @@ import { calculateBillableMinutes, calculateTripCost, type TripRates } from '@ga
 import { findEndTime, type EndTimeRange } from '@garbi/shared/admin/end-time';
 import type { ComponentProps, ReactNode } from 'react';
 import { formatEuros, formatMinutes } from '../../formatting';
+import { addDateToHint } from '../../ui/add-date-to-hint';
 import { Alert } from '../../ui/Alert';
 import { TextField } from '../../ui/TextField';
 
@@ -19,7 +20,7 @@ export function EndTimeField({ localTime, range, rates, ...fieldProps }: EndTime
 
   return (
     <>
-      <TextField type="datetime-local" hint="Barcelona time" {...fieldProps} />
+      <TextField type="datetime-local" hint={addDateToHint('Barcelona time', localTime)} {...fieldProps} />
       {minutes !== undefined && (
         <Alert tone="neutral">
           The rider pays <strong>{formatEuros(calculateTripCost(minutes, rates).totalCents)}</strong> for{' '}

@@ -22,7 +22,15 @@ export const TRIP_COLUMNS = {
   },
   rider: { header: 'Rider', renderCell: ({ rider }) => getRiderName(rider) },
   vehicle: { header: 'Motorbike', renderCell: ({ plate }) => <LicencePlate plate={plate} /> },
-  state: { header: 'Status', renderCell: ({ state }) => <Badge {...TRIP_STATE_BADGES[state]} /> },
+  state: {
+    header: 'Status',
+    renderCell: ({ state, paymentState }) =>
+      state === 'completed' && paymentState === 'failed' ? (
+        <Badge label="Unpaid" tone="error" />
+      ) : (
+        <Badge {...TRIP_STATE_BADGES[state]} />
+      ),
+  },
   duration: {
     header: 'Duration',
     align: 'end',

@@ -18,7 +18,7 @@ import { TripTable } from '../trips/TripTable';
 import { LastReport } from './LastReport';
 import { MaintenanceCard } from './MaintenanceCard';
 import { TelemetryCards } from './TelemetryCards';
-import { VEHICLE_STATE_BADGES } from './vehicle-labels';
+import { getVehicleBadge } from './vehicle-labels';
 import { VehicleDialog } from './VehicleDialog';
 
 const PARENT = { href: '/vehicles', label: 'Motorbikes' };
@@ -36,8 +36,8 @@ export function VehiclePage(): ReactNode {
     <Page
       title={vehicle.plate}
       parent={PARENT}
-      description={`Vehicle ${vehicle.id}`}
-      badge={<Badge {...VEHICLE_STATE_BADGES[vehicle.state]} />}
+      description={`Vehicle ID ${vehicle.id}`}
+      badge={<Badge {...getVehicleBadge(vehicle)} />}
       actions={
         isAdmin && (
           <DialogButton

@@ -22,7 +22,7 @@ import { SearchField } from '../../ui/SearchField';
 import type { Column } from '../../ui/Table';
 import { useSearchParam } from '../../ui/use-search-param';
 import { LastReport } from './LastReport';
-import { VEHICLE_STATE_BADGES } from './vehicle-labels';
+import { getVehicleBadge, VEHICLE_STATE_BADGES } from './vehicle-labels';
 import { VehicleDialog } from './VehicleDialog';
 
 const STATE_OPTIONS = [
@@ -39,7 +39,7 @@ const COLUMNS: Column<FleetVehicle>[] = [
       </RowLink>
     ),
   },
-  { header: 'Status', renderCell: ({ state }) => <Badge {...VEHICLE_STATE_BADGES[state]} /> },
+  { header: 'Status', renderCell: (vehicle) => <Badge {...getVehicleBadge(vehicle)} /> },
   { header: 'Car park', renderCell: ({ carParkName }) => carParkName ?? '—' },
   {
     header: 'Battery',
