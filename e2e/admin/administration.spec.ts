@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+import { test } from '../support/admin-test';
+
+test.use({ seed: 'none' });
+
+test('changes the rates that riders see', async ({ admin, server }) => {
+  await admin.openPath('/settings');
+
+  await admin.fillFields({ 'Rate per minute': '0,57 €', 'Full cover per minute': '.2' });
+  await admin.pressButton('Save settings');
+
+  await admin.expectText('Settings saved');
+  expect(await server.sendRequest('GET', '/config')).toMatchObject({
+    perMinuteCents: 57,
+    fullInsuranceCentsPerMinute: 20,
+  });
+});
+
+test('names the fault of each invalid setting', async ({ admin }) => {
+  await admin.openPath('/settings');
+
+  await admin.fillFields({ 'Rate per minute': '45', 'Full cover excess': '1.500', 'Support phone': '93' });
+  await admin.pressButton('Save settings');
+
+  await admin.expectText('Enter at most €5.00 a minute');
+  await admin.expectText('Enter an amount in euros');
+  await admin.checkState('settings-invalid', 'a phone number such as');
+});
+
+test('keeps the typed settings when saving fails', async ({ admin, page }) => {
+  await admin.openPath('/settings');
+  await admin.fillFields({ Insurer: 'Mestral' });
+  await page.route('**/admin/settings', (route) => route.abort());
+
+  await admin.pressButton('Save settings');
+
+  await admin.expectText('The server did not answer');
+  await expect(page.getByLabel('Insurer')).toHaveValue('Mestral');
+});
+
+test('adds a staff member with the keyboard alone', async ({ admin, page }) => {
+  await admin.openPath('/staff');
+  await admin.expectText('1 in total');
+
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('Pau Roca');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('pau@garbi.example');
+  await page.keyboard.press('Enter');
+
+  await expect(admin.getRow('Pau Roca')).toContainText('Support');
+  await expect(page.getByRole('main').getByRole('button', { name: 'Add staff member' })).toBeFocused();
+});
+
+test('explains why the last admin cannot be deactivated', async ({ admin, page }) => {
+  await admin.openPath('/staff');
+
+  await admin.pressButton('Edit Núria Vidal');
+  await page.getByLabel('Can sign in').uncheck();
+  await admin.pressButton('Save staff member');
+
+  await admin.checkState('staff-last-admin', 'This is the only active admin');
+});
