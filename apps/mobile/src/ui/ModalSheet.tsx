@@ -44,6 +44,7 @@ export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSh
           backgroundColor="$background"
         >
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             contentContainerStyle={{ gap: spacing.md, paddingHorizontal: spacing.lg }}
           >

@@ -29,6 +29,7 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + spacing.lg}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
         >
