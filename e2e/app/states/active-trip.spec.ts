@@ -3,7 +3,7 @@ import { test } from '../../support/app-test';
 
 const EIXAMPLE = { lat: 41.4005, lon: 2.1722 };
 const GRACIA = { lat: 41.404, lon: 2.158 };
-const MATARO = { lat: 41.54, lon: 2.44 };
+const BADALONA = { lat: 41.452, lon: 2.25 };
 
 test('shows the states of a trip in progress', async ({ app, server, t }) => {
   await sendStaffRequest(server, 'PUT', '/admin/settings', {
@@ -36,7 +36,7 @@ test('shows the states of a trip in progress', async ({ app, server, t }) => {
   await server.updateVehicle(vehicleId, { batteryPct: 14 });
   await app.checkState('trip-low-battery', t('trip.alerts.lowBattery.title'));
 
-  await server.updateVehicle(vehicleId, { ...MATARO, batteryPct: 58 });
+  await server.updateVehicle(vehicleId, { ...BADALONA, batteryPct: 58 });
   await app.checkState('trip-outside-zone', t('trip.alerts.outsideZone.title'));
 
   const { lat, lon } = await rider.getCarPark('Sagrada Família');
@@ -53,4 +53,16 @@ test('shows a suggested car park that closes soon', async ({ app, server, t }) =
   await app.openPath('/trip', rider);
 
   await app.checkState('trip-closing-soon', t('trip.alerts.closingSoon.message'));
+});
+
+test('shows a trip whose motorbike has not been unplugged', async ({ app, server, t }) => {
+  const rider = await server.createRider();
+  const { vehicleId } = await rider.reserveVehicle();
+  await server.updateVehicle(vehicleId, { isPluggedIn: true });
+  await app.openPath('/reservation', rider);
+  await app.pressButton(t('reservation.start.action'));
+  await app.pressButton(/0[.,]45/);
+  await app.pressButton(t('trip.guide.skip'));
+
+  await app.checkState('trip-never-unplugged', t('trip.alerts.neverUnplugged.message'));
 });

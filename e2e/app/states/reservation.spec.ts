@@ -4,7 +4,7 @@ import { test } from '../../support/app-test';
 
 test('shows a reservation from its start to its expiry', async ({ app, server, t }) => {
   const rider = await server.createRider();
-  await rider.reserveVehicle();
+  const { carPark } = await rider.reserveVehicle();
   await app.updatePhone({ manualPosition: DEFAULT_PHONE_POSITION });
   await app.openPath('/reservation', rider);
   await app.checkState('reservation-counting-down', t('reservation.compass.northEast'));
@@ -15,6 +15,10 @@ test('shows a reservation from its start to its expiry', async ({ app, server, t
   await app.pressButton(t('reservation.cancel.action'));
   await app.checkState('reservation-confirm-cancel', t('reservation.cancel.title'));
   await app.pressButton(t('reservation.cancel.keep'));
+
+  await app.updatePhone({ manualPosition: null });
+  await test.expect(app.page.getByText(t('reservation.start.tooFarTitle'))).toBeHidden();
+  await app.checkState('reservation-arrived', carPark.accessNotes);
 
   await app.updatePhone({ hasPositionFix: false });
   await app.pressButton(t('reservation.start.action'));

@@ -5,7 +5,7 @@ import { IconButton } from './IconButton';
 import { useIsCompact } from './theme/use-is-compact';
 
 interface AdaptiveButtonProps {
-  variant: 'neutral' | 'tonal';
+  variant: 'neutral' | 'tonal' | 'floating';
   icon: LucideIcon;
   label: string;
   onPress: () => void;

@@ -1,4 +1,5 @@
 import { DEFAULT_PHONE_POSITION } from '@garbi/dev-server/phone/phone-state';
+import { sendStaffRequest } from '@garbi/dev-server/testing/send-staff-request';
 import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import { router } from 'expo-router';
@@ -153,6 +154,19 @@ describe('finishing', () => {
     await renderApp(phone);
 
     expect(await screen.findByText(/We finished this trip for you/)).toBeOnTheScreen();
+  });
+
+  it('opens the summary when support ends the trip while the rider is on the map', async () => {
+    const { server, phone, trip } = await createRiderWithTrip();
+    await renderApp(phone);
+    await pressButton('Back to the map');
+
+    await sendStaffRequest(server, 'POST', `/admin/trips/${trip.id}/end`, {
+      endAt: trip.startAt,
+      carParkId: trip.startCarParkId,
+    });
+
+    expect(await screen.findByText('Trip complete')).toBeOnTheScreen();
   });
 
   it('goes back from the summary to the map', async () => {

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '../../i18n/use-i18n';
 import { navigateToMap } from '../../navigation/navigate';
-import { Button } from '../../ui/Button';
+import { AdaptiveButton } from '../../ui/AdaptiveButton';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 
@@ -29,9 +29,8 @@ export function RentalMapControls({ helpRoute }: { helpRoute: string }): ReactNo
         label={t('common.backToMap')}
         onPress={navigateToMap}
       />
-      <Button
+      <AdaptiveButton
         variant="floating"
-        size="small"
         icon={LifeBuoy}
         label={t('common.help')}
         onPress={() => router.push(helpRoute)}

@@ -5,13 +5,13 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
-import { joinDetails } from '../../i18n/join-details';
 import { useI18n, type I18n } from '../../i18n/use-i18n';
 import { useServices } from '../../runtime/runtime-context';
 import { AdaptiveButton } from '../../ui/AdaptiveButton';
 import { IconCircle } from '../../ui/IconCircle';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { getCompassPoint } from './get-compass-point';
 
 interface WalkingDirectionsProps {
@@ -25,7 +25,7 @@ function describeWalk(
   { carPark, route }: WalkingDirectionsProps,
 ): { title: string; subtitle: string } {
   const { name, address, accessNotes } = carPark;
-  if (!route) return { title: name, subtitle: joinDetails(address, accessNotes) };
+  if (!route) return { title: name, subtitle: `${address}\n${accessNotes}`.trim() };
 
   const direction = t(`reservation.compass.${getCompassPoint(route.bearingDegrees)}`);
   const minutes = Math.round(route.durationSeconds / secondsInMinute);
@@ -37,12 +37,13 @@ function describeWalk(
 
 export function WalkingDirections({ carPark, route }: WalkingDirectionsProps): ReactNode {
   const i18n = useI18n();
+  const isCompact = useIsCompact();
   const { device } = useServices();
   const { title, subtitle } = describeWalk(i18n, { carPark, route });
 
   return (
     <Row gap="$md">
-      <IconCircle icon={route ? Footprints : SquareParking} />
+      {!isCompact && <IconCircle icon={route ? Footprints : SquareParking} />}
       <View flex={1}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="$textSecondary">

@@ -1,11 +1,11 @@
 import type { trip as english } from '../en/trip';
 
 export const trip: typeof english = {
-  directionsTo: 'Com arribar a %{carParkName}',
+  directionsTo: 'Ves a %{carParkName}',
   unlock: {
     action: 'Desbloqueja i paga %{price}/min',
     pending: 'Desbloquejant…',
-    meterNote: 'El temps compta des del desbloqueig.',
+    meterNote: 'Pagues des del desbloqueig.',
     cancel: 'Cancel·la sense cost',
     changeVehicle: 'Canvia a la %{plate}',
     unlocking: {
@@ -103,7 +103,7 @@ export const trip: typeof english = {
   alerts: {
     outsideZone: {
       title: 'Has sortit de la zona d’ús.',
-      message: 'La moto continua funcionant. Torna-hi quan sigui segur.',
+      message: 'La moto no s’aturarà. Torna-hi quan puguis.',
     },
     lowBattery: {
       title: 'Bateria baixa.',
@@ -111,7 +111,7 @@ export const trip: typeof english = {
     },
     offline: {
       title: 'No tens connexió.',
-      message: 'El viatge continua. La bateria i els carregadors poden no estar al dia.',
+      message: 'Les dades poden no estar al dia.',
     },
     closingSoon: {
       title: '%{carParkName} tanca a les %{time}.',
@@ -130,8 +130,8 @@ export const trip: typeof english = {
     title: 'Ajuda',
     accent: 'en ruta',
     callEmergency: 'Truca al 112',
-    callSupport: 'Truca al suport de Garbí',
-    sendMessage: 'Envia’ns un missatge',
+    callSupport: 'Truca a suport',
+    sendMessage: 'Escriu-nos',
     aboutTrip: 'Sobre el viatge amb la %{plate}',
     insurance: 'La teva assegurança',
     accident: {
@@ -151,16 +151,16 @@ export const trip: typeof english = {
         hint: 'Atura’t al costat. No et cal tiquet.',
       },
       barrier: {
-        title: 'Espera que s’obri la barrera',
+        title: 'Espera’t a la barrera',
         hint: 'S’obre sola.',
       },
       bay: {
-        title: 'Aparca en una plaça Garbí',
+        title: 'Aparca a la plaça Garbí',
         hint: 'Posa el cavallet i apaga la moto.',
       },
       plugIn: {
-        title: 'Endolla-la al carregador més proper',
-        hint: 'El comptador s’atura quan l’endolles.',
+        title: 'Endolla la moto',
+        hint: 'Al carregador més proper. El comptador s’aturarà.',
       },
       topCase: {
         title: 'Tanca el bagul, clau sota el seient',

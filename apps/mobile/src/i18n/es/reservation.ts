@@ -52,7 +52,7 @@ export const reservation: typeof english = {
     },
     availableAt: 'Libre en %{carParkName}',
     noVehicles: 'Ahora no quedan más motos en %{carParkName}. En el mapa verás las más cercanas.',
-    reserveAgain: 'Volver a reservar la %{plate}',
+    reserveAgain: 'Reservar la %{plate}',
     reserveOther: 'Reservar la %{plate}',
     justTaken: 'Alguien acaba de reservar esa moto.',
   },

@@ -5,7 +5,7 @@ export const trip: typeof english = {
   unlock: {
     action: 'Desbloquear y pagar %{price}/min',
     pending: 'Desbloqueando…',
-    meterNote: 'El tiempo cuenta desde que se desbloquea la moto.',
+    meterNote: 'Pagas desde que se desbloquea la moto.',
     cancel: 'Cancelar gratis',
     changeVehicle: 'Cambiar a la %{plate}',
     unlocking: {
@@ -111,7 +111,7 @@ export const trip: typeof english = {
     },
     offline: {
       title: 'No tienes conexión.',
-      message: 'Tu viaje continúa. La batería y los cargadores pueden no estar al día.',
+      message: 'Tu viaje sigue, pero los datos pueden no estar al día.',
     },
     closingSoon: {
       title: '%{carParkName} cierra a las %{time}.',
@@ -151,7 +151,7 @@ export const trip: typeof english = {
         hint: 'Para a su lado. No necesitas tique.',
       },
       barrier: {
-        title: 'Espera a que se abra la barrera',
+        title: 'Espera ante la barrera',
         hint: 'Se abre sola.',
       },
       bay: {
@@ -159,8 +159,8 @@ export const trip: typeof english = {
         hint: 'Pon el caballete y apaga la moto.',
       },
       plugIn: {
-        title: 'Enchúfala al cargador más cercano',
-        hint: 'El contador se para al enchufarla.',
+        title: 'Enchúfala al cargador',
+        hint: 'Usa el más cercano. El contador se parará.',
       },
       topCase: {
         title: 'Cierra el baúl, llave bajo el asiento',

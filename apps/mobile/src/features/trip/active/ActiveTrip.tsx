@@ -61,7 +61,7 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactNode {
         <TripMeter trip={trip} />
         <TripAlerts trip={trip} />
         <TripChips trip={trip} />
-        <ReturnCarParkCard {...choice} position={position} />
+        {!trip.meterStoppedAt && <ReturnCarParkCard {...choice} position={position} />}
       </MapSheet>
     </View>
   );

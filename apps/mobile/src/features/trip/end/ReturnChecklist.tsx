@@ -8,19 +8,14 @@ import { useI18n } from '../../../i18n/use-i18n';
 import { useIsOnline } from '../../../runtime/use-is-online';
 import { AdaptiveButton } from '../../../ui/AdaptiveButton';
 import { Button } from '../../../ui/Button';
-import { GroupedList } from '../../../ui/GroupedList';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { ScreenTitle } from '../../../ui/ScreenTitle';
 import { CannotFinishSheet } from './CannotFinishSheet';
 import { CompactTripMeter } from './CompactTripMeter';
 import { FinishAlert } from './FinishAlert';
-import { RETURN_SCENES, RETURN_STEPS } from './return-steps';
-import { ReturnStepItem } from './ReturnStepItem';
+import { ReturnSteps } from './ReturnSteps';
 import { useFirstFinishAttempt } from './use-first-finish-attempt';
 import { useReturnStep } from './use-return-step';
-
-const SCENE_HEIGHT = 192;
 
 function getFinishStatus(trip: Trip, isPending: boolean): 'locking' | 'checking' | 'idle' {
   if (trip.state === 'ending') return 'locking';
@@ -35,7 +30,6 @@ export function ReturnChecklist({ trip }: { trip: Trip }): ReactNode {
   const { firstAttemptAt, recordAttempt } = useFirstFinishAttempt(trip.id);
   const [isReportOpen, setIsReportOpen] = useState(false);
   const finishStatus = getFinishStatus(trip, finish.isPending);
-  const Scene = RETURN_SCENES[currentStep];
 
   function finishTrip(): void {
     recordAttempt();
@@ -78,18 +72,7 @@ export function ReturnChecklist({ trip }: { trip: Trip }): ReactNode {
   );
   return (
     <Screen header={header} footer={footer}>
-      <Scene height={SCENE_HEIGHT} />
-      <ScreenTitle title={t('trip.end.title')} accent={t('trip.end.accent')} />
-      <GroupedList>
-        {RETURN_STEPS.map((step) => (
-          <ReturnStepItem
-            key={step}
-            step={step}
-            currentStep={currentStep}
-            onSelect={() => selectStep(step)}
-          />
-        ))}
-      </GroupedList>
+      <ReturnSteps currentStep={currentStep} onSelectStep={selectStep} />
       {firstAttemptAt ? (
         <CannotFinishSheet
           trip={trip}

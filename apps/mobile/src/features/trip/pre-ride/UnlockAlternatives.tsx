@@ -14,6 +14,7 @@ import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { useCancellation } from '../../reservation/use-cancellation';
 import { VehicleCard } from '../../reservation/VehicleCard';
@@ -23,6 +24,7 @@ import type { Unlock } from './use-unlock';
 export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unlock }): ReactNode {
   const { reservationId, startCarPark } = trip;
   const { t } = useI18n();
+  const isCompact = useIsCompact();
   const carParkQuery = useCarPark(startCarPark.id);
   const cancellation = useCancellation(reservationId);
   const vehicleChange = useChangeVehicle();
@@ -62,7 +64,7 @@ export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unloc
   );
   return (
     <Screen header={header} footer={footer}>
-      <IconPanel icon={Lock} tone="error" />
+      {!isCompact && <IconPanel icon={Lock} tone="error" />}
       <ScreenTitle
         title={t('trip.unlock.exhausted.title')}
         accent={t('trip.unlock.exhausted.accent')}

@@ -13,6 +13,7 @@ import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { RateBreakdown } from '../../insurance/RateBreakdown';
 import { useCancellation } from '../../reservation/use-cancellation';
@@ -27,6 +28,7 @@ function getUnlockStatus({ isPending, error }: Unlock): 'unlocking' | 'unanswere
 /** Shows the trip's own cover and rates, which are the ones billed. */
 export function UnlockAttempt({ trip, unlock }: { trip: Trip; unlock: Unlock }): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsCompact();
   const cancellation = useCancellation(trip.reservationId);
   const status = getUnlockStatus(unlock);
   const tone = unlock.isPending ? 'primary' : 'error';
@@ -51,7 +53,7 @@ export function UnlockAttempt({ trip, unlock }: { trip: Trip; unlock: Unlock }):
   );
   return (
     <Screen header={<ScreenHeader onBack={navigateToMap} />} footer={footer}>
-      <IconPanel icon={unlock.isPending ? LockOpen : Lock} tone={tone} />
+      {!isCompact && <IconPanel icon={unlock.isPending ? LockOpen : Lock} tone={tone} />}
       <ScreenTitle
         title={t(`trip.unlock.${status}.title`)}
         accent={t(`trip.unlock.${status}.accent`)}

@@ -7,6 +7,7 @@ import { useIsOnline } from '../../../runtime/use-is-online';
 import { Button } from '../../../ui/Button';
 import { InlineAlert } from '../../../ui/InlineAlert';
 import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import type { Unlock } from './use-unlock';
 
 /** The whole screen changes to explain these, so they need no alert. */
@@ -26,6 +27,7 @@ interface UnlockButtonProps {
 
 export function UnlockButton({ unlock, label, onPress }: UnlockButtonProps): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsCompact();
   const isOnline = useIsOnline();
   return (
     <>
@@ -34,7 +36,7 @@ export function UnlockButton({ unlock, label, onPress }: UnlockButtonProps): Rea
         <RequestErrorAlert error={unlock.error} />
       )}
       <Button
-        icon={LockOpen}
+        icon={isCompact ? undefined : LockOpen}
         label={unlock.isPending ? t('trip.unlock.pending') : label}
         isLoading={unlock.isPending}
         isDisabled={!isOnline}
