@@ -14,7 +14,6 @@ function listTripRows(email: TripReceiptEmail, language: Language): EmailRow[] {
     },
     { label: `${labels.return} · ${formatDate(email.endAt, 'time', language)}`, value: email.endCarParkName },
     { label: labels.motorbike, value: email.plate },
-    { label: labels.tripReference, value: email.tripId },
   ];
 }
 
@@ -23,7 +22,7 @@ function listCostRows(email: TripReceiptEmail, language: Language): EmailRow[] {
   const { ridingCents, insuranceCents, totalCents } = calculateTripCost(email.minutes, email);
 
   function createRateRow(name: string, centsPerMinute: number, amountCents: number): EmailRow {
-    const label = `${name} · ${email.minutes}\u00A0min × ${formatCents(centsPerMinute, language)}`;
+    const label = `${name} · ${email.minutes}\u00A0min\u00A0×\u00A0${formatCents(centsPerMinute, language)}`;
     return { label, value: formatCents(amountCents, language) };
   }
 
@@ -52,11 +51,12 @@ export function composeTripReceipt(
   language: Language,
   creditor: Creditor,
 ): EmailContent {
+  const { labels, describeReceipt } = EMAIL_TEXTS[language];
   const { totalCents } = calculateTripCost(email.minutes, email);
   const tripDate = formatDate(email.startAt, 'long', language);
-  const copy = EMAIL_TEXTS[language].describeReceipt(formatCents(totalCents, language), tripDate);
+  const copy = describeReceipt(formatCents(totalCents, language), tripDate);
   const paragraphs = [...copy.paragraphs, describePayment(totalCents, email.debit, language)];
   const tables = [listTripRows(email, language), listCostRows(email, language)];
   if (email.debit) tables.push(listMandateRows(email.debit, language, creditor));
-  return { ...copy, paragraphs, tables };
+  return { ...copy, paragraphs, tables, note: `${copy.note} ${labels.tripReference}: ${email.tripId}` };
 }

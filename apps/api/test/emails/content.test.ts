@@ -143,7 +143,7 @@ describe('layout', () => {
   it('refers to a logo that a mail client can embed', async ({ server }) => {
     const { html } = await deliverEmail(server, RECEIPT);
 
-    const { headers } = await fetch(/<img src="([^"]+)"/.exec(html)![1]!);
+    const { headers } = await fetch(/<img\s+src="([^"]+)"/.exec(html)![1]!);
 
     expect(headers.get('content-type')).toBe('image/png');
     expect(headers.get('cross-origin-resource-policy')).toBe('cross-origin');

@@ -23,7 +23,7 @@ it.for([
   [1, 1],
   [3, 4],
   [100, 60],
-] as const)('retries attempt %i after %i minutes', async ([attemptNumber, delayMinutes], { server }) => {
+] as const)('retries attempt %i after %i min', async ([attemptNumber, delayMinutes], { server }) => {
   await enqueueEmail(server, await createRider(server));
   await server.database.update(outboxEmails).set({ attemptCount: attemptNumber - 1 });
   server.inbox.isAvailable = false;

@@ -107,7 +107,7 @@ describe('rejection', () => {
     await rejectLicence();
     await runJobs(server);
 
-    expect(getLatestEmail(server, rider.user.email).text).toContain('no coinciden con los del carnet');
+    expect(getLatestEmail(server, rider.user.email).text).toContain('no coinciden con los del carné');
   });
 });
 

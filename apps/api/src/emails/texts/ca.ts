@@ -57,7 +57,7 @@ export const ca: EmailTexts = {
     title: 'No hem pogut',
     titleAccent: 'aprovar el teu carnet',
     paragraphs: [
-      'Obre Garbí per tornar-lo a enviar. Hem desat les teves dades, així que només trigaràs un minut.',
+      'Revisa’n el motiu i torna’l a enviar des de l’app. Hem desat les teves dades, així que només trigaràs un minut.',
     ],
     note: 'Si creus que ens hem equivocat, escriu-nos des d’Ajuda a l’app.',
   },

@@ -57,7 +57,9 @@ export const en: EmailTexts = {
     subject: 'We couldn’t approve your licence',
     title: 'We couldn’t',
     titleAccent: 'approve your licence',
-    paragraphs: ['Open Garbí to send it again. We’ve kept your details, so it only takes a minute.'],
+    paragraphs: [
+      'Check the reason below, then send it again from the app. We’ve kept your details, so it only takes a minute.',
+    ],
     note: 'If you think we’ve made a mistake, write to us from Help in the app.',
   },
   supportReply: {

@@ -29,11 +29,11 @@ export const es: EmailTexts = {
   insurances: { third_party: 'Seguro a terceros', full: 'Todo riesgo' },
   rejectionReasons: {
     photo_unreadable: 'Una foto está borrosa, demasiado oscura o tiene reflejos.',
-    photo_incomplete: 'En una foto no se ve el carnet entero.',
-    details_mismatch: 'Los datos que has escrito no coinciden con los del carnet.',
-    licence_expired: 'El carnet está caducado.',
-    licence_not_valid: 'El carnet no es válido para una moto de 125 cc en España.',
-    category_b_too_recent: `El carnet B solo permite llevar una moto de 125 cc cuando tiene ${CATEGORY_B_MINIMUM_YEARS} años de antigüedad.`,
+    photo_incomplete: 'En una foto no se ve el carné entero.',
+    details_mismatch: 'Los datos que has escrito no coinciden con los del carné.',
+    licence_expired: 'El carné está caducado.',
+    licence_not_valid: 'El carné no es válido para una moto de 125 cc en España.',
+    category_b_too_recent: `El carné B solo permite llevar una moto de 125 cc cuando tiene ${CATEGORY_B_MINIMUM_YEARS} años de antigüedad.`,
   },
   signInLink: {
     subject: 'Tu enlace para entrar en Garbí',
@@ -45,8 +45,8 @@ export const es: EmailTexts = {
     note: '¿No lo has pedido? Puedes ignorar este correo. No lo reenvíes: quien tenga el enlace puede entrar en tu cuenta.',
   },
   licenceApproved: {
-    subject: 'Tu carnet está aprobado',
-    title: 'Tu carnet está',
+    subject: 'Tu carné está aprobado',
+    title: 'Tu carné está',
     titleAccent: 'aprobado',
     paragraphs: [
       'Hemos revisado tus datos y todo está en orden. Abre Garbí para encontrar una moto cerca de ti.',
@@ -54,11 +54,11 @@ export const es: EmailTexts = {
     note: `Para reservar necesitas tener ${MINIMUM_AGE} años o más y una domiciliación activa, que puedes configurar en Perfil.`,
   },
   licenceRejected: {
-    subject: 'No hemos podido aprobar tu carnet',
+    subject: 'No hemos podido aprobar tu carné',
     title: 'No hemos podido',
-    titleAccent: 'aprobar tu carnet',
+    titleAccent: 'aprobar tu carné',
     paragraphs: [
-      'Abre Garbí para enviarlo de nuevo. Hemos guardado tus datos, así que solo tardarás un minuto.',
+      'Revisa el motivo y envíalo de nuevo desde la app. Hemos guardado tus datos, así que solo tardarás un minuto.',
     ],
     note: 'Si crees que nos hemos equivocado, escríbenos desde Ayuda en la app.',
   },
@@ -70,14 +70,14 @@ export const es: EmailTexts = {
     note: '¿Necesitas algo más? Vuelve a escribirnos desde Ayuda en la app, donde tienes todos tus mensajes.',
   },
   describeLicenceExpiry: (expiry) => ({
-    subject: `Tu carnet caduca el ${expiry}`,
-    title: 'Tu carnet',
+    subject: `Tu carné caduca el ${expiry}`,
+    title: 'Tu carné',
     titleAccent: 'caduca pronto',
     paragraphs: [
-      `El carnet que nos enviaste es válido hasta el ${expiry}. Después de ese día no podrás reservar.`,
+      `El carné que nos enviaste es válido hasta el ${expiry}. Después de ese día no podrás reservar.`,
       'Cuando lo renueves, sube el nuevo desde Perfil en la app.',
     ],
-    note: 'No podrás reservar mientras revisamos el carnet nuevo. Te escribiremos en cuanto esté aprobado.',
+    note: 'No podrás reservar mientras revisamos el carné nuevo. Te escribiremos en cuanto esté aprobado.',
   }),
   describeReceipt: (total, tripDate) => ({
     subject: `Tu recibo de Garbí: ${total}`,

@@ -68,5 +68,5 @@ export function createCatalanPrivacyNotice(facts: LegalFacts): LegalDocument {
       ],
     },
   ];
-  return { title: 'Avís de privacitat', sections };
+  return { title: 'Avís de privadesa', sections };
 }

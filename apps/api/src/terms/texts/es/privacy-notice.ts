@@ -20,7 +20,7 @@ export function createSpanishPrivacyNotice(facts: LegalFacts): LegalDocument {
       heading: 'Qué datos guardamos',
       paragraphs: [
         'Tu cuenta: correo, nombre, fecha de nacimiento, teléfono, idioma, tu aceptación de las condiciones y los mensajes que nos envías.',
-        'Tu carnet: clase, número, fechas de expedición y caducidad, y una foto de cada cara.',
+        'Tu carné: clase, número, fechas de expedición y caducidad, y una foto de cada cara.',
         'Tu domiciliación: titular de la cuenta, IBAN, y la hora, la dirección IP y el navegador de tu firma.',
         'Tus alquileres: moto, aparcamientos, horas, seguro, coste y pagos. Sin estos datos no podemos alquilarte una moto.',
       ],
@@ -36,7 +36,7 @@ export function createSpanishPrivacyNotice(facts: LegalFacts): LegalDocument {
       heading: 'Para qué los usamos',
       paragraphs: [
         'Para ejecutar nuestro contrato: darte acceso, comprobar que puedes conducir, gestionar y cobrar los viajes y responderte. Para cumplir obligaciones legales: contabilidad, impuestos e identificación de quien conducía ante las autoridades de tráfico. Por nuestro interés legítimo en proteger las motos y defendernos de reclamaciones.',
-        'Tu carnet lo revisa una persona. No elaboramos perfiles, no enviamos publicidad ni vendemos tus datos.',
+        'Tu carné lo revisa una persona. No elaboramos perfiles, no enviamos publicidad ni vendemos tus datos.',
       ],
     },
     {
@@ -49,15 +49,15 @@ export function createSpanishPrivacyNotice(facts: LegalFacts): LegalDocument {
     {
       heading: 'Cómo los protegemos',
       paragraphs: [
-        'Las fotos del carnet y los IBAN se guardan cifrados. Solo tú y nuestro equipo podéis ver tus fotos, y registramos cada vez que alguien del equipo abre una.',
+        'Las fotos del carné y los IBAN se guardan cifrados. Solo tú y nuestro equipo podéis ver tus fotos, y registramos cada vez que alguien del equipo abre una.',
       ],
     },
     {
       heading: 'Cuánto tiempo los guardamos',
       paragraphs: [
-        `Guardamos tus datos mientras tengas una cuenta. Las fotos nuevas del carnet sustituyen a las anteriores, y cada enlace de acceso se borra ${EXPIRED_LINK_HOURS} horas después de caducar.`,
+        `Guardamos tus datos mientras tengas una cuenta. Las fotos nuevas del carné sustituyen a las anteriores, y cada enlace de acceso se borra ${EXPIRED_LINK_HOURS} horas después de caducar.`,
         'Al eliminar tu cuenta se borran de inmediato tu perfil, tus fotos y tus mensajes. Los viajes y los pagos quedan en nuestra contabilidad, sin tu nombre.',
-        `Si has hecho algún viaje, conservamos tu nombre, tu número de carnet y tus órdenes de domiciliación, cifrados y bloqueados salvo para multas de tráfico y reclamaciones bancarias, hasta ${RESTRICTED_RECORD_YEARS} años después de tu último viaje. Los ficheros que enviamos al banco se conservan cifrados durante ${BANK_FILE_MONTHS} meses.`,
+        `Si has hecho algún viaje, conservamos tu nombre, tu número de carné y tus órdenes de domiciliación, cifrados y bloqueados salvo para multas de tráfico y reclamaciones bancarias, hasta ${RESTRICTED_RECORD_YEARS} años después de tu último viaje. Los ficheros que enviamos al banco se conservan cifrados durante ${BANK_FILE_MONTHS} meses.`,
       ],
     },
     {

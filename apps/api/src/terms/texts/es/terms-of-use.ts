@@ -17,7 +17,7 @@ export function createSpanishTerms(facts: LegalFacts): LegalDocument {
     {
       heading: 'Qué es Garbí',
       paragraphs: [
-        'Garbí alquila motos eléctricas por minutos en Barcelona. Recoges la moto en un aparcamiento colaborador y la devuelves en cualquiera de ellos. Estas condiciones son el contrato entre tú y la empresa que gestiona Garbí («nosotros»). Las aceptas al enviarnos tu carnet.',
+        'Garbí alquila motos eléctricas por minutos en Barcelona. Recoges la moto en un aparcamiento colaborador y la devuelves en cualquiera de ellos. Estas condiciones son el contrato entre tú y la empresa que gestiona Garbí («nosotros»). Las aceptas al enviarnos tu carné.',
         ...listDetails({
           Empresa: facts.operatorLegalName,
           NIF: facts.operatorTaxId,
@@ -30,8 +30,8 @@ export function createSpanishTerms(facts: LegalFacts): LegalDocument {
     {
       heading: 'Quién puede conducir',
       paragraphs: [
-        `Para reservar necesitas tener ${MINIMUM_AGE} años o más, una domiciliación activa y un carnet de conducir en vigor de la clase ${facts.licenceCategories} que hayamos aprobado. En España, el carnet B solo permite llevar una moto de 125 cc cuando tiene ${CATEGORY_B_MINIMUM_YEARS} años de antigüedad.`,
-        'Tu cuenta es personal: solo puedes conducir tú y no debes compartir los enlaces de acceso. Si cambias tu nombre, tu fecha de nacimiento o tu carnet, los revisamos de nuevo antes de que puedas reservar. No puedes conducir con el carnet suspendido o retirado.',
+        `Para reservar necesitas tener ${MINIMUM_AGE} años o más, una domiciliación activa y un carné de conducir en vigor de la clase ${facts.licenceCategories} que hayamos aprobado. En España, el carné B solo permite llevar una moto de 125 cc cuando tiene ${CATEGORY_B_MINIMUM_YEARS} años de antigüedad.`,
+        'Tu cuenta es personal: solo puedes conducir tú y no debes compartir los enlaces de acceso. Si cambias tu nombre, tu fecha de nacimiento o tu carné, los revisamos de nuevo antes de que puedas reservar. No puedes conducir con el carné suspendido o retirado.',
       ],
     },
     {
@@ -81,7 +81,7 @@ export function createSpanishTerms(facts: LegalFacts): LegalDocument {
       heading: 'Seguro y accidentes',
       paragraphs: [
         'El seguro a terceros cubre las lesiones y los daños que causes a otras personas. Si solo tienes esta cobertura, pagas los daños de la moto de los que seas responsable.',
-        `Con el seguro a todo riesgo, que eliges antes de cada viaje, pagas como máximo ${facts.fullCoverExcess} por esos daños. Este límite no se aplica a los daños intencionados, ni si conduces sin un carnet válido o bajo los efectos del alcohol o las drogas, ni si dejas conducir a otra persona.`,
+        `Con el seguro a todo riesgo, que eliges antes de cada viaje, pagas como máximo ${facts.fullCoverExcess} por esos daños. Este límite no se aplica a los daños intencionados, ni si conduces sin un carné válido o bajo los efectos del alcohol o las drogas, ni si dejas conducir a otra persona.`,
         'Si tienes un accidente, ponte a salvo y llama al 112 si hay heridos. Toma los datos de la otra parte y comunícanos cuanto antes cualquier accidente, robo o avería.',
         ...listDetails({ Aseguradora: facts.insurerName, Póliza: facts.insurancePolicyNumber }),
       ],
