@@ -1,9 +1,9 @@
 import type { Licence, SupportMessage, Trip, User } from '@garbi/shared';
 import { Injectable } from '@nestjs/common';
 import { eq, inArray } from 'drizzle-orm';
-import { lockUser } from '../access/lock-user';
 import { Clock } from '../adapters/clock';
 import { Database } from '../database/database';
+import { getSingleRow } from '../database/query-results';
 import {
   licenceApprovals,
   licences,
@@ -11,15 +11,15 @@ import {
   refunds,
   reservations,
   trips,
+  users,
   type PaymentRow,
   type ReservationRow,
-  type UserRow,
 } from '../database/schema';
 import { LicencePhotosService } from '../licences/licence-photos.service';
 import { MandateRecordsService, type MandateRecord } from '../mandates/mandate-records.service';
 import { SupportService } from '../support/support.service';
 import { TripQueriesService } from '../trips/trip-queries.service';
-import { toUser } from './to-user';
+import { UsersService } from './users.service';
 
 interface ExportedLicence extends Pick<Licence, 'category' | 'expiry' | 'submittedAt'> {
   frontPhotoBase64: string;
@@ -28,7 +28,8 @@ interface ExportedLicence extends Pick<Licence, 'category' | 'expiry' | 'submitt
 
 export interface DataExport {
   exportedAt: Date;
-  user: User & Pick<UserRow, 'termsVersion' | 'termsAcceptedAt'>;
+  user: User;
+  termsAcceptance: { version: string | null; acceptedAt: Date | null };
   licence: ExportedLicence | null;
   licenceApproval: typeof licenceApprovals.$inferSelect | null;
   mandates: MandateRecord[];
@@ -44,6 +45,7 @@ export class DataExportService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly usersService: UsersService,
     private readonly photos: LicencePhotosService,
     private readonly mandateRecords: MandateRecordsService,
     private readonly tripQueries: TripQueriesService,
@@ -53,7 +55,13 @@ export class DataExportService {
   /** Returns the data that is stored about the rider, decrypted. */
   async exportData(userId: string): Promise<DataExport> {
     const { database } = this;
-    const user = await database.transaction((transaction) => lockUser(transaction, userId));
+    const { user } = await this.usersService.getMe(userId);
+    const termsAcceptance = getSingleRow(
+      await database
+        .select({ version: users.termsVersion, acceptedAt: users.termsAcceptedAt })
+        .from(users)
+        .where(eq(users.id, userId)),
+    );
     const [licenceApproval = null] = await database
       .select()
       .from(licenceApprovals)
@@ -62,7 +70,8 @@ export class DataExportService {
 
     return {
       exportedAt: this.clock.getNow(),
-      user: { ...toUser(user), termsVersion: user.termsVersion, termsAcceptedAt: user.termsAcceptedAt },
+      user,
+      termsAcceptance,
       licence: await this.exportLicence(userId),
       licenceApproval,
       mandates: await this.mandateRecords.listMandateRecords(database, userId),

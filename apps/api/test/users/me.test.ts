@@ -73,7 +73,8 @@ describe('GET /me/export', () => {
     const response = await rider.get('/me/export');
 
     expect(response.body).toMatchObject({
-      user: { email, fullName, phone, termsAcceptedAt: TEST_START_TIME.toISOString() },
+      user: { email, fullName, phone },
+      termsAcceptance: { acceptedAt: TEST_START_TIME.toISOString() },
       licence: { frontPhotoBase64: frontPhoto.toString('base64') },
       licenceApproval: { licenceNumber },
       mandates: [{ iban }],
