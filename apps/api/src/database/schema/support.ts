@@ -20,6 +20,7 @@ export const supportMessages = pgTable(
   },
   (table) => [
     index().on(table.userId, table.createdAt),
+    index().on(table.createdAt, table.id),
     index().on(table.tripId),
     index().on(table.repliedAt),
     index('support_messages_unanswered_index')
