@@ -21,7 +21,7 @@ const en = {
   signed: { title: 'Mandate signed', lead: 'We’re emailing you a copy. You can go back to Garbí.' },
   expired: {
     title: 'This page has expired',
-    lead: 'Nothing has changed. Close this page and set up your direct debit again in Garbí.',
+    lead: 'For your security, it only works for a short time. Close it and set up your direct debit again in Garbí.',
   },
 };
 
@@ -46,7 +46,7 @@ const es: typeof en = {
   signed: { title: 'Orden firmada', lead: 'Te enviamos una copia por correo. Ya puedes volver a Garbí.' },
   expired: {
     title: 'Esta página ha caducado',
-    lead: 'No ha cambiado nada. Cierra esta página y vuelve a configurar la domiciliación en Garbí.',
+    lead: 'Por tu seguridad, solo funciona unos minutos. Ciérrala y vuelve a configurar la domiciliación en Garbí.',
   },
 };
 
@@ -71,7 +71,7 @@ const ca: typeof en = {
   signed: { title: 'Ordre signada', lead: 'T’enviem una còpia per correu. Ja pots tornar a Garbí.' },
   expired: {
     title: 'Aquesta pàgina ha caducat',
-    lead: 'No ha canviat res. Tanca aquesta pàgina i torna a configurar la domiciliació a Garbí.',
+    lead: 'Per la teva seguretat, només funciona uns minuts. Tanca-la i torna a configurar la domiciliació a Garbí.',
   },
 };
 

@@ -68,7 +68,8 @@ export class MandatePageService {
       language,
       ...client,
     });
-    return createSignedRedirect(language);
+    // This redirects, unless a newer request replaced this one before it could be signed.
+    return this.showForm({ token, language });
   }
 
   showConfirmation({ language }: MandatePageQuery): PageResponse {

@@ -8,14 +8,14 @@ import {
 } from './bank-entry';
 
 /** A refund is a credit transfer and can quote its debit's identifier, but it does not return that debit. */
-const CREDIT_TRANSFER_FAMILIES = new Set(['ICDT', 'RCDT', 'IRCT', 'RRCT']);
+const ISSUED_TRANSFER_FAMILIES = new Set(['ICDT', 'IRCT']);
 const FEE_SUBFAMILIES = new Set(['CHRG', 'COMM', 'FEES']);
 
 /** Outputs whether a bank transaction code marks a transfer or a fee. Banks can leave the code empty. */
 const isTransferOrFeeSchema = z
   .object({ Domn: z.object({ Fmly: z.object({ Cd: z.string(), SubFmlyCd: z.string() }) }) })
   .transform(
-    ({ Domn: { Fmly } }) => CREDIT_TRANSFER_FAMILIES.has(Fmly.Cd) || FEE_SUBFAMILIES.has(Fmly.SubFmlyCd),
+    ({ Domn: { Fmly } }) => ISSUED_TRANSFER_FAMILIES.has(Fmly.Cd) || FEE_SUBFAMILIES.has(Fmly.SubFmlyCd),
   )
   .catch(false);
 
