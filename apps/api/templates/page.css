@@ -51,7 +51,11 @@ a {
   margin-bottom: 8px;
   padding: 28px 24px;
   border-radius: 28px;
-  background: radial-gradient(circle at calc(100% - 28px) 16px, var(--tertiary) 52px, transparent 53px)
+  background: radial-gradient(
+      circle at calc(100% - 28px) calc(100% - 80px),
+      var(--tertiary) 52px,
+      transparent 53px
+    )
     var(--primaryContainer);
   font-size: 1.5rem;
   font-weight: 700;

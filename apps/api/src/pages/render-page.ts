@@ -1,5 +1,6 @@
 import { darkColors, lightColors, type Colors, type Language } from '@garbi/shared';
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { resolveResourcePath } from '../resource-path';
 import { loadTemplate } from './load-template';
 
@@ -17,7 +18,15 @@ function formatColorVariables(colors: Colors): string {
     .join(' ');
 }
 
+const require = createRequire(import.meta.url);
+const FONT_PATH = require.resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
+
 const STYLE_ELEMENT = `<style>
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  src: url(data:font/woff2;base64,${readFileSync(FONT_PATH, 'base64')});
+}
 :root { ${formatColorVariables(lightColors)} }
 @media (prefers-color-scheme: dark) { :root { ${formatColorVariables(darkColors)} } }
 ${readFileSync(resolveResourcePath('templates/page.css'), 'utf8')}</style>`;
