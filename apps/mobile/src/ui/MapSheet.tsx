@@ -5,7 +5,7 @@ import { View as NativeView } from 'react-native';
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from './SheetFrame';
 import { useIsCompact } from './theme/use-is-compact';
 import { useBottomInset } from './use-bottom-inset';
-import { useMapLayout } from './use-map-layout';
+import { useMaxSheetHeight } from './use-map-layout';
 import { useMeasuredHeight } from './use-measured-height';
 
 /** Keeps room for a pin above the sheet, except on a compact screen. */
@@ -25,7 +25,7 @@ interface MapSheetProps {
 /** A sheet over a map, as tall as its content. `children` scroll when they do not fit. */
 export function MapSheet({ header, footer, onHeightChange, onClose, children }: MapSheetProps): ReactNode {
   const bottomInset = useBottomInset();
-  const maxHeight = useMapLayout().maxSheetHeight - (useIsCompact() ? 0 : MIN_MAP_HEIGHT);
+  const maxHeight = useMaxSheetHeight() - (useIsCompact() ? 0 : MIN_MAP_HEIGHT);
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
   const [footerHeight, measureFooter] = useMeasuredHeight();
@@ -42,7 +42,7 @@ export function MapSheet({ header, footer, onHeightChange, onClose, children }: 
           {header}
         </View>
       </NativeView>
-      <BottomSheetScrollView focusable>
+      <BottomSheetScrollView tabIndex={0}>
         <NativeView onLayout={measureContent}>
           <View gap="$md" paddingHorizontal="$lg" paddingBottom="$xs">
             {children}
@@ -56,7 +56,7 @@ export function MapSheet({ header, footer, onHeightChange, onClose, children }: 
           paddingTop="$sm"
           paddingBottom={bottomInset}
           borderTopWidth={1}
-          borderColor={fullHeight > maxHeight ? '$border' : 'transparent'}
+          borderColor={footer && fullHeight > maxHeight ? '$border' : 'transparent'}
         >
           {footer}
         </View>

@@ -9,7 +9,9 @@ import { MapSheet } from '../../ui/MapSheet';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SheetHeader } from '../../ui/SheetHeader';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { CarParkFacts } from './CarParkFacts';
+import { ClosingAlert } from './ClosingAlert';
 import { formatWalkingTime } from './format-walking-time';
 import { NearestAlternative } from './NearestAlternative';
 import { ReserveFooter } from './ReserveFooter';
@@ -31,6 +33,7 @@ export function CarParkSheet(props: CarParkSheetProps): ReactNode {
   const { carPark, riderPosition, onSelectCarPark, onHeightChange, onClose } = props;
   const i18n = useI18n();
   const now = useCurrentMinute();
+  const isCompact = useIsCompact();
   const detailQuery = useCarPark(carPark.id);
   const vehicles = detailQuery.data?.vehicles;
   const blocker = useReserveBlocker(now);
@@ -69,13 +72,16 @@ export function CarParkSheet(props: CarParkSheetProps): ReactNode {
   return (
     <MapSheet
       header={<SheetHeader title={carPark.name} subtitle={subtitle} onClose={onClose} />}
-      footer={canPickUp && <ReserveFooter form={form} blocker={blocker} />}
+      footer={canPickUp && !detailQuery.isLoadingError && <ReserveFooter form={form} blocker={blocker} />}
       onHeightChange={onHeightChange}
       onClose={onClose}
     >
-      <CarParkFacts carPark={carPark} now={now} />
+      {!isCompact && <CarParkFacts carPark={carPark} />}
+      <ClosingAlert openingHours={carPark.openingHours} now={now} />
       {isOpen && renderVehicles()}
       {!canPickUp && <NearestAlternative carPark={carPark} now={now} onSelect={onSelectCarPark} />}
+      {/* On a compact screen, the facts would push the motorbikes out of view. */}
+      {isCompact && <CarParkFacts carPark={carPark} />}
     </MapSheet>
   );
 }

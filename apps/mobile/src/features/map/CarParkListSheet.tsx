@@ -4,12 +4,14 @@ import { useI18n } from '../../i18n/use-i18n';
 import { InlineAlert, type InlineAlertProps } from '../../ui/InlineAlert';
 import { SheetFrame } from '../../ui/SheetFrame';
 import { Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { TAB_BAR_HEIGHT, useBottomInset } from '../../ui/use-bottom-inset';
-import { useMapLayout } from '../../ui/use-map-layout';
+import { useMaxSheetHeight } from '../../ui/use-map-layout';
 import { CarParkList, type CarParkListProps } from './CarParkList';
 import type { ListMode, ListModeState } from './use-list-mode';
 
 const HALF_HEIGHT_RATIO = 0.62;
+const COMPACT_HALF_HEIGHT_RATIO = 0.74;
 const MODES_BY_SNAP_INDEX: readonly ListMode[] = ['half', 'full'];
 
 interface CarParkListSheetProps extends CarParkListProps, ListModeState {
@@ -21,8 +23,10 @@ export function CarParkListSheet(props: CarParkListSheetProps): ReactNode {
   const { listMode, setListMode, notice, onHeightChange, ...listProps } = props;
   const { t } = useI18n();
   const maskHeight = useBottomInset() + TAB_BAR_HEIGHT / 2;
-  const fullHeight = useMapLayout().maxSheetHeight;
-  const halfHeight = Math.round(fullHeight * HALF_HEIGHT_RATIO);
+  const fullHeight = useMaxSheetHeight();
+  const halfHeight = Math.round(
+    fullHeight * (useIsCompact() ? COMPACT_HALF_HEIGHT_RATIO : HALF_HEIGHT_RATIO),
+  );
   const snapPoints = useMemo(() => [halfHeight, fullHeight], [halfHeight, fullHeight]);
 
   const height = listMode === 'full' ? fullHeight : halfHeight;

@@ -6,7 +6,7 @@ import { useI18n } from '../../i18n/use-i18n';
 import { useServices } from '../../runtime/runtime-context';
 import { useCurrentMinute } from '../../runtime/use-current-minute';
 import type { MapMarker, MapViewProps } from '../../services/map-view';
-import { useMapLayout } from '../../ui/use-map-layout';
+import { useMapInsets } from '../../ui/use-map-layout';
 import { CarParkPin, type PinContent } from './CarParkPin';
 import { groupCarParks, type CarParkGroup } from './group-car-parks';
 import {
@@ -54,7 +54,7 @@ export function CarParkMap({
   const { MapView } = useServices();
   const isFocused = useIsFocused();
   const now = useCurrentMinute();
-  const insets = { top: useMapLayout().topInset, bottom: bottomInset };
+  const insets = useMapInsets(bottomInset);
   const { fittedCamera, camera, overrideCamera } = useMapCamera(focus, insets);
   const [visibleCamera, setVisibleCamera] = useState(fittedCamera);
   const pinCamera = camera ?? visibleCamera;
@@ -75,14 +75,15 @@ export function CarParkMap({
 
   const markers = groups.map((group): MapMarker => {
     const isSelected = group.id === selectedCarParkId;
+    const isInteractive = 'carParks' in group || onSelectCarPark !== undefined;
     const pinProps = { group, content: pinContent, isSelected, now };
     return {
       id: group.id,
       position: group,
       anchor: 'bottom',
       isRaised: isSelected,
-      isInteractive: true,
-      element: <CarParkPin {...pinProps} onPress={() => handlePinPress(group)} />,
+      isInteractive,
+      element: <CarParkPin {...pinProps} onPress={isInteractive ? () => handlePinPress(group) : undefined} />,
     };
   });
   if (namedPin) markers.push(createNamedMarker(namedPin));

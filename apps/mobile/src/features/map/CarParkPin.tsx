@@ -1,4 +1,5 @@
 import { isCarParkOpen } from '@garbi/shared';
+import { View } from '@tamagui/core';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import type { ReactNode } from 'react';
@@ -20,7 +21,7 @@ interface CarParkPinProps {
   content: PinContent;
   isSelected: boolean;
   now: Date;
-  onPress: () => void;
+  onPress: (() => void) | undefined;
 }
 
 export function CarParkPin({ group, content, isSelected, now, onPress }: CarParkPinProps): ReactNode {
@@ -42,9 +43,18 @@ export function CarParkPin({ group, content, isSelected, now, onPress }: CarPark
     t(countKey, { count }),
     isClosed && formatOpeningStatus(t, group.openingHours, now),
   ];
+  const label = labelParts.filter(Boolean).join(', ');
+  const marker = <CarParkMarker icon={icon} text={String(count)} variant={getVariant()} />;
+  if (!onPress) {
+    return (
+      <View accessible role="img" aria-label={label}>
+        {marker}
+      </View>
+    );
+  }
   return (
-    <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
-      <CarParkMarker icon={icon} text={String(count)} variant={getVariant()} />
+    <Touchable label={label} onPress={onPress}>
+      {marker}
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ const POINTS_PER_DEGREE = 512 / 360;
 /** Room for the pins at the edges, in points. */
 const HORIZONTAL_MARGIN = 90;
 const VERTICAL_MARGIN = 48;
-const MIN_FITTED_SIZE = 48;
+const MIN_FITTED_SIZE = 32;
 
 interface Size {
   width: number;

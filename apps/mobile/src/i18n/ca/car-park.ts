@@ -5,11 +5,11 @@ export const carPark: typeof english = {
   availableCount: { one: '%{count} moto disponible', other: '%{count} motos disponibles' },
   chargerCount: { one: '%{count} carregador', other: '%{count} carregadors' },
   freeChargerCount: { one: '%{count} carregador lliure', other: '%{count} carregadors lliures' },
-  walkingTime: '%{minutes} min a peu',
+  walkingTime: '%{minutes}\u00A0min\u00A0a\u00A0peu',
   range: 'uns %{rangeKm} km',
   battery: '%{batteryPct}% de bateria',
   openingStatus: {
-    always_open: 'Obert 24 hores',
+    always_open: 'Obert 24\u00A0h',
     open: 'Tanca a les %{closingTime}',
     closing_soon: 'Tanca aviat, a les %{closingTime}',
     closed: 'Tancat fins a les %{openingTime}',
@@ -20,7 +20,7 @@ export const carPark: typeof english = {
   nearestAlternative: 'El més proper amb motos',
   reserve: 'Reserva',
   reserveVehicle: 'Reserva %{plate}',
-  reservationTerms: '%{minutes} minuts gratis · %{price}/min en desbloquejar',
+  reservationTerms: 'Reserva gratis %{minutes} min · Viatge\u00A0a\u00A0%{price}/min',
   refusals: {
     offline: 'Les dades poden haver canviat. Connecta’t per reservar.',
     underAge: 'Has de tenir %{minimumAge} anys o més per conduir.',

@@ -13,7 +13,7 @@ export const search: typeof english = {
     title: 'Cap resultat',
     message: 'Revisa com ho has escrit o prova amb un barri, una estació o un carrer principal.',
   },
-  offline: 'Cal connexió per cercar. Els llocs recents continuen disponibles.',
+  offline: 'De moment només pots obrir els llocs recents.',
   categories: {
     car_park: 'Aparcament',
     neighbourhood: 'Barri',

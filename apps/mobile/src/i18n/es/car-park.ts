@@ -5,11 +5,11 @@ export const carPark: typeof english = {
   availableCount: { one: '%{count} moto disponible', other: '%{count} motos disponibles' },
   chargerCount: { one: '%{count} cargador', other: '%{count} cargadores' },
   freeChargerCount: { one: '%{count} cargador libre', other: '%{count} cargadores libres' },
-  walkingTime: '%{minutes} min a pie',
+  walkingTime: '%{minutes}\u00A0min\u00A0a\u00A0pie',
   range: 'unos %{rangeKm} km',
   battery: '%{batteryPct}% de batería',
   openingStatus: {
-    always_open: 'Abierto 24 horas',
+    always_open: 'Abierto 24\u00A0h',
     open: 'Cierra a las %{closingTime}',
     closing_soon: 'Cierra pronto, a las %{closingTime}',
     closed: 'Cerrado hasta las %{openingTime}',
@@ -20,7 +20,7 @@ export const carPark: typeof english = {
   nearestAlternative: 'El más cercano con motos',
   reserve: 'Reservar',
   reserveVehicle: 'Reservar %{plate}',
-  reservationTerms: '%{minutes} minutos gratis · %{price}/min al desbloquear',
+  reservationTerms: 'Reserva gratis %{minutes} min · Viaje\u00A0a\u00A0%{price}/min',
   refusals: {
     offline: 'Estos datos pueden haber cambiado. Conéctate para reservar.',
     underAge: 'Debes tener %{minimumAge} años o más para conducir.',

@@ -14,7 +14,7 @@ export const search: typeof english = {
     title: 'Sin resultados',
     message: 'Revisa cómo lo has escrito o prueba con un barrio, una estación o una calle principal.',
   },
-  offline: 'Necesitas conexión para buscar. Los lugares recientes siguen disponibles.',
+  offline: 'Por ahora solo puedes abrir los lugares recientes.',
   categories: {
     car_park: 'Aparcamiento',
     neighbourhood: 'Barrio',
