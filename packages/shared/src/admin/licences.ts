@@ -5,7 +5,7 @@ import { VERIFICATION_STATUSES } from '../contracts/users';
 import { createPageSchema } from './pagination';
 import { riderReferenceSchema } from './references';
 
-export const licenceSummarySchema = z.object({
+const licenceSummarySchema = z.object({
   id: idSchema,
   rider: riderReferenceSchema,
   category: licenceCategorySchema,

@@ -9,7 +9,7 @@ import { riderReferenceSchema } from './references';
 export const riderQuerySchema = pageQuerySchema.extend({ q: searchTextSchema });
 export type RiderQuery = z.infer<typeof riderQuerySchema>;
 
-export const riderSummarySchema = userSchema.extend(riderReferenceSchema.shape);
+const riderSummarySchema = userSchema.extend(riderReferenceSchema.shape);
 export type RiderSummary = z.infer<typeof riderSummarySchema>;
 
 export const riderPageSchema = createPageSchema(riderSummarySchema);

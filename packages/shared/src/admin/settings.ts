@@ -9,11 +9,12 @@ const MAX_EXCESS_CENTS = 1_000_000;
 
 const rateSchema = centsSchema.max(MAX_RATE_CENTS, 'Enter at most €5.00 a minute');
 
+/** Also accepts blank text. Other text that is not valid gets the message of `schema`. */
 function allowEmpty(schema: z.ZodType<string, string>): z.ZodType<string, string> {
   return z
     .string()
     .trim()
-    .pipe(z.union([z.literal(''), schema]));
+    .pipe(z.union([schema, z.literal('')], { error: (issue) => issue.errors[0]?.[0]?.message }));
 }
 
 export const operatorSettingsSchema = z.object({
