@@ -1,5 +1,6 @@
 import { SIGN_IN_LINK_MINUTES } from '@garbi/shared';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -26,15 +27,17 @@ const STATUS_ICONS = {
 function SignInLinkStatus({ token }: { token: string }): ReactNode {
   const { t } = useI18n();
   const isSignedIn = useIsSignedIn();
-  const { status, retryVerification } = useLinkVerification(token);
-  const isRefused = status === 'expired' || status === 'used' || status === 'invalid';
-  // Android replays the link that launched the app, so a signed-in rider is not shown its refusal.
-  const isFinished = status === 'verified' || (isRefused && isSignedIn);
-  const visibleStatus = isFinished ? 'verifying' : status;
+  const navigation = useNavigation();
+  const { outcome, failure, retryVerification } = useLinkVerification(token);
+  const status = failure ?? 'verifying';
 
   useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+    if (outcome === 'session_kept') navigateBack();
+    if (outcome === 'session_started') router.replace('/');
+    // The reset discards the previous rider's screens, with any data that they hold.
+    if (outcome === 'session_replaced')
+      navigation.dispatch(CommonActions.reset({ routes: [{ name: '(rider)' }] }));
+  }, [outcome, navigation]);
 
   const footer = (
     <>
@@ -42,7 +45,7 @@ function SignInLinkStatus({ token }: { token: string }): ReactNode {
       {status === 'unreachable' && isSignedIn && (
         <Button variant="text" label={t('auth.link.staySignedIn')} onPress={navigateBack} />
       )}
-      {isRefused && !isSignedIn && (
+      {failure && failure !== 'unreachable' && (
         <Button label={t('auth.link.requestNewLink')} onPress={() => router.dismissTo('/welcome')} />
       )}
     </>
@@ -50,16 +53,14 @@ function SignInLinkStatus({ token }: { token: string }): ReactNode {
 
   return (
     <Screen footer={footer}>
-      <IconPanel
-        icon={STATUS_ICONS[visibleStatus]}
-        tone={visibleStatus === 'verifying' ? 'primary' : 'warning'}
-      />
+      <IconPanel icon={STATUS_ICONS[status]} tone={failure ? 'warning' : 'primary'} height={300} />
       <ScreenTitle
-        title={t(`auth.link.${visibleStatus}.title`)}
-        accent={t(`auth.link.${visibleStatus}.accent`)}
-        description={t(`auth.link.${visibleStatus}.message`, { minutes: SIGN_IN_LINK_MINUTES })}
+        title={t(`auth.link.${status}.title`)}
+        accent={t(`auth.link.${status}.accent`)}
+        hasLineBreak
+        description={t(`auth.link.${status}.message`, { minutes: SIGN_IN_LINK_MINUTES })}
       />
-      {visibleStatus === 'verifying' && <LoadingPlaceholder blockHeights={[6]} />}
+      {status === 'verifying' && <LoadingPlaceholder blockHeights={[6]} />}
     </Screen>
   );
 }

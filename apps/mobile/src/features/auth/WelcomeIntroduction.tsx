@@ -28,7 +28,7 @@ export function WelcomeIntroduction(): ReactNode {
   return (
     <>
       {notice && <InlineAlert tone={notice.tone} message={t(notice.messageKey)} />}
-      <WelcomeScene height={notice ? 220 : 300} />
+      <WelcomeScene height={notice ? 220 : 280} />
       <Row gap="$sm">
         <Logo size={32} />
         <Text variant="titleCompact" flex={1}>

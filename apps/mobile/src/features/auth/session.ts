@@ -2,6 +2,8 @@ import { meSchema, type Session } from '@garbi/shared';
 import { revokeSession } from '../../api/auth';
 import type { Runtime } from '../../runtime/create-runtime';
 
+export type SessionOutcome = 'session_started' | 'session_replaced' | 'session_kept';
+
 async function isSignedInAs({ api, session }: Runtime, userId: string): Promise<boolean> {
   if (session.getToken() === null) return false;
   const me = await api.sendRequest(meSchema, { url: '/me' }).catch(() => null);
@@ -15,16 +17,20 @@ export async function endSession({ api, session }: Runtime): Promise<void> {
   await session.signOut('requested');
 }
 
-export async function startSession(runtime: Runtime, { sessionToken, user }: Session): Promise<void> {
-  // Replacing the rider's own session would erase their drafts.
+/** Keeps the current session if it belongs to the same rider, because replacing it would erase their drafts. */
+export async function startSession(
+  runtime: Runtime,
+  { sessionToken, user }: Session,
+): Promise<SessionOutcome> {
   if (await isSignedInAs(runtime, user.id)) {
     revokeSession(runtime.api, sessionToken);
-    return;
+    return 'session_kept';
   }
 
-  // Signing out first unmounts the previous rider's screens, with any data that they hold.
+  const hadSession = runtime.session.getToken() !== null;
   await endSession(runtime);
   // A language chosen on this phone takes precedence; `useAccountLanguageSync` saves it to the account.
   runtime.preferences.setState(({ language }) => ({ language: language ?? user.language }));
   await runtime.session.signIn(sessionToken);
+  return hadSession ? 'session_replaced' : 'session_started';
 }

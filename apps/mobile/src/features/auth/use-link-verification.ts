@@ -5,19 +5,20 @@ import { verifySignInLink } from '../../api/auth';
 import { hasErrorCode } from '../../api/errors';
 import { useI18n } from '../../i18n/use-i18n';
 import { useRuntime } from '../../runtime/runtime-context';
+import { useIsSignedIn } from '../../runtime/use-is-signed-in';
 import { showSnackbar } from '../../ui/Snackbar';
-import { startSession } from './session';
+import { startSession, type SessionOutcome } from './session';
 
-export type LinkStatus = 'verifying' | 'verified' | 'unreachable' | 'expired' | 'used' | 'invalid';
+type LinkFailure = 'unreachable' | 'expired' | 'used' | 'invalid';
 
 interface LinkVerification {
-  status: LinkStatus;
+  /** Both are `undefined` during verification. */
+  outcome: SessionOutcome | undefined;
+  failure: LinkFailure | undefined;
   retryVerification: () => void;
 }
 
-function getLinkStatus(isSuccess: boolean, error: Error | null): LinkStatus {
-  if (isSuccess) return 'verified';
-  if (!error) return 'verifying';
+function getLinkFailure(error: Error): LinkFailure {
   if (hasErrorCode(error, 'link_expired')) return 'expired';
   if (hasErrorCode(error, 'link_used')) return 'used';
   if (hasErrorCode(error, 'link_invalid', 'validation_failed')) return 'invalid';
@@ -28,17 +29,24 @@ function getLinkStatus(isSuccess: boolean, error: Error | null): LinkStatus {
 export function useLinkVerification(token: string): LinkVerification {
   const runtime = useRuntime();
   const { t } = useI18n();
+  const isSignedIn = useIsSignedIn();
   const [attemptId] = useState(randomUUID);
 
-  async function signInWithLink(): Promise<void> {
+  async function signInWithLink(): Promise<SessionOutcome> {
     const session = await verifySignInLink(runtime.api, { token, attemptId });
-    const wasSignedIn = runtime.session.getToken() !== null;
-    await startSession(runtime, session);
-    if (wasSignedIn) showSnackbar(t('auth.link.accountSwitched', { email: session.user.email }));
+    const outcome = await startSession(runtime, session);
+    if (outcome !== 'session_started')
+      showSnackbar(t('auth.link.accountSwitched', { email: session.user.email }));
+    return outcome;
   }
 
-  const { mutate, isSuccess, error } = useMutation({ mutationFn: signInWithLink });
+  const { mutate, data, error } = useMutation({ mutationFn: signInWithLink });
   useEffect(() => mutate(), [mutate]);
 
-  return { status: getLinkStatus(isSuccess, error), retryVerification: mutate };
+  const failure = error ? getLinkFailure(error) : undefined;
+  // Android replays the link that launched the app, so a signed-in rider is not shown its refusal.
+  if (isSignedIn && failure && failure !== 'unreachable') {
+    return { outcome: 'session_kept', failure: undefined, retryVerification: mutate };
+  }
+  return { outcome: data, failure, retryVerification: mutate };
 }
