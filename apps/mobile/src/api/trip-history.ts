@@ -24,6 +24,7 @@ export function useTripHistory(): TripHistoryQuery {
     getNextPageParam: ({ nextCursor }) => nextCursor,
     // The tab stays mounted, so subscribing again is what reloads it on each visit.
     subscribed: useIsFocused(),
+    staleTime: 0,
   });
 }
 

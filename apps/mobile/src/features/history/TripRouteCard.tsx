@@ -4,7 +4,7 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { getDestinationName, type BilledTrip } from './billed-trip';
+import type { BilledTrip } from './billed-trip';
 
 interface WaypointProps {
   name: string;
@@ -32,16 +32,12 @@ function Waypoint({ name, time, isDestination }: WaypointProps): ReactNode {
 }
 
 export function TripRouteCard({ trip }: { trip: BilledTrip }): ReactNode {
-  const { t, formatDate } = useI18n();
+  const { formatDate } = useI18n();
   return (
     <Card paddingHorizontal="$lg" paddingVertical={14}>
       <Waypoint name={trip.startCarPark.name} time={formatDate(trip.startAt, 'time')} />
       <View width={2} height={14} marginLeft={5} borderRadius="$full" backgroundColor="$border" />
-      <Waypoint
-        name={getDestinationName(trip.endCarPark, t)}
-        time={formatDate(trip.endAt, 'time')}
-        isDestination
-      />
+      <Waypoint name={trip.endCarPark.name} time={formatDate(trip.endAt, 'time')} isDestination />
     </Card>
   );
 }

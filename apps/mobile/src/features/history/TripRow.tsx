@@ -8,7 +8,7 @@ import { storeTrip } from '../../api/trips';
 import { useI18n } from '../../i18n/use-i18n';
 import { ListItem } from '../../ui/ListItem';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
-import { getChargeBadge, getDestinationName, type BilledTrip } from './billed-trip';
+import { getChargeBadge, type BilledTrip } from './billed-trip';
 
 const FIRST_ROW_STYLE = {
   borderTopWidth: 1,
@@ -58,7 +58,7 @@ export const TripRow = memo(function TripRow({
       <ListItem
         icon={isCompact ? undefined : Route}
         iconTone="primary"
-        title={getDestinationName(trip.endCarPark, t)}
+        title={trip.endCarPark.name}
         subtitle={`${origin}\n${day}, ${formatDate(trip.startAt, 'time')} · ${duration}`}
         value={formatCents(trip.totalCents)}
         badge={getChargeBadge(trip, t)}

@@ -3,7 +3,7 @@ import type { Translate } from '../../i18n/translate';
 import type { StatusBadgeProps } from '../../ui/StatusBadge';
 import type { Tone } from '../../ui/theme/tones';
 
-export type BilledTrip = Trip & { startAt: string; endAt: string };
+export type BilledTrip = Trip & { startAt: string; endAt: string; endCarPark: CarParkSummary };
 
 type ChargeStatus = PaymentState | 'disputed' | 'free';
 
@@ -32,9 +32,4 @@ export function getChargeBadge(trip: Trip, t: Translate): StatusBadgeProps {
 
 export function canDisputeTrip({ state, disputedAt, totalCents }: Trip): boolean {
   return state === 'completed' && disputedAt === null && totalCents > 0;
-}
-
-/** Support can end a trip outside every car park. */
-export function getDestinationName(endCarPark: CarParkSummary | null, t: Translate): string {
-  return endCarPark?.name ?? t('history.outsideCarPark');
 }

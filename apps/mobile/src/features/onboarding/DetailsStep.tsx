@@ -53,7 +53,7 @@ export function DetailsStep({ flow }: { flow: OnboardingFlow }): ReactNode {
         control={control}
         name="birthDate"
         {...getDateFieldProps('birthDate', t)}
-        autoComplete="birthdate-full"
+        textContentType="birthdate"
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={(birthDate) => updateDraft({ birthDate })}

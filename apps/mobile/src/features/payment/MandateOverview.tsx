@@ -50,7 +50,13 @@ export function MandateOverview({ mandate }: { mandate: Mandate }): ReactNode {
   return (
     <>
       <IconPanel icon={STATUS_ICONS[status]} tone={tone} height={200} />
-      <ScreenTitle tone={tone} title={title} accent={accent} description={t(`payment.${status}.message`)} />
+      <ScreenTitle
+        tone={tone}
+        title={title}
+        accent={accent}
+        hasLineBreak={status !== 'none'}
+        description={t(`payment.${status}.message`)}
+      />
       {status === 'none' ? <DirectDebitBenefits /> : <MandateDetails mandate={mandate} />}
     </>
   );

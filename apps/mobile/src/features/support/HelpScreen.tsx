@@ -1,24 +1,21 @@
 import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../api/me';
 import { useServiceConfig } from '../../api/service-config';
 import { useI18n } from '../../i18n/use-i18n';
-import { useServices } from '../../runtime/runtime-context';
 import { GroupedList } from '../../ui/GroupedList';
 import { ListItem } from '../../ui/ListItem';
-import { formatPhoneNumber } from '../../ui/masks/phone-mask';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { SupportPhoneItem } from '../trip/help/SupportPhoneItem';
 import { CommonQuestions } from './CommonQuestions';
 import { getUnreadReplyBadge } from './get-unread-reply-badge';
 
 export function HelpScreen(): ReactNode {
   const { t } = useI18n();
-  const { device } = useServices();
   const unreadReplyCount = useAccount().data?.unreadReplyCount;
   const supportPhone = useServiceConfig().data?.supportPhone;
 
@@ -40,15 +37,7 @@ export function HelpScreen(): ReactNode {
           badge={getUnreadReplyBadge(unreadReplyCount, t)}
           onPress={() => router.navigate('/support/messages')}
         />
-        {supportPhone ? (
-          <ListItem
-            icon={Phone}
-            iconTone="primary"
-            title={t('support.call')}
-            subtitle={formatPhoneNumber(supportPhone)}
-            onPress={() => void device.callPhoneNumber(supportPhone)}
-          />
-        ) : null}
+        {supportPhone ? <SupportPhoneItem phoneNumber={supportPhone} /> : null}
       </GroupedList>
       <CommonQuestions />
     </Screen>

@@ -3,7 +3,6 @@ import type { history as english } from '../en/history';
 export const history: typeof english = {
   monthTotal: { one: '1 viatge · %{total}', other: '%{count} viatges · %{total}' },
   origin: 'Origen: %{carParkName}',
-  outsideCarPark: 'Fora d’un pàrquing',
   today: 'Avui',
   minutes: '%{minutes} min',
   offline: 'No tens connexió, així que pot ser que això no estigui al dia.',

@@ -5,7 +5,6 @@ export const support: typeof english = {
   accent: 'ajudar?',
   write: 'Escriu-nos',
   writeHint: 'Responem aquí i per correu',
-  call: 'Truca’ns',
   unreadReplies: { one: '1 resposta', other: '%{count} respostes' },
   commonQuestions: 'Preguntes freqüents',
   questions: {
@@ -27,12 +26,12 @@ export const support: typeof english = {
     finish: {
       question: 'Com acabo un viatge?',
       answer:
-        'Entra a qualsevol pàrquing de Garbí, aparca en una plaça Garbí, endolla la moto i prem Finalitza. No cal que sigui el pàrquing d’on has sortit.',
+        'Entra a qualsevol aparcament de Garbí, aparca en una plaça Garbí, endolla la moto i prem Finalitza. No cal que sigui l’aparcament d’on has sortit.',
     },
     signal: {
       question: 'I si no tinc cobertura o bateria?',
       answer:
-        'El comptador s’atura tan bon punt endolles la moto en un pàrquing de Garbí. Prem Finalitza quan surtis al carrer, o finalitzarem el viatge per tu al cap de %{automaticFinishMinutes} minuts.',
+        'El comptador s’atura tan bon punt endolles la moto en un aparcament de Garbí. Prem Finalitza quan surtis al carrer, o finalitzarem el viatge per tu al cap de %{automaticFinishMinutes} minuts.',
     },
     helmets: {
       question: 'On són els cascos?',

@@ -1,7 +1,6 @@
 export const history = {
   monthTotal: { one: '1 trip · %{total}', other: '%{count} trips · %{total}' },
   origin: 'From %{carParkName}',
-  outsideCarPark: 'Outside a car park',
   today: 'Today',
   minutes: '%{minutes} min',
   offline: 'You’re offline, so this may be out of date.',

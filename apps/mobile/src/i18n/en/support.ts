@@ -3,7 +3,6 @@ export const support = {
   accent: 'help?',
   write: 'Write to us',
   writeHint: 'We reply here and by email',
-  call: 'Call us',
   unreadReplies: { one: '1 new reply', other: '%{count} new replies' },
   commonQuestions: 'Common questions',
   questions: {

@@ -11,7 +11,7 @@ export const auth: typeof english = {
     emailPlaceholder: 'nombre@ejemplo.com',
     emailError: 'Escribe una dirección como nombre@ejemplo.com.',
     sendLink: 'Recibir enlace de acceso',
-    requirements: 'A partir de %{minimumAge} años, con carnet de conducir y cuenta bancaria SEPA.',
+    requirements: 'A partir de %{minimumAge} años, con carné de conducir y cuenta bancaria SEPA.',
     sessionEnded: 'Tu sesión ha terminado. Vuelve a entrar para continuar.',
     accountDeleted: 'Hemos eliminado tu cuenta. Gracias por probar Garbí.',
   },

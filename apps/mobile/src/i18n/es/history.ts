@@ -3,7 +3,6 @@ import type { history as english } from '../en/history';
 export const history: typeof english = {
   monthTotal: { one: '1 viaje · %{total}', other: '%{count} viajes · %{total}' },
   origin: 'Desde %{carParkName}',
-  outsideCarPark: 'Fuera de un parking',
   today: 'Hoy',
   minutes: '%{minutes} min',
   offline: 'No tienes conexión, así que puede que esto no esté al día.',

@@ -4,7 +4,7 @@ export const profile: typeof english = {
   unnamedRider: 'Te damos la bienvenida',
   detailsUnavailable: 'Ahora no podemos cargar tus datos.',
   personalDetails: 'Datos personales',
-  licence: 'Carnet de conducir',
+  licence: 'Carné de conducir',
   licenceSummary: '%{category} · caduca %{expiry}',
   paymentMethod: 'Método de pago',
   language: 'Idioma',
@@ -20,9 +20,9 @@ export const profile: typeof english = {
     savePhone: 'Guardar teléfono',
     phoneSaved: 'Teléfono guardado.',
     reviewNote:
-      'Tu nombre y tu fecha de nacimiento deben coincidir con el carnet, así que revisamos cualquier cambio.',
-    change: 'Cambiar nombre, fecha o carnet',
-    incomplete: 'Añade tus datos y tu carnet para empezar a viajar.',
+      'Tu nombre y tu fecha de nacimiento deben coincidir con el carné, así que revisamos cualquier cambio.',
+    change: 'Cambiar nombre, fecha o carné',
+    incomplete: 'Añade tus datos y tu carné para empezar a viajar.',
   },
   signOut: {
     action: 'Cerrar sesión',
@@ -42,12 +42,12 @@ export const profile: typeof english = {
     message: 'Podrás volver a registrarte más adelante con el mismo correo.',
     erased: {
       title: 'Qué borramos',
-      subtitle: 'Tu perfil, las fotos del carnet y tus mensajes. Si tienes una reserva, se cancela.',
+      subtitle: 'Tu perfil, las fotos del carné y tus mensajes. Si tienes una reserva, se cancela.',
     },
     retained: {
       title: 'Qué conservamos por ley',
       subtitle:
-        'Viajes y pagos. Si has viajado, también tu nombre, el número de carnet y la orden SEPA, hasta 3 años después del último viaje.',
+        'Viajes y pagos. Si has viajado, también tu nombre, el número de carné y la orden SEPA, hasta 3 años después del último viaje.',
     },
     confirmTitle: '¿Eliminar tu cuenta para siempre?',
     confirmMessage: 'No se puede deshacer. Se cerrará tu sesión en todos los móviles.',

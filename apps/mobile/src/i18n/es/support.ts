@@ -5,7 +5,6 @@ export const support: typeof english = {
   accent: 'ayudarte?',
   write: 'Escríbenos',
   writeHint: 'Respondemos aquí y por correo',
-  call: 'Llámanos',
   unreadReplies: { one: '1 respuesta', other: '%{count} respuestas' },
   commonQuestions: 'Preguntas frecuentes',
   questions: {
@@ -27,12 +26,12 @@ export const support: typeof english = {
     finish: {
       question: '¿Cómo termino un viaje?',
       answer:
-        'Entra en cualquier parking de Garbí, aparca en una plaza Garbí, enchufa la moto y pulsa Finalizar. No tiene que ser el parking del que saliste.',
+        'Entra en cualquier aparcamiento de Garbí, aparca en una plaza Garbí, enchufa la moto y pulsa Finalizar. No tiene que ser el aparcamiento del que saliste.',
     },
     signal: {
       question: '¿Y si no tengo cobertura o batería?',
       answer:
-        'El contador se para en cuanto enchufas la moto en un parking de Garbí. Pulsa Finalizar al salir a la calle, o finalizaremos el viaje por ti a los %{automaticFinishMinutes} minutos.',
+        'El contador se para en cuanto enchufas la moto en un aparcamiento de Garbí. Pulsa Finalizar al salir a la calle, o finalizaremos el viaje por ti a los %{automaticFinishMinutes} minutos.',
     },
     helmets: {
       question: '¿Dónde están los cascos?',
