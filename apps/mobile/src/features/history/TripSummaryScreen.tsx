@@ -1,7 +1,6 @@
 import { View } from '@tamagui/core';
 import { useLocalSearchParams } from 'expo-router';
 import Headset from 'lucide-react-native/icons/headset';
-import Landmark from 'lucide-react-native/icons/landmark';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
@@ -12,11 +11,11 @@ import { navigateBack, navigateToMap } from '../../navigation/navigate';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { InlineAlert } from '../../ui/InlineAlert';
-import { ListItem } from '../../ui/ListItem';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StatusMessage } from '../../ui/StatusMessage';
+import { BankAccountItem } from '../payment/BankAccountItem';
 import { getChargeBadge, isBilledTrip, type BilledTrip } from './billed-trip';
 import { ChargeAlerts } from './ChargeAlerts';
 import { CostBreakdown } from './CostBreakdown';
@@ -53,12 +52,7 @@ function TripSummary({ trip }: { trip: BilledTrip }): ReactNode {
         <CostBreakdown trip={trip} />
         {isCharged && (
           <Card>
-            <ListItem
-              icon={Landmark}
-              title={maskedIban ?? t('profile.paymentMethod')}
-              subtitle={t('payment.directDebit')}
-              badge={getChargeBadge(trip, t)}
-            />
+            <BankAccountItem maskedIban={maskedIban} badge={getChargeBadge(trip, t)} />
           </Card>
         )}
         {isCharged && endSource === 'rider' && (

@@ -94,7 +94,7 @@ function VerificationStatus({ riderStatus }: { riderStatus: RiderStatus }): Reac
 
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
-      <IconPanel icon={icon} tone={tone} height={tone === 'error' ? 164 : 200} />
+      <IconPanel icon={icon} tone={tone} height={190} />
       <ScreenTitle tone={tone} title={title} accent={accent} hasLineBreak description={sentences.join(' ')} />
       {account?.user.verification === verification && <AccountAlerts account={account} />}
       <VerificationChecklist licenceStatus={status} mandateStatus={mandateStatus} />

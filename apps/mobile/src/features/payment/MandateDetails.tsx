@@ -1,12 +1,12 @@
 import type { Mandate } from '@garbi/shared';
 import { router } from 'expo-router';
 import Euro from 'lucide-react-native/icons/euro';
-import Landmark from 'lucide-react-native/icons/landmark';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { GroupedList } from '../../ui/GroupedList';
 import { ListItem } from '../../ui/ListItem';
+import { BankAccountItem } from './BankAccountItem';
 import { getMandateBadge } from './get-mandate-badge';
 
 export function MandateDetails({ mandate }: { mandate: Mandate }): ReactNode {
@@ -15,17 +15,11 @@ export function MandateDetails({ mandate }: { mandate: Mandate }): ReactNode {
 
   return (
     <GroupedList>
-      <ListItem
-        icon={Landmark}
-        title={maskedIban ?? t('profile.paymentMethod')}
-        subtitle={t('payment.directDebit')}
-        badge={getMandateBadge(status, t)}
-      />
+      <BankAccountItem maskedIban={maskedIban} badge={getMandateBadge(status, t)} />
       {replacementMaskedIban !== null && (
-        <ListItem
-          icon={Landmark}
-          title={replacementMaskedIban}
-          subtitle={t('payment.replacement')}
+        <BankAccountItem
+          maskedIban={replacementMaskedIban}
+          isReplacement
           badge={getMandateBadge('pending', t)}
         />
       )}

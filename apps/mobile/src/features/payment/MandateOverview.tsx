@@ -11,6 +11,7 @@ import { GroupedList } from '../../ui/GroupedList';
 import { IconPanel } from '../../ui/IconPanel';
 import { ListItem } from '../../ui/ListItem';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { MandateDetails } from './MandateDetails';
 
@@ -41,7 +42,9 @@ function DirectDebitBenefits(): ReactNode {
 
 export function MandateOverview({ mandate }: { mandate: Mandate }): ReactNode {
   const { t } = useI18n();
-  const { status } = mandate;
+  const { status, replacementMaskedIban, outstandingCents } = mandate;
+  const hasSeveralRows = replacementMaskedIban !== null || outstandingCents > 0;
+  const hasRoomForPanel = !useIsCompact() || !hasSeveralRows;
   const tone = status === 'failed' ? 'error' : 'primary';
   const title = t(`payment.${status}.title`);
   const accent = t(`payment.${status}.accent`);
@@ -49,7 +52,7 @@ export function MandateOverview({ mandate }: { mandate: Mandate }): ReactNode {
 
   return (
     <>
-      <IconPanel icon={STATUS_ICONS[status]} tone={tone} height={200} />
+      {hasRoomForPanel && <IconPanel icon={STATUS_ICONS[status]} tone={tone} height={200} />}
       <ScreenTitle
         tone={tone}
         title={title}

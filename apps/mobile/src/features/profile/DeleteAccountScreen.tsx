@@ -18,6 +18,7 @@ import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { ExportDataItem } from './ExportDataItem';
 
 interface DeletionBlocker {
@@ -40,9 +41,10 @@ function findDeletionBlocker(
 
 function DeletionConsequences(): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsCompact();
   return (
     <>
-      <IconPanel icon={UserRoundX} tone="error" height={164} />
+      {!isCompact && <IconPanel icon={UserRoundX} tone="error" height={184} />}
       <ScreenTitle
         tone="error"
         title={t('profile.deletion.title')}

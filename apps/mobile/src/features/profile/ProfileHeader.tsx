@@ -8,11 +8,13 @@ import { InlineAlert } from '../../ui/InlineAlert';
 import { LoadingPlaceholder } from '../../ui/LoadingPlaceholder';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { getInitials } from './get-initials';
 
 /** A failure stays inside the header, because language, help and sign-out also work without the account. */
 export function ProfileHeader(): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsCompact();
   const { data: account, isPaused, isError, refetch } = useAccount();
 
   if (!account && isPaused)
@@ -41,7 +43,7 @@ export function ProfileHeader(): ReactNode {
           </Text>
         </View>
         <View flex={1}>
-          <Text variant="heading" paddingRight="$xxl">
+          <Text variant={isCompact ? 'button' : 'heading'} paddingRight={isCompact ? '$lg' : '$xxl'}>
             {fullName ?? t('profile.unnamedRider')}
           </Text>
           <Text variant="caption" color="$textSecondary" numberOfLines={1} ellipsizeMode="middle">

@@ -22,7 +22,7 @@ export const auth: typeof english = {
     recipient: 'Enllaç enviat a',
     spamHint: 'No el veus? Mira la carpeta de correu brossa.',
     resend: 'Torna’l a enviar',
-    resendTimer: 'En podràs demanar un altre d’aquí a %{seconds} s.',
+    resendTimer: 'Disponible d’aquí a %{seconds} s.',
     resent: 'T’hem enviat un enllaç nou.',
     changeAddress: 'Canvia d’adreça',
   },

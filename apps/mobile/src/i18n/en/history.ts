@@ -21,7 +21,7 @@ export const history = {
   summary: {
     title: 'Trip complete',
     riding: 'Riding',
-    costLine: '%{item} · %{minutes} min × %{rate}',
+    costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Third-party cover',
     included: 'Included',
     total: 'Total, VAT included',

@@ -23,7 +23,7 @@ export const history: typeof english = {
   summary: {
     title: 'Viaje completado',
     riding: 'Trayecto',
-    costLine: '%{item} · %{minutes} min × %{rate}',
+    costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Seguro a terceros',
     included: 'Incluido',
     total: 'Total, IVA incluido',
