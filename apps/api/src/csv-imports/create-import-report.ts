@@ -25,6 +25,7 @@ export function createImportReport(table: CsvTable, plan: ImportPlan): ImportRep
     errors: errors
       .slice(0, MAX_LISTED_ITEM_COUNT)
       .map((error) => ({ ...error, value: truncateText(error.value) })),
+    fields: table.fields,
     ignoredHeaders: table.ignoredHeaders.slice(0, MAX_LISTED_ITEM_COUNT).map(truncateText),
   };
 }

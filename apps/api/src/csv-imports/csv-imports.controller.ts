@@ -14,7 +14,9 @@ import type { StaffMemberRow } from '../database/schema';
 import { BodyLimit, ResponseSchema } from '../http/route-decorators';
 import { CsvImportsService } from './csv-imports.service';
 
-const csvFileSchema = z.unknown().refine(Buffer.isBuffer, 'Expected a file with the content type text/csv');
+const csvFileSchema = z
+  .unknown()
+  .refine((body) => Buffer.isBuffer(body), 'Expected a file with the content type text/csv');
 
 @StaffOnly('admin')
 @Controller('admin/imports/:kind')

@@ -56,13 +56,13 @@ export class CsvImportsService {
   }
 
   async previewImport(kind: ImportKind, file: Buffer): Promise<ImportReport> {
-    const table = readCsvTable(file, IMPORT_COLUMNS[kind]);
+    const table = await readCsvTable(file, IMPORT_COLUMNS[kind]);
     return createImportReport(table, await IMPORTERS[kind].planImport(this.database, table.rows));
   }
 
   /** Imports every row of `file`, or none if any row has an error. */
   async importFile(staffId: string, kind: ImportKind, file: Buffer): Promise<ImportReport> {
-    const table = readCsvTable(file, IMPORT_COLUMNS[kind]);
+    const table = await readCsvTable(file, IMPORT_COLUMNS[kind]);
     try {
       const report = await this.database.transaction((transaction) =>
         this.importTable(transaction, staffId, IMPORTERS[kind], table),

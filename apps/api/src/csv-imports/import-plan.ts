@@ -3,9 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { splitWords } from '../places/search-words';
 import type { ValidRow } from './validate-rows';
 
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const WRITE_BATCH_SIZE = 1000;
-
 type RowValues = ImportRow['values'];
 
 export interface PlannedRow<Values extends RowValues> extends ImportRow {
@@ -53,13 +50,4 @@ export function listChangedRecords<Values extends RowValues>(
   rows: readonly PlannedRow<Values>[],
 ): (Values & { id: string })[] {
   return rows.filter(isChange).map(({ id, values }) => ({ ...values, id }));
-}
-
-export async function writeInBatches<T>(
-  records: readonly T[],
-  writeBatch: (batch: T[]) => Promise<unknown>,
-): Promise<void> {
-  for (let startIndex = 0; startIndex < records.length; startIndex += WRITE_BATCH_SIZE) {
-    await writeBatch(records.slice(startIndex, startIndex + WRITE_BATCH_SIZE));
-  }
 }

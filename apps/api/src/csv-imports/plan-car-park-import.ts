@@ -2,8 +2,9 @@ import { carParkInputSchema } from '@garbi/shared/admin/fleet-fields';
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { carParks } from '../database/schema';
+import { writeInBatches } from '../database/write-in-batches';
 import { isInsideRidingZone } from '../riding-zone/riding-zone';
-import { getNameKey, listChangedRecords, planRow, writeInBatches, type ImportPlan } from './import-plan';
+import { getNameKey, listChangedRecords, planRow, type ImportPlan } from './import-plan';
 import { loadCarParkFinder } from './load-car-park-finder';
 import type { CsvRow } from './read-csv-table';
 import { validateRows } from './validate-rows';
@@ -38,7 +39,7 @@ function upsertCarParks(
 
 /** A row updates the car park with its name, or creates one. */
 export async function planCarParkImport(executor: QueryExecutor, csvRows: CsvRow[]): Promise<ImportPlan> {
-  const { validRows, errors } = validateRows(csvRows, {
+  const { validRows, errors } = await validateRows(csvRows, {
     schema: carParkRowSchema,
     getKey: ({ name }) => getNameKey(name),
     keyField: 'name',

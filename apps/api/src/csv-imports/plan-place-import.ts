@@ -2,7 +2,9 @@ import type { Place } from '@garbi/shared';
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { places, type PlaceRow } from '../database/schema';
-import { getNameKey, listChangedRecords, planRow, writeInBatches, type ImportPlan } from './import-plan';
+import { writeInBatches } from '../database/write-in-batches';
+import { getNameKey, listChangedRecords, planRow, type ImportPlan } from './import-plan';
+import { iterateWithoutBlocking } from './iterate-without-blocking';
 import { placeRowSchema } from './place-row-schema';
 import type { CsvRow } from './read-csv-table';
 import { validateRows } from './validate-rows';
@@ -19,20 +21,24 @@ function getDescriptionKey({ name, category, area }: Place): string {
  * Pairs each of `filePlaces` with at most one stored place of the same name. Names repeat even within a town, so an
  * equal position takes precedence over an equal category and area.
  */
-function matchPlaces(filePlaces: readonly Place[], storedPlaces: readonly PlaceRow[]): Map<Place, PlaceRow> {
+async function matchPlaces(
+  filePlaces: readonly Place[],
+  storedPlaces: readonly PlaceRow[],
+): Promise<Map<Place, PlaceRow>> {
   const matches = new Map<Place, PlaceRow>();
   const unmatchedPlaces = new Set(storedPlaces);
 
   for (const getKey of [getPositionKey, getDescriptionKey]) {
     const candidatesByKey = new Map<string, PlaceRow[]>();
-    for (const storedPlace of unmatchedPlaces) {
+    for await (const storedPlace of iterateWithoutBlocking(unmatchedPlaces)) {
       const key = getKey(storedPlace);
       const candidates = candidatesByKey.get(key) ?? [];
       candidates.push(storedPlace);
       candidatesByKey.set(key, candidates);
     }
 
-    for (const place of filePlaces.filter((filePlace) => !matches.has(filePlace))) {
+    for await (const place of iterateWithoutBlocking(filePlaces)) {
+      if (matches.has(place)) continue;
       const storedPlace = candidatesByKey.get(getKey(place))?.pop();
       if (!storedPlace) continue;
       matches.set(place, storedPlace);
@@ -59,13 +65,13 @@ function upsertPlaces(executor: QueryExecutor, records: PlaceRow[]): Promise<unk
 }
 
 export async function planPlaceImport(executor: QueryExecutor, csvRows: CsvRow[]): Promise<ImportPlan> {
-  const { validRows, errors } = validateRows(csvRows, {
+  const { validRows, errors } = await validateRows(csvRows, {
     schema: placeRowSchema,
     getKey: getPositionKey,
     keyField: 'name',
   });
   const filePlaces = validRows.map(({ values }) => values);
-  const matches = matchPlaces(filePlaces, await executor.select().from(places));
+  const matches = await matchPlaces(filePlaces, await executor.select().from(places));
   const rows = validRows.map((row) => planRow(row, matches.get(row.values)));
 
   return {

@@ -4,7 +4,8 @@ import { eq, exists, isNotNull, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { QueryExecutor } from '../database/database';
 import { carParks, trips, vehicles, type CarParkRow } from '../database/schema';
-import { isChange, planRow, writeInBatches, type ImportPlan } from './import-plan';
+import { writeInBatches } from '../database/write-in-batches';
+import { isChange, planRow, type ImportPlan } from './import-plan';
 import { loadCarParkFinder } from './load-car-park-finder';
 import type { CsvRow } from './read-csv-table';
 import { createRowError, validateRows } from './validate-rows';
@@ -60,7 +61,7 @@ function upsertVehicles(executor: QueryExecutor, records: VehicleRecord[]): Prom
 
 /** A row creates the vehicle with its plate, or moves it to the row's car park. */
 export async function planVehicleImport(executor: QueryExecutor, csvRows: CsvRow[]): Promise<ImportPlan> {
-  const { validRows, errors } = validateRows(csvRows, {
+  const { validRows, errors } = await validateRows(csvRows, {
     schema: vehicleRowSchema,
     getKey: ({ plate }) => plate,
     keyField: 'plate',

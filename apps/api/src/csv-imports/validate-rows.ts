@@ -1,5 +1,6 @@
 import type { RowError } from '@garbi/shared/admin/csv-imports';
 import type { z } from 'zod';
+import { iterateWithoutBlocking } from './iterate-without-blocking';
 import type { CsvRow } from './read-csv-table';
 
 export interface ValidRow<Values> extends CsvRow {
@@ -23,14 +24,14 @@ interface RowRules<Values> {
   keyField: keyof Values & string;
 }
 
-export function validateRows<Values>(
+export async function validateRows<Values>(
   rows: readonly CsvRow[],
   { schema, getKey, keyField }: RowRules<Values>,
-): { validRows: ValidRow<Values>[]; errors: RowError[] } {
+): Promise<{ validRows: ValidRow<Values>[]; errors: RowError[] }> {
   const validRowsByKey = new Map<string, ValidRow<Values>>();
   const errors: RowError[] = [];
 
-  for (const row of rows) {
+  for await (const row of iterateWithoutBlocking(rows)) {
     const result = schema.safeParse(row.input, { error: describeIssue });
     if (!result.success) {
       errors.push(

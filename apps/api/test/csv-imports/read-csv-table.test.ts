@@ -10,6 +10,8 @@ it.each([
   ['commas', 'name,lat,lon\n"Gràcia, centre",41.4,2.15\n'],
   ['semicolons and decimal commas', 'name;lat;lon\nGràcia, centre;41,4;2,15'],
   ['quoted decimal commas', '"name","lat","lon"\n"Gràcia, centre","41,4","2,15"'],
+  ['scientific notation', 'name;lat;lon\nGràcia, centre;4,14E+01;2,15E+00'],
+  ['quotation marks in its title', 'The "new" places\nname;lat;lon\nGràcia, centre;41,4;2,15'],
   ['tabs', 'name\tlat\tlon\nGràcia, centre\t41.4\t2.15'],
   ['tabs around an empty cell', 'name\tcategory\tlat\tlon\nGràcia, centre\t\t41.4\t2.15'],
   ['a byte order mark and CRLF', '\uFEFFname;lat;lon\r\nGràcia, centre;41,4;2,15\r\n'],
@@ -18,34 +20,38 @@ it.each([
   ['extra and reordered columns', 'lon;notes;name;lat;\n2,15;new;Gràcia, centre;41,4;'],
   ['a repeated header', 'name;lat;lon\nGràcia, centre;41,4;2,15\nname;lat;lon'],
   ['decomposed accents and padding', 'name;lat;lon\n Gra\u0300cia, centre\u00A0; 41,4 ;2,15'],
-])('reads a file with %s', (_variant, text) => {
-  const { rows } = readPlaces(text);
+])('reads a file with %s', async (_variant, text) => {
+  const { rows } = await readPlaces(text);
 
   expect(rows.map(({ input }) => input)).toEqual([{ name: 'Gràcia, centre', lat: 41.4, lon: 2.15 }]);
 });
 
-it('numbers rows as a spreadsheet does', () => {
-  const { rows } = readPlaces('Title\n\nname;lat;lon\n"Two\nlines";41;2\n;;\n\nLast;41;2');
+it('numbers rows as a spreadsheet does', async () => {
+  const { rows } = await readPlaces('Title\n\nname;lat;lon\n"Two\nlines";41;2\n;;\n\nLast;41;2');
 
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([4, 7]);
 });
 
-it('keeps a name of digits as text', () => {
-  expect(readPlaces('name,lat,lon\n007,41,2').rows[0]?.input.name).toBe('007');
+it('keeps a name of digits as text', async () => {
+  const table = await readPlaces('name,lat,lon\n007,41,2');
+
+  expect(table.rows[0]?.input.name).toBe('007');
 });
 
-it('lists the headers that it ignores', () => {
-  expect(readPlaces('name,source,lat,lon\nA,osm,41,2').ignoredHeaders).toEqual(['source']);
+it('lists the headers that it ignores', async () => {
+  const table = await readPlaces('name,source,lat,lon\nA,osm,41,2');
+
+  expect(table.ignoredHeaders).toEqual(['source']);
 });
 
-it('reports a row whose unquoted decimal commas shift its cells', () => {
-  const table = readPlaces('name,lat,lon\nGràcia,41,2,2,15');
+it('reports a row whose unquoted decimal commas shift its cells', async () => {
+  const table = await readPlaces('name,lat,lon\nGràcia,41,2,2,15');
 
   expect(table).toMatchObject({ rows: [], errors: [{ rowNumber: 2, field: null }] });
 });
 
-it.each(['latin1', 'utf16le'] as const)('says how to save a file that is in %s', (encoding) => {
-  expect(() => readPlaces('\uFEFFname,lat,lon\nGràcia,41,2', encoding)).toThrow('"CSV UTF-8"');
+it.each(['latin1', 'utf16le'] as const)('says how to save a file that is in %s', async (encoding) => {
+  await expect(readPlaces('\uFEFFname,lat,lon\nGràcia,41,2', encoding)).rejects.toThrow('"CSV UTF-8"');
 });
 
 it.each([
@@ -59,6 +65,6 @@ it.each([
     'name,lat,lon\nA,41,2\n"B,41,2\n\nC,41,2',
     'Row 3 has a misplaced quotation mark',
   ],
-])('refuses a file with %s', (_fault, text, expectedMessage) => {
-  expect(() => readPlaces(text)).toThrow(expectedMessage);
+])('refuses a file with %s', async (_fault, text, expectedMessage) => {
+  await expect(readPlaces(text)).rejects.toThrow(expectedMessage);
 });

@@ -5,13 +5,13 @@ const EXPORT_KINDS = ['trips', 'payments'] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];
 
 /** `standard` has commas and decimal points. `spanish` has semicolons and decimal commas. */
-const CSV_FORMATS = ['standard', 'spanish'] as const;
-export type CsvFormat = (typeof CSV_FORMATS)[number];
+export const csvFormatSchema = z.enum(['standard', 'spanish']);
+export type CsvFormat = z.infer<typeof csvFormatSchema>;
 
 export const exportParamsSchema = z.object({ kind: z.enum(EXPORT_KINDS) });
 export type ExportParams = z.infer<typeof exportParamsSchema>;
 
-export const csvFormatQuerySchema = z.object({ format: z.enum(CSV_FORMATS).default('standard') });
+export const csvFormatQuerySchema = z.object({ format: csvFormatSchema.default('standard') });
 export type CsvFormatQuery = z.infer<typeof csvFormatQuerySchema>;
 
 /** `from` and `to` are dates in Barcelona, and both are included. */

@@ -39,6 +39,8 @@ export const importReportSchema = z.object({
   rows: z.array(importRowSchema),
   errorCount: z.int(),
   errors: z.array(rowErrorSchema),
+  /** The `ImportColumn.field` of each column that the file has. */
+  fields: z.array(z.string()),
   ignoredHeaders: z.array(z.string()),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

@@ -1,5 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { openingHoursSchema, plateSchema } from './fleet-fields';
+import { createLineSchema, openingHoursSchema, plateSchema } from './fleet-fields';
+
+describe('createLineSchema', () => {
+  it('joins lines with single spaces', () => {
+    expect(createLineSchema(80).parse(' Plaça \n de\tTetuan ')).toBe('Plaça de Tetuan');
+  });
+
+  it('rejects control characters', () => {
+    expect(createLineSchema(80).safeParse('\u001B[32mTetuan').success).toBe(false);
+  });
+});
 
 describe('plateSchema', () => {
   it.each(['4821 MKL', '4821mkl', ' 4821-MKL ', '4821\u00A0Mkl'])('normalises %j', (text) => {

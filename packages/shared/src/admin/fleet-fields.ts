@@ -14,7 +14,11 @@ const TIME_PATTERN = /^(?<hours>\d{1,2})(?:[:.h](?<minutes>[0-5]\d))?\s*h?$/i;
 export function createLineSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength)
     .normalize('NFC')
-    .overwrite((text) => text.replace(/\s+/g, ' '));
+    .overwrite((text) => text.replace(/\s+/g, ' '))
+    .refine(
+      (text) => !/\p{Control}/u.test(text),
+      'Remove the invisible control characters, or type the text again',
+    );
 }
 
 function createIntegerSchema(minimum: number, maximum: number): z.ZodInt {

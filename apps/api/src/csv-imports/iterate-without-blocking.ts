@@ -1,0 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
+
+const MAX_BLOCKING_TIME_MS = 10;
+
+/** Yields `items` and regularly lets the event loop run, so that a large file does not stall riders' requests. */
+export async function* iterateWithoutBlocking<T>(items: Iterable<T>): AsyncGenerator<T> {
+  let resumedAtMs = performance.now();
+  for (const item of items) {
+    yield item;
+    if (performance.now() - resumedAtMs < MAX_BLOCKING_TIME_MS) continue;
+    await setImmediate();
+    resumedAtMs = performance.now();
+  }
+}
