@@ -17,7 +17,9 @@ test('shows each state of a search', async ({ app, server, t }) => {
   await app.checkState('search-destination', t('search.destination.estimatedCost'));
 
   await app.pressButton(t('search.destination.chooseMotorbike'));
-  await app.checkState('search-destination-chosen', '4821 MKL');
+  await app.expectText('4821 MKL');
+  await app.pressButton(t('common.close'));
+  await app.checkState('search-destination-chosen', t('common.tabs.history'));
 
   await app.pressButton('Camp Nou');
   await app.checkState('search-recent', t('search.recent.title'));

@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 import { BARCELONA_CENTER } from '../../src/features/map/fit-camera';
 import { navigateToMap } from '../../src/navigation/navigate';
 import { FakeMapView } from '../fakes/FakeMapView';
-import { findPin } from '../support/car-parks';
+import { findPin, renderAppOfflineWithCache } from '../support/car-parks';
 import { pressButton } from '../support/interactions';
 import { createSignedInRider, renderApp, restartApp, setAppState } from '../support/render-app';
 import { createRiderWithReservation, createRiderWithTrip, waitUntilStored } from '../support/rentals';
@@ -153,7 +153,7 @@ describe('banner', () => {
     const { phone } = await createRiderWithReservation();
     const MapView = jest.fn(FakeMapView);
     phone.MapView = MapView;
-    await renderApp(phone);
+    await renderAppOfflineWithCache(phone);
     await leaveResumedScreen('Start trip');
     await findPin(/^Estació del Nord/);
     await screen.findByRole('button', { name: '4821 MKL is held for you, Estació del Nord · 1 min walk' });

@@ -31,8 +31,7 @@ it('lists the nearest car park to a destination with its walk, hours and free ch
   await renderDestination();
 
   expect(await screen.findByText('Les Corts')).toBeOnTheScreen();
-  expect(screen.getByText('5 min walk · Closes at 00:00')).toBeOnTheScreen();
-  expect(screen.getAllByText(/free chargers$/)[0]).toHaveTextContent('4 free chargers');
+  expect(screen.getByText('4 free chargers · 5 min walk · Closes at 00:00')).toBeOnTheScreen();
 });
 
 it('estimates the time and cost from the car park nearest to the rider', async () => {
@@ -55,6 +54,8 @@ it('leads from a destination to the nearest motorbikes', async () => {
 it('removes the chosen destination from the map', async () => {
   await renderDestination();
   await pressButton('Choose a motorbike');
+  await screen.findByRole('button', { name: 'Reserve 4821 MKL' });
+  await pressButton('Close');
 
   await pressButton('Clear the destination');
 

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { PERSISTED_QUERIES } from '../../src/api/query-keys';
 import type { FakePhone } from '../fakes/fake-phone';
 import { renderApp, restartApp } from './render-app';
 import { waitUntilStored } from './rentals';
@@ -11,10 +12,11 @@ export async function openCarPark(carParkName = 'Estació del Nord') {
   await fireEventAsync.press(await findPin(new RegExp(`^${carParkName},`)));
 }
 
-/** Launches the app once so that it stores the car parks, and again without a network. */
+/** Launches the app once so that it fills its cache, and again without a network. */
 export async function renderAppOfflineWithCache(phone: FakePhone) {
   await renderApp(phone);
-  await waitUntilStored(phone, 'Estació del Nord');
+  await waitUntilStored(phone, PERSISTED_QUERIES.carParks);
+  await waitUntilStored(phone, PERSISTED_QUERIES.riderStatus);
   await phone.networkMonitor.setIsOnline(false);
   await restartApp(phone);
 }
