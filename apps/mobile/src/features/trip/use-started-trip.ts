@@ -4,8 +4,8 @@ import { useLastDefined } from '../reservation/use-last-defined';
 import { useTripSummaryRedirect } from './use-trip-summary-redirect';
 
 /** Returns the rider's unlocked trip. When it ends, its summary opens, and its last state stays until then. */
-export function useStartedTrip(pollIntervalMs: number): Trip | undefined {
-  const trip = useRiderStatus(pollIntervalMs).data?.trip;
-  useTripSummaryRedirect();
+export function useStartedTrip(pollIntervalMs?: number): Trip | undefined {
+  const trip = useRiderStatus().data?.trip;
+  useTripSummaryRedirect(pollIntervalMs);
   return useLastDefined(trip?.startAt ? trip : undefined);
 }

@@ -7,6 +7,8 @@ import { useRiderValue, type RiderValueDefinition } from '../../runtime/use-ride
 import { navigateToStage } from '../reservation/navigate-to-stage';
 import { useDestination } from '../search/use-destination';
 
+const DEFAULT_POLL_INTERVAL_MS = 4000;
+
 /** The started trip whose summary the rider has not seen yet. */
 const TRACKED_TRIP_ID: RiderValueDefinition<string | null> = {
   key: 'trackedTripId',
@@ -14,10 +16,10 @@ const TRACKED_TRIP_ID: RiderValueDefinition<string | null> = {
   defaultValue: null,
 };
 
-/** Opens the summary once when the rider's trip has ended, whoever ended it and even if the app was closed. */
-export function useTripSummaryRedirect(): void {
-  const trip = useRiderStatus().data?.trip;
+/** Polls a started trip and opens its summary once when it ends, whoever ended it and even if the app was closed. */
+export function useTripSummaryRedirect(pollIntervalMs = DEFAULT_POLL_INTERVAL_MS): void {
   const [trackedTripId, updateTrackedTripId] = useRiderValue(TRACKED_TRIP_ID);
+  const trip = useRiderStatus(trackedTripId ? pollIntervalMs : undefined).data?.trip;
   const { setDestination } = useDestination();
   const isFocused = useIsFocused();
   const startedTripId = trip?.startAt ? trip.id : null;

@@ -11,7 +11,7 @@ import { useTripMeter } from '../use-trip-meter';
 export function TripMeter({ trip }: { trip: Trip }): ReactNode {
   const { t, formatCents } = useI18n();
   const { elapsedSeconds, totalCents } = useTripMeter(trip);
-  const isStopped = Boolean(trip.endAt ?? trip.meterStoppedAt);
+  const isCostFinal = elapsedSeconds > 0 && Boolean(trip.endAt ?? trip.meterStoppedAt);
   const variant = useIsCompact() || elapsedSeconds >= secondsInHour ? 'title' : 'timer';
 
   return (
@@ -26,7 +26,7 @@ export function TripMeter({ trip }: { trip: Trip }): ReactNode {
       </View>
       <View alignItems="flex-end" gap={2}>
         <Text variant="overline" color="$textSecondary">
-          {t(isStopped ? 'trip.active.finalCost' : 'trip.active.costSoFar')}
+          {t(isCostFinal ? 'trip.active.finalCost' : 'trip.active.costSoFar')}
         </Text>
         <Text variant={variant} color="$primaryText" isTabular>
           {formatCents(totalCents)}
