@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../adapters/clock';
 import { CACHE_TTL_MS } from '../caching/cached-value';
 import { generateToken, hashToken } from '../crypto/tokens';
 import { Database, type QueryExecutor } from '../database/database';
 import { sessions } from '../database/schema';
+import { prepareSessionStatement, type SessionStatement } from './session-statement';
 
 const SESSION_LIFETIME_DAYS = 180;
 /** A session in use is renewed once less than this time remains, so it cannot expire during a trip. */
@@ -15,6 +16,8 @@ const MAX_CACHED_SESSIONS = 20_000;
 
 @Injectable()
 export class RiderSessionsService {
+  private readonly sessionStatement: SessionStatement;
+
   private readonly userIdsByTokenHash = new LRUCache<string, Promise<string | undefined>>({
     max: MAX_CACHED_SESSIONS,
     ttl: CACHE_TTL_MS,
@@ -24,7 +27,9 @@ export class RiderSessionsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.sessionStatement = prepareSessionStatement(database);
+  }
 
   /** Returns the new session's token. */
   async createSession(executor: QueryExecutor, userId: string): Promise<string> {
@@ -51,14 +56,13 @@ export class RiderSessionsService {
 
   private async loadUserId(tokenHash: string): Promise<string | undefined> {
     const now = this.clock.getNow();
-    const isValidSession = and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now));
-    const [session] = await this.database.select().from(sessions).where(isValidSession);
+    const [session] = await this.sessionStatement.execute({ tokenHash, now });
 
     if (session && session.expiresAt < addDays(now, RENEWAL_THRESHOLD_DAYS)) {
       await this.database
         .update(sessions)
         .set({ expiresAt: addDays(now, SESSION_LIFETIME_DAYS) })
-        .where(isValidSession);
+        .where(eq(sessions.tokenHash, tokenHash));
     }
     return session?.userId;
   }

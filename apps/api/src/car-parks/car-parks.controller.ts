@@ -1,5 +1,5 @@
 import { carParkDetailSchema, carParkListSchema, type CarParkDetail } from '@garbi/shared';
-import { Controller, Get, HttpStatus, Res } from '@nestjs/common';
+import { Controller, Get, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { ResponseSchema } from '../http/route-decorators';
 import { IdParam } from '../http/validation';
@@ -12,12 +12,8 @@ export class CarParksController {
   @Get()
   @ResponseSchema(carParkListSchema)
   async listCarParks(@Res() reply: FastifyReply): Promise<void> {
-    const { json, etag } = await this.carParks.getSerializedList();
-    reply.headers({ etag, 'cache-control': 'private, no-cache' });
-
-    // The header is a list, and a compressing proxy prefixes each tag with "W/".
-    if (reply.request.headers['if-none-match']?.includes(etag)) reply.status(HttpStatus.NOT_MODIFIED).send();
-    else reply.type('application/json; charset=utf-8').send(json);
+    const body = await this.carParks.getSerializedList();
+    await body.sendResponse(reply);
   }
 
   @Get(':id')

@@ -7,34 +7,29 @@ import {
   type Position,
 } from '@garbi/shared';
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
 import { Clock } from '../adapters/clock';
 import { CachedValue } from '../caching/cached-value';
+import { SerializedJson } from '../caching/serialized-json';
 import { Database } from '../database/database';
-import { carParks, vehicles } from '../database/schema';
 import { createNotFoundError } from '../http/api-error';
-import { isReservable } from '../vehicles/availability';
 import { toVehicle } from '../vehicles/to-vehicle';
-import { toCarParkSummary } from './to-car-park-summary';
-
-interface SerializedList {
-  json: Buffer;
-  etag: string;
-}
+import { prepareCarParkStatements, type CarParkStatements } from './car-park-statements';
 
 @Injectable()
 export class CarParksService {
+  private readonly statements: CarParkStatements;
+
   private readonly cachedList = new CachedValue(async () => {
-    const items = await this.selectCarParks();
-    const json = Buffer.from(JSON.stringify(items));
-    return { items, json, etag: `"${createHash('sha256').update(json).digest('base64url')}"` };
+    const items = await this.statements.allCarParks.execute({ now: this.clock.getNow() });
+    return { items, body: new SerializedJson(items) };
   });
 
   constructor(
-    private readonly database: Database,
+    database: Database,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.statements = prepareCarParkStatements(database);
+  }
 
   /** Call outside a transaction: a cache miss takes its own connection from the pool. */
   async listCarParks(): Promise<CarPark[]> {
@@ -43,19 +38,17 @@ export class CarParksService {
   }
 
   /** Returns the result of `listCarParks` as a response body. */
-  getSerializedList(): Promise<SerializedList> {
-    return this.cachedList.get();
+  async getSerializedList(): Promise<SerializedJson> {
+    const { body } = await this.cachedList.get();
+    return body;
   }
 
   async getCarPark(carParkId: string): Promise<CarParkDetail> {
-    const [carPark] = await this.selectCarParks(eq(carParks.id, carParkId));
+    const values = { carParkId, now: this.clock.getNow() };
+    const [carPark] = await this.statements.carParkById.execute(values);
     if (!carPark) throw createNotFoundError('Car park', carParkId);
 
-    const vehicleRows = await this.database
-      .select()
-      .from(vehicles)
-      .where(and(eq(vehicles.carParkId, carParkId), isReservable(this.clock.getNow())))
-      .orderBy(desc(vehicles.batteryPct), vehicles.plate);
+    const vehicleRows = await this.statements.reservableVehicles.execute(values);
     return { ...carPark, availableCount: vehicleRows.length, vehicles: vehicleRows.map(toVehicle) };
   }
 
@@ -68,20 +61,5 @@ export class CarParksService {
   /** Call after a change to a car park, or to a vehicle's availability or car park, has committed. */
   clearCache(): void {
     this.cachedList.clear();
-  }
-
-  private async selectCarParks(condition?: SQL): Promise<CarPark[]> {
-    const rows = await this.database
-      .select({
-        carPark: carParks,
-        availableCount: sql`count(*) filter (where ${isReservable(this.clock.getNow())})`.mapWith(Number),
-        freeChargerCount: sql`greatest(0, ${carParks.chargerCount} - ${count(vehicles.id)})`.mapWith(Number),
-      })
-      .from(carParks)
-      .leftJoin(vehicles, eq(vehicles.carParkId, carParks.id))
-      .where(condition)
-      .groupBy(carParks.id)
-      .orderBy(carParks.name);
-    return rows.map(({ carPark, ...counts }) => ({ ...toCarParkSummary(carPark), ...counts }));
   }
 }

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -79,5 +80,6 @@ export async function createHttpAdapter(config: AppConfig, logger: Logger): Prom
     maxAge: 3600,
   });
   await fastify.register(cookie, { hook: false });
+  await fastify.register(compress, { encodings: ['gzip'], globalDecompression: false });
   return adapter;
 }

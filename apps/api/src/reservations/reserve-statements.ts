@@ -1,6 +1,7 @@
 import { and, eq, exists, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
+import type { PreparedStatement } from '../database/prepared-statement';
 import {
   carParks,
   licences,
@@ -15,7 +16,6 @@ import {
 } from '../database/schema';
 import { isReservable } from '../vehicles/availability';
 import { rentedVehicleColumns, type RentedVehicleRow } from '../vehicles/to-vehicle';
-import type { PreparedStatement } from './prepared-statement';
 
 /** Everything that decides whether a rider may reserve a vehicle. */
 export interface ReserveContext {

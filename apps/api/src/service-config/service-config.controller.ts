@@ -1,6 +1,8 @@
-import { serviceConfigSchema, type ServiceConfig } from '@garbi/shared';
-import { Controller, Get } from '@nestjs/common';
+import { serviceConfigSchema } from '@garbi/shared';
+import { Controller, Get, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import { Public } from '../access/access.decorators';
+import { SerializedJson } from '../caching/serialized-json';
 import { ResponseSchema } from '../http/route-decorators';
 import { SettingsService } from '../settings/settings.service';
 import { toServiceConfig } from './to-service-config';
@@ -12,7 +14,8 @@ export class ServiceConfigController {
 
   @Get()
   @ResponseSchema(serviceConfigSchema)
-  async getServiceConfig(): Promise<ServiceConfig> {
-    return toServiceConfig(await this.settings.getSettings());
+  async getServiceConfig(@Res() reply: FastifyReply): Promise<void> {
+    const serviceConfig = toServiceConfig(await this.settings.getSettings());
+    await new SerializedJson(serviceConfig).sendResponse(reply);
   }
 }

@@ -16,3 +16,12 @@ it("returns the operator's settings without a session", async ({ server }) => {
     minimumAge: 25,
   });
 });
+
+it('answers 304 to its ETag', async ({ server }) => {
+  const client = createAnonymousClient(server);
+  const { headers } = await client.get('/config').expect(200);
+
+  const response = await client.get('/config').set('If-None-Match', headers.etag!);
+
+  expect(response.status).toBe(304);
+});
