@@ -6,7 +6,7 @@ export function findLinkRefusal(
   now: Date,
   attemptId?: string | null,
 ): 'link_used' | 'link_expired' | null {
-  const isRepeatedAttempt = link.attemptId !== null && link.attemptId === attemptId?.toLowerCase();
+  const isRepeatedAttempt = link.attemptId !== null && link.attemptId === attemptId;
   if (link.usedAt && !isRepeatedAttempt) return 'link_used';
   if (link.expiresAt <= now) return 'link_expired';
   return null;

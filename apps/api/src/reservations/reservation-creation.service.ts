@@ -53,7 +53,7 @@ export class ReservationCreationService {
 
       // A repeated request is refused because of the reservation that the first one created.
       const activeReservation = await this.reservations.findActiveReservation(userId);
-      if (activeReservation?.vehicleId === vehicleId.toLowerCase()) return activeReservation;
+      if (activeReservation?.vehicleId === vehicleId) return activeReservation;
       throw error;
     }
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { languageSchema } from '../language';
-import { emailSchema } from './fields';
+import { emailSchema, idSchema } from './fields';
 import { userSchema } from './users';
 
 export const signInLinkRequestSchema = z.object({ email: emailSchema, language: languageSchema });
@@ -9,7 +9,7 @@ export type SignInLinkRequest = z.infer<typeof signInLinkRequestSchema>;
 export const verifyLinkRequestSchema = z.object({
   token: z.string().min(1).max(256),
   /** Repeating a request with the same `attemptId` succeeds, so a lost response does not consume the link. */
-  attemptId: z.uuid().nullish(),
+  attemptId: idSchema.nullish(),
 });
 export type VerifyLinkRequest = z.infer<typeof verifyLinkRequestSchema>;
 

@@ -1,7 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+/** Outputs lower case, as PostgreSQL does, so that identifiers can be compared as strings. */
+export const idSchema = z.uuid().toLowerCase();
 
 export const instantSchema = z.iso.datetime();
 

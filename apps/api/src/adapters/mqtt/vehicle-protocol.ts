@@ -42,7 +42,7 @@ export function parseVehicleMessage(topic: string, payload: Buffer): VehicleMess
     throw new Error(`Payload has ${payload.length} bytes; expected at most ${MAX_PAYLOAD_BYTES}`);
   }
   const [, , vehicleIdLevel, channel] = topic.split('/');
-  const vehicleId = idSchema.parse(vehicleIdLevel).toLowerCase();
+  const vehicleId = idSchema.parse(vehicleIdLevel);
   const body: unknown = JSON.parse(payload.toString());
 
   if (channel === 'acks')
