@@ -1,17 +1,17 @@
 import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database, QueryExecutor } from '../database/database';
+import type { PreparedStatement } from '../database/prepared-statement';
 import { carParks, reservations, vehicles } from '../database/schema';
 import { buildParkedState } from '../vehicles/availability';
 import { rentedVehicleColumns } from '../vehicles/to-vehicle';
-import type { PreparedStatement } from './prepared-statement';
 import type { ReservationRecord } from './to-reservation';
 
 /** A literal, because the generic plan of a prepared statement cannot match a parameter to a partial index. */
 const IS_ACTIVE = sql`${reservations.state} = 'active'`;
 
 /** Builds one statement that moves the active reservations matching `condition` to `state` and frees their vehicles. */
-function buildReleaseQuery(executor: QueryExecutor, state: 'cancelled' | 'expired', condition: SQL) {
+function buildReleaseQuery(executor: QueryExecutor, state: 'cancelled' | 'expired' | SQL, condition: SQL) {
   const idsWithLockedVehicle = executor
     .select({ id: reservations.id })
     .from(reservations)
@@ -51,8 +51,10 @@ export async function expireReservations(database: Database, now: Date): Promise
   await buildReleaseQuery(database, 'expired', lte(reservations.expiresAt, now));
 }
 
-export async function cancelReservations(executor: QueryExecutor, condition: SQL): Promise<void> {
-  await buildReleaseQuery(executor, 'cancelled', condition);
+/** A reservation that has reached `expiresAt` is released as expired, which is what its rider already sees. */
+export async function cancelReservations(executor: QueryExecutor, condition: SQL, now: Date): Promise<void> {
+  const state = sql`(case when ${lte(reservations.expiresAt, now)} then 'expired' else 'cancelled' end)::reservation_state`;
+  await buildReleaseQuery(executor, state, condition);
 }
 
 export type CancelStatement = PreparedStatement<

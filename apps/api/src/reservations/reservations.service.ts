@@ -67,7 +67,7 @@ export class ReservationsService implements OnModuleInit {
   }
 
   cancelActiveReservation(transaction: Transaction, userId: string): Promise<void> {
-    return cancelReservations(transaction, eq(reservations.userId, userId));
+    return cancelReservations(transaction, eq(reservations.userId, userId), this.clock.getNow());
   }
 
   private async cancelConvertedReservation(userId: string, reservationId: string): Promise<Reservation> {

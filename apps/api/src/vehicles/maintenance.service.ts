@@ -44,7 +44,7 @@ export class MaintenanceService {
   async startMaintenance(staffId: string, vehicleId: string): Promise<void> {
     await this.database.transaction(async (transaction) => {
       await lockVehicleRow(transaction, vehicleId, ['available', 'charging_blocked', 'reserved']);
-      await cancelReservations(transaction, eq(reservations.vehicleId, vehicleId));
+      await cancelReservations(transaction, eq(reservations.vehicleId, vehicleId), this.clock.getNow());
       await transaction.update(vehicles).set({ state: 'maintenance' }).where(eq(vehicles.id, vehicleId));
       await this.recordAction(transaction, staffId, vehicleId, 'maintenance_started');
     });

@@ -24,6 +24,19 @@ it('cancels the reservation of a vehicle that enters maintenance', async ({ serv
   expect(await readVehicle(server, vehicle.id)).toMatchObject({ state: 'maintenance', currentUserId: null });
 });
 
+it('leaves a reservation expired when maintenance starts before the expiry job has run', async ({
+  server,
+}) => {
+  const { staffId, maintenance } = await createStaffContext(server);
+  const { rider, reservation, vehicle } = await createActiveReservation(server);
+  await server.clock.addOffset(15 * 60);
+
+  await maintenance.startMaintenance(staffId, vehicle.id);
+
+  const response = await rider.get(`/reservations/${reservation.id}`);
+  expect(response.body.state).toBe('expired');
+});
+
 it('refuses maintenance for a vehicle in a trip', async ({ server }) => {
   const { staffId, maintenance } = await createStaffContext(server);
   const { vehicle } = await createActiveTrip(server);
