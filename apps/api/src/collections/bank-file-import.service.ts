@@ -43,7 +43,7 @@ export class BankFileImportService {
     staffId: string,
     { fileName, content }: ImportBankFileRequest,
   ): Promise<BankFileImport> {
-    const { format, entries } = parseBankFile(content);
+    const { format, entries } = await parseBankFile(content);
     const matches = matchBankEntries(entries, await this.findBatchedPayments(entries));
     const report = await this.applyMatches(matches);
 
@@ -102,9 +102,9 @@ export class BankFileImportService {
   private async applyFailures(matches: EntryMatch[]): Promise<EntryMatch[]> {
     const appliedMatches: EntryMatch[] = [];
     for (const match of matches) {
-      const { paymentId, reasonCode } = match;
-      if (paymentId && (await this.paymentEvents.failPayment(paymentId, reasonCode ?? undefined)))
-        appliedMatches.push(match);
+      const { paymentId, reasonCode, isBatchRejection } = match;
+      const failure = { reasonCode: reasonCode ?? undefined, isBatchRejection };
+      if (paymentId && (await this.paymentEvents.failPayment(paymentId, failure))) appliedMatches.push(match);
     }
     return appliedMatches;
   }

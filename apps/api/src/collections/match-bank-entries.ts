@@ -13,7 +13,7 @@ export interface BatchedPayment {
 }
 
 /** A row of an import's report. `paymentId` is set where the row is about one payment. */
-export interface EntryMatch extends Omit<BankFileEntry, 'id'> {
+export interface EntryMatch extends Omit<BankFileEntry, 'id'>, Pick<BankEntry, 'isBatchRejection'> {
   paymentId: string | null;
 }
 
@@ -30,8 +30,11 @@ function describeEntry(entry: BankEntry, outcome: EntryMatch['outcome']): EntryM
 }
 
 function describePayment(entry: BankEntry, payment: BatchedPayment): EntryMatch {
+  // A second upload of the rejected file has collected the payment, so a retry would collect it twice.
+  const isOutdated = entry.isBatchRejection && payment.state === 'confirmed';
   return {
-    outcome: entry.state ?? 'unchanged',
+    outcome: entry.state && !isOutdated ? entry.state : 'unchanged',
+    isBatchRejection: entry.isBatchRejection,
     paymentId: payment.id,
     tripId: payment.tripId,
     reference: formatEndToEndId(payment.id),

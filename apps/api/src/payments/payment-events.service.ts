@@ -12,6 +12,12 @@ import { PaymentSchedulingService } from './payment-scheduling.service';
 import { lockBilledTrips, transitionPayments } from './payment-transitions';
 import { lockMandateOwner, updateMandateStatus } from './rider-mandate';
 
+interface PaymentFailure {
+  reasonCode?: string;
+  /** The debit never reached the rider's bank, so the mandate stays active and the payment is retried on it. */
+  isBatchRejection?: boolean;
+}
+
 @Injectable()
 export class PaymentEventsService implements OnModuleInit {
   constructor(
@@ -29,7 +35,7 @@ export class PaymentEventsService implements OnModuleInit {
   /** Implements `PaymentListener`. A repeated or late event changes nothing. */
   async applyEvent({ paymentId, state, reasonCode }: PaymentEvent): Promise<PaymentState | null> {
     if (state === 'failed') {
-      await this.failPayment(paymentId, reasonCode);
+      await this.failPayment(paymentId, { reasonCode });
     } else {
       const transition = { state, changedAt: this.clock.getNow() };
       await this.database.transaction((transaction) =>
@@ -41,7 +47,7 @@ export class PaymentEventsService implements OnModuleInit {
   }
 
   /** Fails the payment and its mandate. Returns `false` when the payment had already failed or was withdrawn. */
-  failPayment(paymentId: string, reasonCode: string | undefined): Promise<boolean> {
+  failPayment(paymentId: string, { reasonCode, isBatchRejection }: PaymentFailure): Promise<boolean> {
     return this.database.transaction(async (transaction) => {
       const [row] = await transaction
         .select({ trip: trips, mandate: mandates })
@@ -62,12 +68,12 @@ export class PaymentEventsService implements OnModuleInit {
       });
       if (failedIds.length === 0) return false;
 
-      if (mandate)
+      if (mandate && !isBatchRejection)
         await transaction.update(mandates).set({ state: 'failed' }).where(eq(mandates.id, mandate.id));
       await updateMandateStatus(transaction, trip.userId);
       await this.paymentScheduling.reconcilePayments(transaction, trip.userId);
 
-      // A rider who has changed account since the debit has nothing to fix: the trip was just rescheduled.
+      // A rider who still has an active mandate has nothing to fix: the trip was just rescheduled.
       const outstandingTrips = await listOutstandingTrips(transaction, trip.userId);
       const outstandingTrip = outstandingTrips.find((candidate) => candidate.trip.id === trip.id);
       if (outstandingTrip) {

@@ -27,8 +27,8 @@ describe('toSepaText', () => {
 });
 
 describe('parseBankFile', () => {
-  it('reads a credit, and keeps a numeric identifier as text', () => {
-    expect(parseBankFile(CREDIT_XML)).toEqual({
+  it('reads a credit, and keeps a numeric identifier as text', async () => {
+    expect(await parseBankFile(CREDIT_XML)).toEqual({
       format: 'camt.054',
       entries: [{ endToEndId: '00123', state: 'confirmed', amount: { value: '5.40', currency: 'EUR' } }],
     });
@@ -38,17 +38,17 @@ describe('parseBankFile', () => {
     ['a byte order mark', `\uFEFF${CREDIT_XML}`],
     ['namespace prefixes', CREDIT_XML.replace(/<(\/?)(?=[A-Z])/g, '<$1ns2:').replace('xmlns', 'xmlns:ns2')],
     ['the status element of earlier versions', CREDIT_XML.replace('<Cd>BOOK</Cd>', 'BOOK')],
-  ])('accepts %s', (_title, xml) => {
-    expect(parseBankFile(xml)).toEqual(parseBankFile(CREDIT_XML));
+  ])('accepts %s', async (_title, xml) => {
+    expect(await parseBankFile(xml)).toEqual(await parseBankFile(CREDIT_XML));
   });
 
-  it('accepts empty optional elements', () => {
+  it('accepts empty optional elements', async () => {
     const xml = CREDIT_XML.replace(
       /<NtryDtls>.*<\/NtryDtls>/,
       '<NtryDtls><Btch/><TxDtls><Refs/></TxDtls></NtryDtls>',
     );
 
-    expect(parseBankFile(xml).entries).toHaveLength(1);
+    expect((await parseBankFile(xml)).entries).toHaveLength(1);
   });
 
   it.each([
@@ -61,8 +61,8 @@ describe('parseBankFile', () => {
       'the rejection of a file that was uploaded twice',
       buildPain002({ batchMessageId: 'GARBI-1', status: 'RJCT', reasonCode: 'DU01' }),
     ],
-  ])('decides nothing from %s', (_title, xml) => {
-    expect(parseBankFile(xml).entries).toMatchObject([{ state: null }]);
+  ])('decides nothing from %s', async (_title, xml) => {
+    expect((await parseBankFile(xml)).entries).toMatchObject([{ state: null }]);
   });
 
   it.each([
@@ -72,7 +72,7 @@ describe('parseBankFile', () => {
     ['a DOCTYPE', CREDIT_XML.replace('<Document', '<!DOCTYPE Document []><Document'), /DOCTYPE/],
     ['another message type', '<Document><BkToCstmrStmt/></Document>', /neither a pain.002/],
     ['an invalid amount', buildCamt054([{ ...CREDIT, amount: '5,40' }]), /Ntry\[0\]\.Amt/],
-  ])('refuses %s', (_title, content, expectedMessage) => {
-    expect(() => parseBankFile(content)).toThrow(expectedMessage);
+  ])('refuses %s', async (_title, content, expectedMessage) => {
+    await expect(parseBankFile(content)).rejects.toThrow(expectedMessage);
   });
 });

@@ -29,5 +29,7 @@ export interface BankEntry {
   /** `null` for an entry that decides nothing, such as a technical acceptance. */
   state: 'confirmed' | 'failed' | null;
   reasonCode?: string;
+  /** The operator's bank refused the whole batch, so the failure says nothing about the rider's account. */
+  isBatchRejection?: boolean;
   amount?: Amount;
 }

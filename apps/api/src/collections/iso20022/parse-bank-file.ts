@@ -1,13 +1,13 @@
 import { MAX_BANK_FILE_BYTES, type BankFileFormat } from '@garbi/shared/admin/collections';
-import { XMLParser } from 'fast-xml-parser';
-import { SyntaxValidator } from 'fast-xml-validator';
+import { Piscina } from 'piscina';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
+import { resolveResourcePath } from '../../resource-path';
 import type { BankEntry } from './bank-entry';
 import { notificationSchema, readCamt054 } from './read-camt-054';
 import { readPain002, statusReportSchema } from './read-pain-002';
 
-const REPEATED_ELEMENTS = new Set([
+const REPEATED_ELEMENTS = [
   'OrgnlPmtInfAndSts',
   'TxInfAndSts',
   'StsRsnInf',
@@ -15,13 +15,16 @@ const REPEATED_ELEMENTS = new Set([
   'Ntry',
   'NtryDtls',
   'TxDtls',
-]);
+];
 
-const xmlParser = new XMLParser({
-  ignoreAttributes: false,
-  removeNSPrefix: true,
-  parseTagValue: false,
-  isArray: (elementName) => REPEATED_ELEMENTS.has(elementName),
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
+
+/** Parsing a large file takes seconds, during which the main thread must keep answering riders. */
+const xmlWorkerPool = new Piscina<{ content: string; repeatedElements: string[] }, unknown>({
+  filename: resolveResourcePath('workers/parse-xml.js'),
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: WORKER_IDLE_TIMEOUT_MS,
 });
 
 const fileSchema = z.object({
@@ -43,20 +46,17 @@ function createInvalidFileError(message: string): ApiError {
   return new ApiError('invalid_file', message, { fields: [{ field: 'content', message }] });
 }
 
-function parseXml(content: string): unknown {
+async function parseXml(content: string): Promise<unknown> {
   if (/<!DOCTYPE/i.test(content))
     throw createInvalidFileError('The file has a DOCTYPE, which a bank file must not have.');
-  try {
-    SyntaxValidator.validate(content);
-    return xmlParser.parse(content);
-  } catch {
-    // The parser's message can quote the file, which contains IBANs.
+  const document = await xmlWorkerPool.run({ content, repeatedElements: REPEATED_ELEMENTS });
+  if (document === null)
     throw createInvalidFileError('The file is not well-formed XML. Download it from the bank again.');
-  }
+  return document;
 }
 
 /** Reads a pain.002 or camt.054 file. Throws `invalid_file` or `payload_too_large`. */
-export function parseBankFile(content: string): ParsedBankFile {
+export async function parseBankFile(content: string): Promise<ParsedBankFile> {
   const byteCount = Buffer.byteLength(content);
   if (byteCount > MAX_BANK_FILE_BYTES) {
     throw new ApiError(
@@ -65,7 +65,7 @@ export function parseBankFile(content: string): ParsedBankFile {
     );
   }
 
-  const result = fileSchema.safeParse(parseXml(content.trimStart()));
+  const result = fileSchema.safeParse(await parseXml(content.trimStart()));
   if (!result.success) {
     const elementPath = z.core.toDotPath(result.error.issues[0]?.path ?? []);
     throw createInvalidFileError(`The element ${elementPath} is missing or invalid.`);

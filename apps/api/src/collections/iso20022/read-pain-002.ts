@@ -44,6 +44,15 @@ function readStatus(
   return { state: isFailure ? 'failed' : null, reasonCode };
 }
 
+function readBatchEntry(
+  batchMessageId: string | undefined,
+  status: string | undefined,
+  reasonCodes: (string | undefined)[],
+): BankEntry {
+  const { state, reasonCode } = readStatus(status, reasonCodes);
+  return { batchMessageId, state, reasonCode, isBatchRejection: state === 'failed' };
+}
+
 /** A level without its own status or reason inherits that of the level above. */
 function readPaymentInformation(
   information: z.infer<typeof paymentInformationSchema>,
@@ -51,12 +60,14 @@ function readPaymentInformation(
 ): BankEntry[] {
   const status = information.PmtInfSts ?? group.GrpSts;
   const reasonCodes = [...information.StsRsnInf, ...group.StsRsnInf];
-  const batchEntry = { batchMessageId: information.OrgnlPmtInfId, ...readStatus(status, reasonCodes) };
-  const paymentEntries = information.TxInfAndSts.map((transaction) => ({
-    endToEndId: transaction.OrgnlEndToEndId,
-    bankReference: transaction.StsId,
-    ...readStatus(transaction.TxSts ?? status, [...transaction.StsRsnInf, ...reasonCodes]),
-  }));
+  const batchEntry = readBatchEntry(information.OrgnlPmtInfId, status, reasonCodes);
+  const paymentEntries = information.TxInfAndSts.map(({ OrgnlEndToEndId, StsId, TxSts, StsRsnInf }) => {
+    const { state, reasonCode } = readStatus(TxSts ?? status, [...StsRsnInf, ...reasonCodes]);
+    // A batch also has the status RJCT when each of its payments was rejected for a reason of its own.
+    const repeatsBatchStatus = state === batchEntry.state && reasonCode === batchEntry.reasonCode;
+    const isBatchRejection = batchEntry.isBatchRejection && repeatsBatchStatus;
+    return { endToEndId: OrgnlEndToEndId, bankReference: StsId, state, reasonCode, isBatchRejection };
+  });
 
   if (!batchEntry.state && paymentEntries.length > 0) return paymentEntries;
   return [...paymentEntries, batchEntry];
@@ -65,7 +76,7 @@ function readPaymentInformation(
 export function readPain002(report: z.infer<typeof statusReportSchema>): BankEntry[] {
   const group = report.OrgnlGrpInfAndSts;
   if (report.OrgnlPmtInfAndSts.length === 0) {
-    return [{ batchMessageId: group.OrgnlMsgId, ...readStatus(group.GrpSts, group.StsRsnInf) }];
+    return [readBatchEntry(group.OrgnlMsgId, group.GrpSts, group.StsRsnInf)];
   }
   return report.OrgnlPmtInfAndSts.flatMap((information) => readPaymentInformation(information, group));
 }
