@@ -43,7 +43,7 @@ export function ProfileHeader(): ReactNode {
           </Text>
         </View>
         <View flex={1}>
-          <Text variant={isCompact ? 'button' : 'heading'} paddingRight={isCompact ? '$lg' : '$xxl'}>
+          <Text variant={isCompact ? 'button' : 'heading'} paddingRight={isCompact ? 20 : 44}>
             {fullName ?? t('profile.unnamedRider')}
           </Text>
           <Text variant="caption" color="$textSecondary" numberOfLines={1} ellipsizeMode="middle">

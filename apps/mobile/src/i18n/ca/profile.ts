@@ -1,7 +1,7 @@
 import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
-  unnamedRider: 'Et donem la benvinguda',
+  unnamedRider: 'Hola!',
   detailsUnavailable: 'Ara no podem carregar les teves dades.',
   personalDetails: 'Dades personals',
   licence: 'Carnet de conduir',

@@ -42,12 +42,12 @@ export const onboarding: typeof english = {
   photo: {
     title: 'Fotografía tu carné',
     front: {
-      accent: 'por delante',
+      accent: 'por\u00A0delante',
       message: 'Ponlo en plano para que se lea todo bien.',
       label: 'Carné por delante',
     },
     back: {
-      accent: 'por detrás',
+      accent: 'por\u00A0detrás',
       message: 'Dale la vuelta para que veamos las fechas de cada permiso.',
       label: 'Carné por detrás',
     },
@@ -122,7 +122,7 @@ export const onboarding: typeof english = {
     },
     paymentHint: 'Mientras tanto, puedes configurar el pago.',
     rejectionReasons: {
-      photo_unreadable: 'Las fotos están demasiado borrosas u oscuras.',
+      photo_unreadable: 'Las fotos están borrosas u oscuras.',
       photo_incomplete: 'En las fotos falta una parte del carné.',
       details_mismatch: 'Los datos que has escrito no coinciden con el carné.',
       licence_expired: 'El carné de las fotos ha caducado.',

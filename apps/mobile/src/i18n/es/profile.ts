@@ -1,7 +1,7 @@
 import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
-  unnamedRider: 'Te damos la bienvenida',
+  unnamedRider: '¡Hola!',
   detailsUnavailable: 'Ahora no podemos cargar tus datos.',
   personalDetails: 'Datos personales',
   licence: 'Carné de conducir',
