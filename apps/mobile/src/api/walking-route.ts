@@ -18,7 +18,7 @@ export function useWalkingRoute(
   return useQuery({
     queryKey: ['walking-route', params],
     queryFn: params ? () => api.sendRequest(walkingRouteSchema, { url: '/route', params }) : skipToken,
-    placeholderData: keepPreviousData,
+    placeholderData: params ? keepPreviousData : undefined,
     staleTime: Infinity,
     gcTime: 0,
   });
