@@ -336,6 +336,7 @@ ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_trip_id_trips_id
 ALTER TABLE "restricted_records" ADD CONSTRAINT "restricted_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_created_at_index" ON "sign_in_links" USING btree ("email","created_at");--> statement-breakpoint
+CREATE INDEX "bank_file_entries_bank_file_id_outcome_entry_number_index" ON "bank_file_entries" USING btree ("bank_file_id","outcome","entry_number");--> statement-breakpoint
 CREATE INDEX "bank_files_content_hash_index" ON "bank_files" USING btree ("content_hash");--> statement-breakpoint
 CREATE INDEX "outbox_emails_next_attempt_at_id_index" ON "outbox_emails" USING btree ("next_attempt_at","id");--> statement-breakpoint
 CREATE INDEX "vehicles_car_park_id_index" ON "vehicles" USING btree ("car_park_id");--> statement-breakpoint
@@ -349,7 +350,9 @@ CREATE UNIQUE INDEX "payments_live_attempt_unique" ON "payments" USING btree ("t
 CREATE INDEX "payments_unsettled_index" ON "payments" USING btree ("state","queued_at") WHERE state in ('pending', 'submitted');--> statement-breakpoint
 CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_mandate_id_index" ON "payments" USING btree ("mandate_id");--> statement-breakpoint
+CREATE INDEX "payments_batch_id_id_index" ON "payments" USING btree ("batch_id","id");--> statement-breakpoint
 CREATE INDEX "payments_batch_id_state_index" ON "payments" USING btree ("batch_id","state");--> statement-breakpoint
+CREATE INDEX "refunds_due_index" ON "refunds" USING btree ("created_at","id") WHERE paid_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_active_user_unique" ON "reservations" USING btree ("user_id") WHERE state = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_active_vehicle_unique" ON "reservations" USING btree ("vehicle_id") WHERE state = 'active';--> statement-breakpoint
 CREATE INDEX "reservations_user_id_created_at_index" ON "reservations" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -361,6 +364,7 @@ CREATE INDEX "trips_vehicle_id_start_at_index" ON "trips" USING btree ("vehicle_
 CREATE INDEX "trips_created_at_id_index" ON "trips" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "trips_end_at_id_index" ON "trips" USING btree ("end_at","id");--> statement-breakpoint
 CREATE INDEX "trips_state_created_at_id_index" ON "trips" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "trips_dispute_queue_index" ON "trips" USING btree ("disputed_at","id") WHERE state = 'disputed';--> statement-breakpoint
 CREATE INDEX "trips_failed_payment_index" ON "trips" USING btree ("created_at","id") WHERE payment_state = 'failed';--> statement-breakpoint
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "support_messages_user_id_created_at_index" ON "support_messages" USING btree ("user_id","created_at");--> statement-breakpoint

@@ -7,7 +7,7 @@ import type {
 import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subMonths } from 'date-fns/subMonths';
-import { and, eq, gt, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../admin/pagination';
 import { selectInstant } from '../admin/select-instant';
 import { Database } from '../database/database';
@@ -15,6 +15,17 @@ import { bankFileEntries, bankFiles, collectionBatches } from '../database/schem
 import { createNotFoundError } from '../http/api-error';
 import { JobScheduler } from '../jobs/job-scheduler';
 import { BANK_FILE_MONTHS } from '../terms/retention-periods';
+
+/** An import numbers the entries of each outcome consecutively, so two index lookups count thousands of them. */
+function countEntries(outcomes: EntryOutcome[]): SQL<number> {
+  const counts = outcomes.map(
+    (outcome) => sql`(
+      select coalesce(max(entry_number) - min(entry_number) + 1, 0) from ${bankFileEntries}
+      where bank_file_id = ${bankFiles}.id and outcome = ${outcome}
+    )`,
+  );
+  return sql.join(counts, sql` + `).mapWith(Number);
+}
 
 @Injectable()
 export class BankFilesService implements OnModuleInit {
@@ -57,23 +68,16 @@ export class BankFilesService implements OnModuleInit {
         id: bankFiles.id,
         fileName: bankFiles.fileName,
         format: bankFiles.format,
-        confirmedCount: this.countEntries(['confirmed']),
-        failedCount: this.countEntries(['failed']),
-        unchangedCount: this.countEntries(['unchanged']),
-        unmatchedCount: this.countEntries(['unmatched', 'amount_mismatch']),
+        confirmedCount: countEntries(['confirmed']),
+        failedCount: countEntries(['failed']),
+        unchangedCount: countEntries(['unchanged']),
+        unmatchedCount: countEntries(['unmatched', 'amount_mismatch']),
         createdAt: selectInstant(bankFiles.createdAt),
       })
       .from(bankFiles)
       .where(condition)
       .orderBy(...order)
       .limit(PAGE_QUERY_LIMIT);
-  }
-
-  private countEntries(outcomes: EntryOutcome[]): SQL<number> {
-    return this.database.$count(
-      bankFileEntries,
-      and(eq(bankFileEntries.bankFileId, bankFiles.id), inArray(bankFileEntries.outcome, outcomes)),
-    );
   }
 
   private async purgeExpiredBankFiles(now: Date): Promise<void> {

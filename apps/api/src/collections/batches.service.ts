@@ -129,7 +129,8 @@ export class BatchesService {
           totalCents: sql`coalesce(sum(${payments.amountCents}), 0)`.mapWith(Number),
         })
         .from(payments)
-        .innerJoin(trips, eq(trips.id, payments.tripId))
+        // PostgreSQL omits a left join that `condition` does not use.
+        .leftJoin(trips, eq(trips.id, payments.tripId))
         .where(condition),
     );
   }
@@ -142,7 +143,11 @@ export class BatchesService {
         collectionDate: collectionBatches.collectionDate,
         paymentCount: collectionBatches.paymentCount,
         totalCents: collectionBatches.totalCents,
-        confirmedCount: this.countPayments('confirmed'),
+        // Nearly every payment is confirmed, so subtracting the others reads far fewer rows than counting them.
+        confirmedCount:
+          sql`${collectionBatches.paymentCount} - ${this.countPayments('submitted')} - ${this.countPayments('failed')}`.mapWith(
+            Number,
+          ),
         failedCount: this.countPayments('failed'),
         hasFile: isNotNull(collectionBatches.encryptedFile).mapWith(Boolean),
         createdAt: selectInstant(collectionBatches.createdAt),

@@ -1,22 +1,25 @@
 import { UNFINISHED_TRIP_STATES } from '@garbi/shared';
-import { ALERT_TYPES, type VehicleAlert } from '@garbi/shared/admin/alerts';
+import { ALERT_TYPES, type AlertType, type VehicleAlert } from '@garbi/shared/admin/alerts';
 import type { Page, TextPageQuery } from '@garbi/shared/admin/pagination';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { Database } from '../../database/database';
-import { carParks, tripEvents, trips, vehicles } from '../../database/schema';
-import { buildPage } from '../pagination';
-import { listAlertTypes } from './list-alert-types';
+import { carParks, trips, vehicles } from '../../database/schema';
+import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
+import { selectNullableInstant } from '../select-instant';
+import { buildAlertConditions } from './alert-conditions';
 
-const hasRefusedFinish = sql<boolean>`${trips.id} is not null and (
-  select count(*) > 0 from ${tripEvents}
-  where ${tripEvents.tripId} = ${trips.id} and ${tripEvents.type} in ('finish_refused', 'lock_refused')
-)`;
+/** Selects the alerts that apply to a vehicle, most urgent first. */
+function selectAlertTypes(conditions: Record<AlertType, SQL>): SQL<AlertType[]> {
+  const elements = ALERT_TYPES.map((type) => sql`case when ${conditions[type]} then ${type} end`);
+  return sql`array_remove(array[${sql.join(elements, sql`, `)}], null)`;
+}
 
-/** Orders by the most urgent alert, then by plate. */
-function getSortKey({ types, plate }: VehicleAlert): string {
-  return `${ALERT_TYPES.findIndex((type) => types.includes(type))} ${plate}`;
+/** Orders by the most urgent alert, then by plate. It is null for a vehicle without an alert. */
+function selectSortKey(conditions: Record<AlertType, SQL>): SQL<string> {
+  const branches = ALERT_TYPES.map((type, index) => sql`when ${conditions[type]} then ${index}::text`);
+  return sql`(case ${sql.join(branches, sql` `)} end || ' ' || ${vehicles.plate})`;
 }
 
 @Injectable()
@@ -27,42 +30,28 @@ export class AlertsService {
   ) {}
 
   async listAlerts({ cursor = '' }: TextPageQuery): Promise<Page<VehicleAlert>> {
-    const alerts = (await this.evaluateFleet())
-      .filter((alert) => alert.types.length > 0 && getSortKey(alert) > cursor)
-      .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-    return buildPage(alerts, getSortKey);
-  }
-
-  /** Reads every vehicle, because the riding zone is not in the database. */
-  private async evaluateFleet(): Promise<VehicleAlert[]> {
-    const now = this.clock.getNow();
-    const { id, plate, state, reportedAt, lat, lon, isLocked, isPluggedIn } = vehicles;
-    const trip = { id: trips.id, state: trips.state, startAt: trips.startAt };
+    const conditions = buildAlertConditions(this.clock.getNow());
+    const sortKey = selectSortKey(conditions);
     const rows = await this.database
       .select({
-        id,
-        plate,
-        state,
-        reportedAt,
-        lat,
-        lon,
-        isLocked,
-        isPluggedIn,
-        carParkName: carParks.name,
-        trip,
-        hasRefusedFinish,
+        sortKey,
+        alert: {
+          id: vehicles.id,
+          plate: vehicles.plate,
+          types: selectAlertTypes(conditions),
+          carParkName: carParks.name,
+          tripId: trips.id,
+          reportedAt: selectNullableInstant(vehicles.reportedAt),
+        },
       })
       .from(vehicles)
       .leftJoin(carParks, eq(carParks.id, vehicles.carParkId))
-      .leftJoin(trips, and(eq(trips.vehicleId, id), inArray(trips.state, UNFINISHED_TRIP_STATES)));
+      .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), inArray(trips.state, UNFINISHED_TRIP_STATES)))
+      .where(gt(sortKey, cursor))
+      .orderBy(sortKey)
+      .limit(PAGE_QUERY_LIMIT);
 
-    return rows.map((row) => ({
-      id: row.id,
-      plate: row.plate,
-      types: listAlertTypes(row, now),
-      carParkName: row.carParkName,
-      tripId: row.trip?.id ?? null,
-      reportedAt: row.reportedAt?.toISOString() ?? null,
-    }));
+    const { items, nextCursor } = buildPage(rows, (row) => row.sortKey);
+    return { items: items.map(({ alert }) => alert), nextCursor };
   }
 }

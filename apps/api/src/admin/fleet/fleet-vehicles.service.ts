@@ -3,13 +3,13 @@ import type { FleetVehicle, VehicleInput, VehicleQuery } from '@garbi/shared/adm
 import type { Page } from '@garbi/shared/admin/pagination';
 import type { CreatedResource } from '@garbi/shared/admin/references';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, or } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { Database, type Transaction } from '../../database/database';
 import { carParks, vehicles } from '../../database/schema';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/api-error';
 import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
-import { matchSubstring } from '../search-conditions';
+import { matchAnyId, matchPlates, matchSubstring } from '../search-conditions';
 import { selectNullableInstant } from '../select-instant';
 import { FleetChangesService } from './fleet-changes.service';
 
@@ -46,16 +46,12 @@ export class FleetVehiclesService {
   ) {}
 
   async listVehicles({ q, state, cursor = '' }: VehicleQuery): Promise<Page<FleetVehicle>> {
-    const matchingCarParks = this.database
-      .select({ id: carParks.id })
-      .from(carParks)
-      .where(matchSubstring(carParks.name, q));
-    const isMatch = or(inArray(vehicles.carParkId, matchingCarParks), matchSubstring(vehicles.plate, q));
+    const isMatch = q ? await this.buildSearchCondition(q) : undefined;
     const rows = await this.database
       .select(vehicleColumns)
       .from(vehicles)
       .leftJoin(carParks, eq(carParks.id, vehicles.carParkId))
-      .where(and(q ? isMatch : undefined, state && eq(vehicles.state, state), gt(vehicles.plate, cursor)))
+      .where(and(isMatch, state && eq(vehicles.state, state), gt(vehicles.plate, cursor)))
       .orderBy(vehicles.plate)
       .limit(PAGE_QUERY_LIMIT);
     return buildPage(rows, ({ plate }) => plate);
@@ -105,5 +101,14 @@ export class FleetVehiclesService {
           .where(eq(vehicles.id, id));
       },
     );
+  }
+
+  /** Resolves the car parks first, because a subquery inside `or` makes PostgreSQL test every vehicle. */
+  private async buildSearchCondition(searchText: string): Promise<SQL | undefined> {
+    const matchingCarParks = await this.database
+      .select({ id: carParks.id })
+      .from(carParks)
+      .where(matchSubstring(carParks.name, searchText));
+    return or(matchAnyId(vehicles.carParkId, matchingCarParks), matchPlates(searchText));
   }
 }

@@ -2,13 +2,13 @@ import { idSchema, UNFINISHED_TRIP_STATES } from '@garbi/shared';
 import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
 import type { TripDetail, TripFilter, TripQuery, TripSummary } from '@garbi/shared/admin/trips';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { Database } from '../../database/database';
 import { tripEvents, trips, users, vehicles } from '../../database/schema';
 import { TripQueriesService } from '../../trips/trip-queries.service';
 import { buildNewestFirstKeyset, buildOldestFirstKeyset, buildPage } from '../pagination';
-import { matchRiders, matchSubstring } from '../search-conditions';
+import { matchAnyId, matchPlates, matchRiders } from '../search-conditions';
 import { selectInstant } from '../select-instant';
 import { selectTripSummaries } from './select-trip-summaries';
 
@@ -18,11 +18,6 @@ const FILTER_CONDITIONS: Record<TripFilter, SQL> = {
   cancelled: eq(trips.state, 'cancelled'),
   payment_failed: eq(trips.paymentState, 'failed'),
 };
-
-/** Binds the IDs as one array, because `inArray` binds each one and a statement has at most 65,535 parameters. */
-function matchAnyId(column: Column, rows: { id: string }[]): SQL {
-  return rows.length > 0 ? sql`${column} = any(${sql.param(rows.map(({ id }) => id))})` : sql`false`;
-}
 
 @Injectable()
 export class TripDirectoryService {
@@ -77,7 +72,7 @@ export class TripDirectoryService {
     const matchingVehicles = await this.database
       .select({ id: vehicles.id })
       .from(vehicles)
-      .where(matchSubstring(vehicles.plate, searchText));
+      .where(matchPlates(searchText));
     return or(matchAnyId(trips.userId, matchingRiders), matchAnyId(trips.vehicleId, matchingVehicles));
   }
 }

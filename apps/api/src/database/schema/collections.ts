@@ -36,6 +36,7 @@ export const bankFileEntries = pgTable(
     bankFileId: uuid()
       .notNull()
       .references(() => bankFiles.id, { onDelete: 'cascade' }),
+    /** Consecutive within each `outcome` of a file. */
     entryNumber: integer().notNull(),
     outcome: text({ enum: ENTRY_OUTCOMES }).notNull(),
     reference: text(),
@@ -45,5 +46,8 @@ export const bankFileEntries = pgTable(
     currency: text(),
     reasonCode: text(),
   },
-  (table) => [primaryKey({ columns: [table.bankFileId, table.entryNumber] })],
+  (table) => [
+    primaryKey({ columns: [table.bankFileId, table.entryNumber] }),
+    index().on(table.bankFileId, table.outcome, table.entryNumber),
+  ],
 );

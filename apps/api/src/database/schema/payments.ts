@@ -85,6 +85,7 @@ export const payments = pgTable(
       .where(sql`state in ('pending', 'submitted')`),
     index().on(table.createdAt, table.id),
     index().on(table.mandateId),
+    index().on(table.batchId, table.id),
     index().on(table.batchId, table.state),
     check('payments_amount_positive', sql`amount_cents > 0`),
   ],
@@ -92,13 +93,21 @@ export const payments = pgTable(
 export type PaymentRow = typeof payments.$inferSelect;
 
 /** Money that was collected above a trip's corrected total. It is due until `paidAt` is set. */
-export const refunds = pgTable('refunds', {
-  id: uuid().primaryKey().defaultRandom(),
-  tripId: uuid()
-    .notNull()
-    .unique('refunds_trip_id_unique')
-    .references(() => trips.id),
-  amountCents: integer().notNull(),
-  createdAt: timestamp(WITH_TIME_ZONE).notNull(),
-  paidAt: timestamp(WITH_TIME_ZONE),
-});
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    tripId: uuid()
+      .notNull()
+      .unique('refunds_trip_id_unique')
+      .references(() => trips.id),
+    amountCents: integer().notNull(),
+    createdAt: timestamp(WITH_TIME_ZONE).notNull(),
+    paidAt: timestamp(WITH_TIME_ZONE),
+  },
+  (table) => [
+    index('refunds_due_index')
+      .on(table.createdAt, table.id)
+      .where(sql`paid_at is null`),
+  ],
+);

@@ -95,6 +95,9 @@ export const trips = pgTable(
     index().on(table.createdAt, table.id),
     index().on(table.endAt, table.id),
     index().on(table.state, table.createdAt, table.id),
+    index('trips_dispute_queue_index')
+      .on(table.disputedAt, table.id)
+      .where(sql`state = 'disputed'`),
     index('trips_failed_payment_index')
       .on(table.createdAt, table.id)
       .where(sql`payment_state = 'failed'`),

@@ -1,0 +1,39 @@
+import { LONG_TRIP_HOURS, type AlertType } from '@garbi/shared/admin/alerts';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
+import { eq, lt, sql, type SQL } from 'drizzle-orm';
+import { tripEvents, trips, vehicles } from '../../database/schema';
+import { RIDING_ZONE } from '../../riding-zone/riding-zone';
+import { MAX_TELEMETRY_AGE_MINUTES } from '../../vehicles/availability';
+
+function matchInsideRing(ring: readonly number[][]): SQL {
+  return sql`point(${vehicles.lon}, ${vehicles.lat}) <@ ${ring.flat().join(',')}::polygon`;
+}
+
+/** The first ring of a GeoJSON polygon is its outline, and the others are holes. */
+const IS_OUTSIDE_ZONE = sql.join(
+  RIDING_ZONE.coordinates.map((ring, index) =>
+    index === 0 ? sql`not ${matchInsideRing(ring)}` : matchInsideRing(ring),
+  ),
+  sql` or `,
+);
+
+const HAS_REFUSED_FINISH = sql`(
+  select count(*) > 0 from ${tripEvents}
+  where ${tripEvents.tripId} = ${trips.id} and ${tripEvents.type} in ('finish_refused', 'lock_refused')
+)`;
+
+/** Returns the condition of each alert, for `vehicles` left-joined to their unfinished `trips`. */
+export function buildAlertConditions(now: Date): Record<AlertType, SQL> {
+  const { state, reportedAt, isLocked, isPluggedIn } = vehicles;
+  return {
+    unable_to_finish: sql`${trips.id} is not null and ${trips.state} = 'active' and ${HAS_REFUSED_FINISH}`,
+    unlocked_without_trip: sql`${trips.id} is null and not ${isLocked}`,
+    outside_zone: IS_OUTSIDE_ZONE,
+    long_trip: lt(trips.startAt, subHours(now, LONG_TRIP_HOURS)),
+    silent: sql`${reportedAt} is null or ${reportedAt} <= ${subMinutes(now, MAX_TELEMETRY_AGE_MINUTES)}`,
+    parked_unplugged: sql`
+      ${trips.id} is null and ${state} <> 'maintenance' and ${reportedAt} is not null and not ${isPluggedIn}`,
+    in_maintenance: eq(state, 'maintenance'),
+  };
+}
