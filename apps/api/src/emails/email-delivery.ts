@@ -1,6 +1,5 @@
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { addMinutes } from 'date-fns/addMinutes';
-import { eq, lte } from 'drizzle-orm';
+import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { Clock } from '../adapters/clock';
 import { AppConfig } from '../config/app-config';
 import { Database } from '../database/database';
@@ -11,6 +10,7 @@ import { Logger } from '../logging/logger';
 import { composeRiderEmail } from './compose-rider-email';
 import { EmailSender } from './email-sender';
 
+const MAX_CONCURRENT_DELIVERIES = 8;
 const MAX_RETRY_DELAY_MINUTES = 60;
 /** About 30 days of hourly attempts, after which the address counts as undeliverable. */
 const MAX_ATTEMPT_COUNT = 720;
@@ -39,31 +39,37 @@ export class EmailDelivery implements OnModuleInit, OnModuleDestroy {
 
   private async deliverDueEmails(dueAt: Date): Promise<void> {
     while (!this.isShuttingDown) {
-      const email = await this.leaseNextEmail(dueAt);
-      if (!email) return;
-      await this.deliverEmail(email);
+      const emails = await this.leaseNextEmails(dueAt);
+      if (emails.length === 0) return;
+      await Promise.all(emails.map((email) => this.deliverEmail(email)));
     }
   }
 
   /** Schedules the retry before the attempt, so the retry delay is also the lease that excludes other processes. */
-  private leaseNextEmail(dueAt: Date): Promise<OutboxEmailRow | undefined> {
+  private leaseNextEmails(dueAt: Date): Promise<OutboxEmailRow[]> {
     return this.database.transaction(async (transaction) => {
-      const [email] = await transaction
-        .select()
+      const dueEmails = await transaction
+        .select({ id: outboxEmails.id, userId: outboxEmails.userId })
         .from(outboxEmails)
         .where(lte(outboxEmails.nextAttemptAt, dueAt))
         .orderBy(outboxEmails.nextAttemptAt, outboxEmails.id)
-        .limit(1)
+        .limit(MAX_CONCURRENT_DELIVERIES)
         .for('update', { skipLocked: true });
-      if (!email) return undefined;
+      if (dueEmails.length === 0) return [];
 
-      const retryDelayMinutes = Math.min(2 ** email.attemptCount, MAX_RETRY_DELAY_MINUTES);
-      const lease = {
-        attemptCount: email.attemptCount + 1,
-        nextAttemptAt: addMinutes(this.clock.getNow(), retryDelayMinutes),
-      };
-      await transaction.update(outboxEmails).set(lease).where(eq(outboxEmails.id, email.id));
-      return { ...email, ...lease };
+      // One email for each rider at a time, so that a rider's emails arrive in order.
+      const emailIds = dueEmails
+        .filter((email) => email === dueEmails.find(({ userId }) => userId === email.userId))
+        .map(({ id }) => id);
+      const retryDelay = sql`least(2 ^ ${outboxEmails.attemptCount}, ${MAX_RETRY_DELAY_MINUTES}) * interval '1 minute'`;
+      return transaction
+        .update(outboxEmails)
+        .set({
+          attemptCount: sql`${outboxEmails.attemptCount} + 1`,
+          nextAttemptAt: sql`${this.clock.getNow()}::timestamptz + ${retryDelay}`,
+        })
+        .where(inArray(outboxEmails.id, emailIds))
+        .returning();
     });
   }
 

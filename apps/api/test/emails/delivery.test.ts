@@ -1,3 +1,4 @@
+import { waitUntil } from '@garbi/dev-server/testing/wait-until';
 import { expect, vi } from 'vitest';
 import { Mailer } from '../../src/adapters/mailer';
 import { outboxEmails } from '../../src/database/schema';
@@ -39,13 +40,26 @@ it.for([
 });
 
 it('delivers the emails behind one that the mail server refuses', async ({ server }) => {
-  await enqueueEmail(server, await createRider(server, { email: 'unknown@example.com' }));
-  await enqueueEmail(server, await createRider(server, { email: 'laia@example.com' }));
+  const rider = await createRider(server, { email: 'laia@example.com' });
+  await enqueueEmail(server, rider);
+  await enqueueEmail(server, rider);
   vi.spyOn(server.app.get(Mailer), 'sendEmail').mockRejectedValueOnce(new Error('Recipient refused'));
 
   await runJobs(server);
 
   expect(server.inbox.listEmails()).toMatchObject([{ to: 'laia@example.com' }]);
+});
+
+it('delivers to other riders while the mail server delays one email', async ({ server }) => {
+  await enqueueEmail(server, await createRider(server));
+  await enqueueEmail(server, await createRider(server));
+  vi.spyOn(server.app.get(Mailer), 'sendEmail').mockImplementationOnce(async () => {
+    await waitUntil('the other email', () => server.inbox.listEmails()[0]);
+  });
+
+  await runJobs(server);
+
+  expect(await server.database.$count(outboxEmails)).toBe(0);
 });
 
 it('discards an email after 720 failed attempts and logs that', async ({ server }) => {
