@@ -26,11 +26,13 @@ export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals): 
 /** The built API with no fake, against a temporary database, an SMTP server and an MQTT broker on loopback. */
 export class ProductionStack {
   private readonly children: ChildProcess[] = [];
+  private isClosed = false;
 
   private constructor(
     readonly temporaryDatabase: TemporaryDatabase,
     readonly inbox: SmtpInbox,
     readonly broker: MqttBroker,
+    readonly encryptionKey: Buffer,
     readonly environment: NodeJS.ProcessEnv,
   ) {}
 
@@ -38,13 +40,14 @@ export class ProductionStack {
     const temporaryDatabase = await TemporaryDatabase.create();
     const inbox = new SmtpInbox();
     const broker = await MqttBroker.create();
-    return new ProductionStack(temporaryDatabase, inbox, broker, {
+    const encryptionKey = randomBytes(32);
+    return new ProductionStack(temporaryDatabase, inbox, broker, encryptionKey, {
       DATABASE_URL: temporaryDatabase.url,
       SMTP_URL: await inbox.listen(),
       MQTT_URL: broker.getUrl(),
       MAIL_FROM: 'hola@garbi.example',
       BACK_OFFICE_URL: 'http://localhost:3001',
-      ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+      ENCRYPTION_KEY: encryptionKey.toString('base64'),
       SEPA_CREDITOR_NAME: SAMPLE_CREDITOR.name,
       SEPA_CREDITOR_ID: SAMPLE_CREDITOR.identifier,
       SEPA_CREDITOR_IBAN: SAMPLE_CREDITOR.iban,
@@ -54,6 +57,7 @@ export class ProductionStack {
   /** Starts `dist/main.js`, and resolves once it listens and receives vehicles' messages. */
   async startApiProcess(): Promise<ApiProcess> {
     const port = await findFreePort();
+    if (this.isClosed) throw new Error('The stack is closed; a new API process would outlive it');
     const url = `http://127.0.0.1:${port}`;
     const env = { ...this.environment, PORT: String(port), PUBLIC_URL: url };
     const child = spawn(process.execPath, [resolveResourcePath('dist/main.js')], {
@@ -76,6 +80,7 @@ export class ProductionStack {
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     await Promise.all(this.children.map((child) => stopProcess(child, 'SIGKILL')));
     await Promise.all([this.broker.stop(), this.inbox.close(), this.temporaryDatabase.drop()]);
   }

@@ -30,6 +30,15 @@ export class TemporaryDatabase {
     await this.database.execute(sql.raw(`with ${deletions.join(', ')} select`));
   }
 
+  /** Has the server end every client's connection to this database. */
+  async terminateConnections(): Promise<void> {
+    await executeOnServer(
+      DEV_DATABASE_URL,
+      sql`select pg_terminate_backend(pid) from pg_stat_activity
+          where datname = ${this.name} and backend_type = 'client backend'`,
+    );
+  }
+
   async drop(): Promise<void> {
     await closeDatabase(this.database);
     await executeOnServer(DEV_DATABASE_URL, sql`drop database ${sql.identifier(this.name)} with (force)`);

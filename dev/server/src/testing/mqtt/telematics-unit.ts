@@ -19,6 +19,8 @@ export class TelematicsUnit {
     plugChangedAt: new Date(),
   };
 
+  private reportTimer?: NodeJS.Timeout;
+
   private constructor(
     readonly vehicleId: string,
     readonly client: MqttClient,
@@ -43,11 +45,18 @@ export class TelematicsUnit {
     this.publishMessage('telemetry', { ...this.state, reportedAt });
   }
 
+  /** Reports now, and then every `intervalMs` until the unit closes. */
+  startReporting(intervalMs: number): void {
+    this.reportState();
+    this.reportTimer = setInterval(() => this.reportState(), intervalMs);
+  }
+
   publishMessage(channel: 'telemetry' | 'acks', body: object): void {
     this.client.publish(getVehicleTopic(this.vehicleId, channel), JSON.stringify(body), { qos: 1 });
   }
 
   close(): Promise<void> {
+    clearInterval(this.reportTimer);
     return this.client.endAsync(true);
   }
 
