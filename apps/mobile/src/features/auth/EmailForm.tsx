@@ -1,9 +1,9 @@
 import { signInLinkRequestSchema } from '@garbi/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRequestSignInLink } from '../../api/auth';
+import { createResolver } from '../../forms/create-resolver';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
@@ -20,7 +20,7 @@ export function EmailForm({ initialEmail, onLinkSent }: EmailFormProps): ReactNo
   const { t, language } = useI18n();
   const linkRequest = useRequestSignInLink();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: createResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
 

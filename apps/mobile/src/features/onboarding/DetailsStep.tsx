@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { createResolver } from '../../forms/create-resolver';
 import { useI18n } from '../../i18n/use-i18n';
 import { useRuntime } from '../../runtime/runtime-context';
 import { Button } from '../../ui/Button';
@@ -20,7 +20,7 @@ export function DetailsStep({ flow }: { flow: OnboardingFlow }): ReactNode {
   const { t } = useI18n();
   const { serverClock } = useRuntime();
   const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(createDetailsSchema(t, serverClock.getNow())),
+    resolver: createResolver(createDetailsSchema(t, serverClock.getNow())),
     defaultValues: draft,
     mode: 'onTouched',
   });

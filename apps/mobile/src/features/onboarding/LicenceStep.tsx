@@ -1,9 +1,9 @@
 import { CATEGORY_B_MINIMUM_YEARS, LICENCE_CATEGORIES, type LicenceCategory } from '@garbi/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { View } from '@tamagui/core';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { createResolver } from '../../forms/create-resolver';
 import { useI18n } from '../../i18n/use-i18n';
 import { useRuntime } from '../../runtime/runtime-context';
 import { Button } from '../../ui/Button';
@@ -55,7 +55,7 @@ export function LicenceStep({ flow }: { flow: OnboardingFlow }): ReactNode {
   const { t } = useI18n();
   const { serverClock } = useRuntime();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createLicenceSchema(t, serverClock.getNow())),
+    resolver: createResolver(createLicenceSchema(t, serverClock.getNow())),
     defaultValues: flow.draft,
     mode: 'onTouched',
   });

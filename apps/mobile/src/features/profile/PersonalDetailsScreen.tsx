@@ -1,5 +1,4 @@
 import { submitLicenceRequestSchema, type User } from '@garbi/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Mail from 'lucide-react-native/icons/mail';
@@ -8,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUpdateUser } from '../../api/account';
 import { useAccount } from '../../api/me';
+import { createResolver } from '../../forms/create-resolver';
 import { useI18n } from '../../i18n/use-i18n';
 import { navigateBack } from '../../navigation/navigate';
 import { Button } from '../../ui/Button';
@@ -57,7 +57,7 @@ function PersonalDetailsForm({ user }: { user: User }): ReactNode {
   const { t } = useI18n();
   const userUpdate = useUpdateUser();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(phoneFormSchema),
+    resolver: createResolver(phoneFormSchema),
     defaultValues: { phone: user.phone ?? '' },
   });
 

@@ -1,10 +1,10 @@
 import { createSupportMessageRequestSchema, MAX_MESSAGE_LENGTH } from '@garbi/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { hasErrorCode } from '../../api/errors';
+import { createResolver } from '../../forms/create-resolver';
 import { useI18n } from '../../i18n/use-i18n';
 import { navigateBack } from '../../navigation/navigate';
 import { Button } from '../../ui/Button';
@@ -43,7 +43,7 @@ export function MessageFormScreen({ kind, tripId, sendMessage }: MessageFormScre
   const { t } = useI18n();
   const [draft, saveDraft] = useMessageDraft(tripId ? `${kind}:${tripId}` : kind);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(messageFormSchema),
+    resolver: createResolver(messageFormSchema),
     defaultValues: { body: draft },
   });
 
