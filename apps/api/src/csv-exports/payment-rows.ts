@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import { collectionBatches, payments, refunds } from '../database/schema';
 import type { ExportRow } from './create-csv-file';
 import { AMOUNT_COLUMNS, createAmountCells, formatTimeCell } from './export-cells';
-import { EXPORT_BATCH_SIZE, readInBatches, type Period } from './read-in-batches';
+import { EXPORT_BATCH_SIZE, readInBatches, selectCursorTime, type Period } from './read-in-batches';
 
 export const PAYMENT_COLUMNS = [
   'payment_id',
@@ -28,7 +28,12 @@ async function* generateDebitRows(database: Database, period: Period): PaymentRo
     id: payments.id,
     loadBatch: (condition) =>
       database
-        .select({ ...getTableColumns(payments), messageId, collectionDate })
+        .select({
+          ...getTableColumns(payments),
+          cursorTime: selectCursorTime(payments.createdAt),
+          messageId,
+          collectionDate,
+        })
         .from(payments)
         .leftJoin(collectionBatches, eq(collectionBatches.id, payments.batchId))
         .where(condition)
@@ -58,7 +63,12 @@ async function* generateRefundRows(database: Database, period: Period): PaymentR
     time: createdAt,
     id,
     loadBatch: (condition) =>
-      database.select().from(refunds).where(condition).orderBy(createdAt, id).limit(EXPORT_BATCH_SIZE),
+      database
+        .select({ ...getTableColumns(refunds), cursorTime: selectCursorTime(createdAt) })
+        .from(refunds)
+        .where(condition)
+        .orderBy(createdAt, id)
+        .limit(EXPORT_BATCH_SIZE),
   });
 
   for await (const refund of periodRefunds) {

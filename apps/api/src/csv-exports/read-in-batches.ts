@@ -8,6 +8,11 @@ export interface Period {
   endAt: Date;
 }
 
+/** Selects the `cursorTime` of a row. Text keeps the microseconds that a `Date` would lose. */
+export function selectCursorTime(time: Column): SQL<string> {
+  return sql`${time}::text`;
+}
+
 interface BatchQuery<Row> {
   time: Column;
   id: Column;
@@ -16,7 +21,7 @@ interface BatchQuery<Row> {
 }
 
 /** Yields the rows whose `time` is in `period`. It holds no connection while a slow client reads a batch. */
-export async function* readInBatches<Row extends { id: string }>(
+export async function* readInBatches<Row extends { id: string; cursorTime: string }>(
   period: Period,
   { time, id, loadBatch }: BatchQuery<Row>,
 ): AsyncGenerator<Row> {
@@ -27,7 +32,6 @@ export async function* readInBatches<Row extends { id: string }>(
 
     const lastRow = rows[EXPORT_BATCH_SIZE - 1];
     if (!lastRow) return;
-    // The subquery keeps the microseconds that a `Date` would lose.
-    lowerBound = sql`(${time}, ${id}) > (select ${time}, ${id} from ${id.table} where ${id} = ${lastRow.id})`;
+    lowerBound = sql`(${time}, ${id}) > (${lastRow.cursorTime}, ${lastRow.id})`;
   }
 }

@@ -5,7 +5,7 @@ import type { Database } from '../database/database';
 import { carParks, trips, vehicles } from '../database/schema';
 import type { ExportRow } from './create-csv-file';
 import { AMOUNT_COLUMNS, createAmountCells, formatTimeCell } from './export-cells';
-import { EXPORT_BATCH_SIZE, readInBatches, type Period } from './read-in-batches';
+import { EXPORT_BATCH_SIZE, readInBatches, selectCursorTime, type Period } from './read-in-batches';
 
 export const TRIP_COLUMNS = [
   'trip_id',
@@ -38,6 +38,7 @@ export async function* generateTripRows(
       database
         .select({
           ...getTableColumns(trips),
+          cursorTime: selectCursorTime(trips.endAt),
           plate: vehicles.plate,
           startCarParkName: carParks.name,
           endCarParkName: endCarParks.name,

@@ -1,8 +1,9 @@
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import type { ExportKind } from '@garbi/shared/admin/csv-exports';
 import { parse } from 'csv-parse/sync';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
+import { generatePaymentRows } from '../../src/csv-exports/payment-rows';
 import { EXPORT_BATCH_SIZE } from '../../src/csv-exports/read-in-batches';
 import { auditEntries, payments, refunds, trips } from '../../src/database/schema';
 import { createStaffClient } from '../support/clients';
@@ -13,6 +14,21 @@ async function exportRows(server: TestServer, kind: ExportKind, date = '2027-01-
   const admin = await createStaffClient(server);
   const response = await admin.get(`/admin/exports/${kind}`).query({ from: date, to: date }).expect(200);
   return parse<Record<string, string>>(response.text, { bom: true, columns: true });
+}
+
+/** Inserts payments at one instant of 1 February that a `Date` cannot hold, and returns their sorted identifiers. */
+async function insertFebruaryPayments(server: TestServer, paymentCount: number) {
+  const { trip } = await createCompletedTrip(server);
+  const failedAttempts = Array.from({ length: paymentCount }, (_, index) => ({
+    id: crypto.randomUUID(),
+    tripId: trip.id,
+    attemptNumber: index + 2,
+    amountCents: trip.totalCents,
+    state: 'failed' as const,
+    createdAt: sql`'2027-02-01T10:00:00.000123Z'`,
+  }));
+  await server.database.insert(payments).values(failedAttempts);
+  return failedAttempts.map(({ id }) => id).sort();
 }
 
 it('exports a trip with its cost and VAT, in Barcelona time', async ({ server }) => {
@@ -75,20 +91,25 @@ it('exports a refund as a negative amount', async ({ server }) => {
 });
 
 it('exports each row once when more than a batch of rows share one instant', async ({ server }) => {
-  const { trip } = await createCompletedTrip(server);
-  const failedAttempts = Array.from({ length: EXPORT_BATCH_SIZE + 5 }, (_, index) => ({
-    id: crypto.randomUUID(),
-    tripId: trip.id,
-    attemptNumber: index + 2,
-    amountCents: trip.totalCents,
-    state: 'failed' as const,
-    createdAt: sql`'2027-02-01T10:00:00.000123Z'`,
-  }));
-  await server.database.insert(payments).values(failedAttempts);
+  const paymentIds = await insertFebruaryPayments(server, EXPORT_BATCH_SIZE + 5);
 
   const rows = await exportRows(server, 'payments', '2027-02-01');
 
-  expect(rows.map((row) => row.payment_id)).toEqual(failedAttempts.map(({ id }) => id).sort());
+  expect(rows.map((row) => row.payment_id)).toEqual(paymentIds);
+});
+
+it('continues after the last payment of a batch is deleted during the export', async ({ server }) => {
+  const paymentIds = await insertFebruaryPayments(server, EXPORT_BATCH_SIZE + 5);
+  const cursorId = paymentIds[EXPORT_BATCH_SIZE - 1]!;
+  const period = { startAt: new Date('2027-02-01'), endAt: new Date('2027-02-02') };
+
+  const exportedIds = [];
+  for await (const row of generatePaymentRows(server.database, period)) {
+    exportedIds.push(row.payment_id);
+    if (row.payment_id === cursorId) await server.database.delete(payments).where(eq(payments.id, cursorId));
+  }
+
+  expect(exportedIds).toEqual(paymentIds);
 });
 
 it('records an export in the audit log', async ({ server }) => {
