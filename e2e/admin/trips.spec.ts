@@ -1,6 +1,9 @@
 import type { RemoteTestServer } from '@garbi/dev-server/testing/remote-test-server';
 import { expect } from '@playwright/test';
+import type { AdminPage } from '../support/admin-page';
 import { test } from '../support/admin-test';
+
+const REPLY = 'We have checked the barrier’s records.';
 
 /** Creates a collected trip from 10:00 to 10:12, which its rider disputes. */
 async function createDispute(server: RemoteTestServer) {
@@ -12,7 +15,13 @@ async function createDispute(server: RemoteTestServer) {
   await rider.sendRequest('POST', `/trips/${trip.id}/dispute`, {
     body: 'The barrier stayed closed for five minutes.',
   });
-  return trip;
+  return { rider, trip };
+}
+
+async function chooseUphold(admin: AdminPage, tripId: string) {
+  await admin.openPath(`/trips/${tripId}`, 'support');
+  await admin.pressButton('Resolve dispute');
+  await admin.page.getByLabel('Uphold the charge').check();
 }
 
 test('ends the trip of a rider who cannot finish', async ({ admin, page, server }) => {
@@ -38,19 +47,51 @@ test('ends the trip of a rider who cannot finish', async ({ admin, page, server 
   });
 });
 
-test('upholds a disputed charge', async ({ admin, page, server }) => {
-  const trip = await createDispute(server);
-  await admin.openPath(`/trips/${trip.id}`, 'support');
+test('upholds a disputed charge', async ({ admin, server }) => {
+  const { trip } = await createDispute(server);
+  await chooseUphold(admin, trip.id);
 
-  await admin.pressButton('Resolve dispute');
-  await page.getByLabel('Uphold the charge').check();
+  await admin.fillFields({ Reply: REPLY });
   await admin.pressButton('Save decision');
 
   await admin.checkState('trip-completed', 'The charge was upheld');
 });
 
+test("answers the rider's message with the decision", async ({ admin, server }) => {
+  const { rider, trip } = await createDispute(server);
+  await chooseUphold(admin, trip.id);
+
+  await admin.fillFields({ Reply: REPLY });
+  await admin.pressButton('Save decision');
+
+  await admin.expectText('Decision saved');
+  expect(await rider.sendRequest('GET', '/support-messages')).toMatchObject([{ reply: REPLY }]);
+});
+
+test('refuses a decision without a reply', async ({ admin, page, server }) => {
+  const { trip } = await createDispute(server);
+  await chooseUphold(admin, trip.id);
+
+  await admin.pressButton('Save decision');
+
+  await expect(page.getByLabel('Reply')).toHaveAccessibleDescription('This is required');
+});
+
+test('saves a decision on a retry when only its reply was sent', async ({ admin, page, server }) => {
+  const { trip } = await createDispute(server);
+  await chooseUphold(admin, trip.id);
+  await admin.fillFields({ Reply: REPLY });
+  await page.route('**/resolve-dispute', (route) => route.abort(), { times: 1 });
+  await admin.pressButton('Save decision');
+  await admin.expectText('The server did not answer');
+
+  await admin.pressButton('Save decision');
+
+  await admin.expectText('The charge was upheld');
+});
+
 test('names the valid range for a corrected end time outside the trip', async ({ admin, page, server }) => {
-  const trip = await createDispute(server);
+  const { trip } = await createDispute(server);
   await admin.openPath(`/trips/${trip.id}`);
   await admin.pressButton('Resolve dispute');
   await page.getByLabel('Correct the end time').check();
@@ -67,7 +108,7 @@ test('lists the refund of a corrected charge until it is marked as paid', async 
   await admin.getRow('Laia Serra').click();
   await admin.pressButton('Resolve dispute');
   await page.getByLabel('Correct the end time').check();
-  await admin.fillFields({ 'Corrected end time': '2027-01-08T10:07' });
+  await admin.fillFields({ 'Corrected end time': '2027-01-08T10:07', Reply: REPLY });
   await admin.checkState('trip-dispute', 'The rider pays €3.15 for 7 min');
   await admin.pressButton('Save decision');
   await admin.followLink('Refunds 1 waiting');

@@ -7,6 +7,7 @@ import {
   vehicles,
   type TripRow,
 } from '@garbi/api/database/schema/index';
+import { SupportService } from '@garbi/api/support/support.service';
 import { StaffTripsService } from '@garbi/api/trips/staff-trips.service';
 import { TripDisputesService } from '@garbi/api/trips/trip-disputes.service';
 import { MaintenanceService } from '@garbi/api/vehicles/maintenance.service';
@@ -39,6 +40,23 @@ async function seedDispute(server: DevServer, userIds: string[], body: string): 
   const trip = await findLatestUndisputedTrip(server, userIds);
   await server.app.get(TripDisputesService).disputeTrip(trip.userId, trip.id, body);
   return trip;
+}
+
+async function seedCorrectedTrip(server: DevServer, staffId: string, userIds: string[]): Promise<void> {
+  const { app, database } = server;
+  const trip = await seedDispute(
+    server,
+    userIds,
+    'The first two chargers were broken, so I paid for extra minutes.',
+  );
+  const message = getSingleRow(
+    await database.select().from(supportMessages).where(eq(supportMessages.tripId, trip.id)),
+  );
+
+  const reply = 'Sorry about the chargers. We have removed those minutes and will refund the difference.';
+  await app.get(SupportService).replyToMessage(staffId, message.id, reply);
+  const correctedEndAt = addMinutes(trip.createdAt, CORRECTED_TRIP_MINUTES);
+  await app.get(StaffTripsService).resolveDispute(staffId, trip.id, { correctedEndAt });
 }
 
 async function seedMessages({ database, clock }: DevServer, riderIds: SampleRiderIds): Promise<void> {
@@ -74,13 +92,7 @@ export async function seedStaffQueues(server: DevServer, riderIds: SampleRiderId
     'The barrier stayed closed, and I waited five minutes for the attendant.',
   );
 
-  const correctedTrip = await seedDispute(
-    server,
-    riderIds.regulars,
-    'The first two chargers were broken, so I paid for extra minutes.',
-  );
-  const correctedEndAt = addMinutes(correctedTrip.createdAt, CORRECTED_TRIP_MINUTES);
-  await app.get(StaffTripsService).resolveDispute(admin.id, correctedTrip.id, { correctedEndAt });
+  await seedCorrectedTrip(server, admin.id, riderIds.regulars);
 
   const vehicle = getSingleRow(
     await database.select().from(vehicles).where(eq(vehicles.plate, MAINTENANCE_PLATE)),

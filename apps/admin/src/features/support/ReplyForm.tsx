@@ -1,49 +1,29 @@
-import { replyRequestSchema, type InboxMessage, type ReplyRequest } from '@garbi/shared/admin/support';
+import { replyRequestSchema, type InboxMessage } from '@garbi/shared/admin/support';
 import { Send } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useSession } from '../../api/session';
-import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import { Row } from '../../ui/Row';
-import { TextAreaField } from '../../ui/TextAreaField';
 import { useSchemaForm } from '../../ui/use-schema-form';
-import { LANGUAGE_NAMES } from '../riders/rider-labels';
-
-const ERROR_MESSAGES = {
-  invalid_state:
-    'A colleague has already answered, so your reply was not sent. Reload the page to read theirs.',
-};
+import { ReplyField } from './ReplyField';
+import { REPLY_ERROR_MESSAGES, useSendReply } from './use-send-reply';
 
 export function ReplyForm({ message }: { message: InboxMessage }): ReactNode {
   // The draft survives a visit to the rider's or the trip's page.
   const draftKey = `reply-draft:${useSession().staffMember.id}:${message.id}`;
   const form = useSchemaForm(replyRequestSchema, { reply: sessionStorage.getItem(draftKey) ?? '' });
-  const sendReply = useApiMutation({
-    responseSchema: emptyResponseSchema,
-    buildRequest: (data: ReplyRequest) => ({
-      method: 'POST',
-      url: `/admin/support-messages/${message.id}/reply`,
-      data,
-    }),
-    successMessage: 'Reply sent',
-    onSuccess: () => sessionStorage.removeItem(draftKey),
-  });
+  const sendReply = useSendReply(() => sessionStorage.removeItem(draftKey));
 
   function saveDraft(): void {
     sessionStorage.setItem(draftKey, form.getValues('reply'));
   }
 
   return (
-    <Form onSubmit={form.handleSubmit((request) => sendReply.mutate(request))}>
-      <TextAreaField
-        label="Reply"
-        rows={7}
-        hint={`This rider uses the app in ${LANGUAGE_NAMES[message.rider.language]}. They get your reply there and by email.`}
-        {...form.registerField('reply', { onChange: saveDraft })}
-      />
-      <RequestErrorAlert error={sendReply.error} errorMessages={ERROR_MESSAGES} />
+    <Form onSubmit={form.handleSubmit(({ reply }) => sendReply.mutate({ messageId: message.id, reply }))}>
+      <ReplyField message={message} rows={7} {...form.registerField('reply', { onChange: saveDraft })} />
+      <RequestErrorAlert error={sendReply.error} errorMessages={REPLY_ERROR_MESSAGES} />
       <Row justify="end">
         <Button type="submit" variant="primary" icon={Send} isLoading={sendReply.isPending}>
           Send reply

@@ -1,33 +1,39 @@
 import type { Trip } from '@garbi/shared';
+import type { InboxMessage } from '@garbi/shared/admin/support';
 import { toLocalTime } from '@garbi/shared/admin/time';
 import type { ResolveDisputeRequest } from '@garbi/shared/admin/trips';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
 import { formatEuros, formatMinutes } from '../../formatting';
+import { Alert } from '../../ui/Alert';
 import { Choice } from '../../ui/Choice';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { FormDialog, type DialogProps } from '../../ui/FormDialog';
 import { useSchemaForm } from '../../ui/use-schema-form';
-import { createEndTimeSchema } from './end-time-schema';
+import { ReplyField } from '../support/ReplyField';
+import { REPLY_ERROR_MESSAGES, useSendReply } from '../support/use-send-reply';
+import { createDecisionFormSchema, type Decision } from './decision-form-schema';
 import { EndTimeField } from './EndTimeField';
 
-const ERROR_MESSAGES = { invalid_trip_state: 'A colleague has already resolved this dispute.' };
+const ERROR_MESSAGES = {
+  ...REPLY_ERROR_MESSAGES,
+  invalid_trip_state: 'A colleague has already resolved this dispute.',
+};
 
-export function ResolveDisputeDialog({ trip, onClose }: DialogProps & { trip: Trip }): ReactNode {
+interface ResolveDisputeDialogProps extends DialogProps {
+  trip: Trip;
+  /** The rider's message that the decision answers. */
+  openMessage: InboxMessage | undefined;
+}
+
+export function ResolveDisputeDialog({ trip, openMessage, onClose }: ResolveDisputeDialogProps): ReactNode {
   const range = {
     startAt: new Date(trip.startAt ?? trip.createdAt),
     latestEndAt: new Date(trip.endAt ?? trip.createdAt),
   };
-  const formSchema = z.discriminatedUnion(
-    'decision',
-    [
-      z.object({ decision: z.literal('uphold'), correctedEndAt: z.string().transform(() => null) }),
-      z.object({ decision: z.literal('correct'), correctedEndAt: createEndTimeSchema(range) }),
-    ],
-    'Choose a decision',
-  );
-  const form = useSchemaForm(formSchema, { correctedEndAt: toLocalTime(range.latestEndAt) });
+  const formSchema = createDecisionFormSchema(range, { isReplyRequired: openMessage !== undefined });
+  const form = useSchemaForm(formSchema, { correctedEndAt: toLocalTime(range.latestEndAt), reply: '' });
+  const sendReply = useSendReply();
   const resolveDispute = useApiMutation({
     responseSchema: emptyResponseSchema,
     buildRequest: (data: ResolveDisputeRequest) => ({
@@ -39,14 +45,24 @@ export function ResolveDisputeDialog({ trip, onClose }: DialogProps & { trip: Tr
     onSuccess: onClose,
   });
 
+  /** Sends the reply first, so that the dispute stays in its queue if either request fails. */
+  function saveDecision({ correctedEndAt, reply }: Decision): void {
+    const sendDecision = (): void => resolveDispute.mutate({ correctedEndAt });
+    if (openMessage) sendReply.mutate({ messageId: openMessage.id, reply }, { onSuccess: sendDecision });
+    else sendDecision();
+  }
+
   return (
     <FormDialog
       title="Resolve this dispute"
-      description="The decision is final. Explain it in your reply to the rider’s message."
+      description="The decision is final."
       submitLabel="Save decision"
-      mutation={resolveDispute}
+      mutation={{
+        isPending: sendReply.isPending || resolveDispute.isPending,
+        error: resolveDispute.error ?? sendReply.error,
+      }}
       errorMessages={ERROR_MESSAGES}
-      onSubmit={form.handleSubmit(({ correctedEndAt }) => resolveDispute.mutate({ correctedEndAt }))}
+      onSubmit={form.handleSubmit(saveDecision)}
       onClose={onClose}
     >
       <ChoiceGroup label="Decision" error={form.formState.errors.decision?.message}>
@@ -73,6 +89,13 @@ export function ResolveDisputeDialog({ trip, onClose }: DialogProps & { trip: Tr
           rates={trip}
           {...form.registerField('correctedEndAt')}
         />
+      )}
+      {openMessage ? (
+        <ReplyField message={openMessage} rows={3} {...form.registerField('reply')} />
+      ) : (
+        <Alert tone="neutral">
+          No message is waiting for a reply. The rider sees the final total in the app.
+        </Alert>
       )}
     </FormDialog>
   );

@@ -1,6 +1,6 @@
 'use client';
 
-import { Flag, Scale } from 'lucide-react';
+import { Flag } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useIdParam } from '../../shell/use-id-param';
 import { Alert } from '../../ui/Alert';
@@ -12,7 +12,7 @@ import { PageFallback } from '../../ui/PageFallback';
 import { RiderCard } from '../riders/RiderCard';
 import { MessagesCard } from '../support/MessagesCard';
 import { EndTripDialog } from './EndTripDialog';
-import { ResolveDisputeDialog } from './ResolveDisputeDialog';
+import { ResolveDisputeButton } from './ResolveDisputeButton';
 import { formatRoute, TRIP_STATE_BADGES } from './trip-labels';
 import { TripDetailsCard } from './TripDetailsCard';
 import { TripTimeline } from './TripTimeline';
@@ -36,15 +36,7 @@ export function TripPage(): ReactNode {
           End trip
         </DialogButton>
       )}
-      {trip.state === 'disputed' && (
-        <DialogButton
-          variant="primary"
-          icon={Scale}
-          renderDialog={(onClose) => <ResolveDisputeDialog trip={trip} onClose={onClose} />}
-        >
-          Resolve dispute
-        </DialogButton>
-      )}
+      {trip.state === 'disputed' && <ResolveDisputeButton trip={trip} />}
     </>
   );
   return (
