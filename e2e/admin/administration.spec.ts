@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import type { AdminPage } from '../support/admin-page';
 import { test } from '../support/admin-test';
 
 test.use({ seed: 'none' });
@@ -36,6 +37,46 @@ test('keeps the typed settings when saving fails', async ({ admin, page }) => {
 
   await admin.expectText('The server did not answer');
   await expect(page.getByLabel('Insurer')).toHaveValue('Mestral');
+});
+
+test.describe('with an unsaved setting', () => {
+  test.beforeEach(async ({ admin }) => {
+    await admin.openPath('/staff');
+    await admin.followLink('Settings');
+    await admin.fillFields({ Insurer: 'Mestral' });
+    await admin.expectText('Unsaved changes');
+  });
+
+  const EXITS = {
+    'a link': (admin: AdminPage) => admin.followLink('Staff'),
+    'the back button': (admin: AdminPage) => admin.page.evaluate(() => history.back()),
+    'a reload': (admin: AdminPage) => admin.page.evaluate(() => location.reload()),
+  };
+  for (const [exitName, leavePage] of Object.entries(EXITS)) {
+    test(`keeps the setting when leaving by ${exitName} is not confirmed`, async ({ admin, page }) => {
+      await Promise.all([page.waitForEvent('dialog').then((dialog) => dialog.dismiss()), leavePage(admin)]);
+
+      await expect(page.getByLabel('Insurer')).toHaveValue('Mestral');
+    });
+  }
+
+  test('follows a link when leaving is confirmed', async ({ admin, page }) => {
+    await Promise.all([
+      page.waitForEvent('dialog').then((dialog) => dialog.accept()),
+      admin.followLink('Staff'),
+    ]);
+
+    await expect(page).toHaveURL('/staff');
+  });
+
+  test('follows a link without a confirmation once the setting is saved', async ({ admin, page }) => {
+    await admin.pressButton('Save settings');
+    await admin.expectText('Settings saved');
+
+    await admin.followLink('Staff');
+
+    await expect(page).toHaveURL('/staff');
+  });
 });
 
 test('adds a staff member with the keyboard alone', async ({ admin, page }) => {

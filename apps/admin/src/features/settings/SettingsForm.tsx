@@ -11,6 +11,7 @@ import { Form } from '../../ui/Form';
 import { Grid } from '../../ui/Grid';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import { TextField } from '../../ui/TextField';
+import { useLeaveConfirmation } from '../../ui/use-leave-confirmation';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { SETTING_LABELS } from './setting-labels';
 import { settingsFormSchema, toFormValues } from './settings-form-schema';
@@ -34,6 +35,7 @@ export function SettingsForm({ settings }: { settings: OperatorSettings }): Reac
     successMessage: 'Settings saved',
     onSuccess: (savedSettings) => reset(toFormValues(savedSettings)),
   });
+  useLeaveConfirmation(formState.isDirty);
 
   return (
     <Form onSubmit={handleSubmit((values) => saveSettings.mutate(values))}>
