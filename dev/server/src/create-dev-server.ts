@@ -41,7 +41,7 @@ export async function createDevServer({
   const vehicleSimulator = await VehicleSimulator.load(context);
   const bank = await FakeMandateProvider.load(context);
   const inbox = new SmtpInbox();
-  const mailer = new SmtpMailer(await inbox.listen(), 'hola@garbi.example');
+  const mailer = new SmtpMailer(await inbox.listen(), config.senderAddress);
   const systems = { store, clock, inbox, vehicleSimulator, bank };
 
   const app = await createApp(

@@ -32,6 +32,7 @@ export function createDevConfig({ publicUrl, previewUrl, backOfficeUrl }: DevUrl
     corsOrigins: [LOOPBACK_ORIGIN_PATTERN],
     frameAncestors: ['http://localhost:*', 'http://127.0.0.1:*'],
     trustedProxies: [],
+    senderAddress: 'hola@garbi.example',
     signInTargets: [
       APP_SIGN_IN_TARGET,
       { label: 'Open the browser preview', url: `${previewUrl}/auth/verify` },

@@ -24,6 +24,8 @@ export abstract class AppConfig {
   abstract readonly frameAncestors: readonly string[];
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   abstract readonly trustedProxies: readonly string[];
+  /** The address from which emails are sent. */
+  abstract readonly senderAddress: string;
   /** The buttons of the page behind a rider's sign-in link. */
   abstract readonly signInTargets: readonly SignInTarget[];
   /** 32 bytes, for AES-256-GCM. */

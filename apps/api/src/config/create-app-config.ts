@@ -10,6 +10,7 @@ export function createAppConfig(environment: Environment): AppConfig {
     corsOrigins: [environment.BACK_OFFICE_URL],
     frameAncestors: [],
     trustedProxies: environment.TRUSTED_PROXIES,
+    senderAddress: environment.MAIL_FROM,
     signInTargets: [APP_SIGN_IN_TARGET],
     encryptionKey: environment.ENCRYPTION_KEY,
     creditor: {

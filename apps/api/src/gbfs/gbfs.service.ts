@@ -64,7 +64,7 @@ export class GbfsService {
           })),
         };
       case 'system_information':
-        return buildSystemInformation(await this.settingsService.getSettings());
+        return buildSystemInformation(await this.settingsService.getSettings(), this.config.senderAddress);
       case 'vehicle_types':
         return buildVehicleTypes();
       case 'station_information':

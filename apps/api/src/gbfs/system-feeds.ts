@@ -16,9 +16,6 @@ import { localizeText } from './localized-text';
 
 export const VEHICLE_TYPE_ID = 'motorbike';
 
-/** GBFS requires a contact address. Until the operator sets one, the feed has one that cannot reach a stranger. */
-const UNSET_CONTACT_EMAIL = 'not-set@garbi.invalid';
-
 const DEFAULT_PLAN_ID: Insurance = 'third_party';
 
 const PLAN_NAMES: Record<Insurance, Record<Language, string>> = {
@@ -32,7 +29,8 @@ const PLAN_DESCRIPTION = {
   en: 'Charged for each minute started. Includes VAT, insurance, electricity and two helmets.',
 };
 
-export function buildSystemInformation(settings: SettingsRow): object {
+/** GBFS requires a contact address, which is `senderAddress` until the operator sets one. */
+export function buildSystemInformation(settings: SettingsRow, senderAddress: string): object {
   return {
     system_id: 'garbi_barcelona',
     languages: LANGUAGES,
@@ -42,7 +40,7 @@ export function buildSystemInformation(settings: SettingsRow): object {
     timezone: SERVICE_TIME_ZONE,
     phone_number: settings.supportPhone || undefined,
     email: settings.operatorEmail || undefined,
-    feed_contact_email: settings.operatorEmail || UNSET_CONTACT_EMAIL,
+    feed_contact_email: settings.operatorEmail || senderAddress,
   };
 }
 

@@ -97,12 +97,18 @@ it('prices each cover from the settings', async ({ server }) => {
 it('publishes the contact details of the operator', async ({ server }) => {
   await server.database
     .update(settings)
-    .set({ operatorEmail: 'hola@garbi.example', supportPhone: '+34930000000' });
+    .set({ operatorEmail: 'dades@garbi.example', supportPhone: '+34930000000' });
 
   expect(await getFeedData(server, 'system_information')).toMatchObject({
-    feed_contact_email: 'hola@garbi.example',
+    feed_contact_email: 'dades@garbi.example',
     phone_number: '+34930000000',
   });
+});
+
+it('gives the sender address as its contact until the operator sets one', async ({ server }) => {
+  const information = await getFeedData(server, 'system_information');
+
+  expect(information.feed_contact_email).toBe('hola@garbi.example');
 });
 
 it('has no empty field before the operator has entered its details', async ({ server }) => {
