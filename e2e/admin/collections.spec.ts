@@ -2,9 +2,9 @@ import { buildCamt054 } from '@garbi/dev-server/bank/sample-bank-files';
 import type { RemoteTestServer } from '@garbi/dev-server/testing/remote-test-server';
 import { PAGE_SIZE } from '@garbi/shared/admin/pagination';
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import type { AdminPage } from '../support/admin-page';
 import { test } from '../support/admin-test';
+import { downloadFile } from './download-file';
 
 const BANK_FILES_PATH = '/collections?view=bank-files';
 const INVOICE_CREDIT = { direction: 'CRDT', amount: '120.50', endToEndId: 'INVOICE-2027-014' } as const;
@@ -24,14 +24,6 @@ async function openNewBatch(admin: AdminPage, server: RemoteTestServer) {
   await admin.openPath('/collections');
   await admin.pressButton('Create batch');
   await admin.pressButton('Create batch');
-}
-
-async function downloadBatch(admin: AdminPage) {
-  const [download] = await Promise.all([
-    admin.page.waitForEvent('download'),
-    admin.pressButton('Download file'),
-  ]);
-  return readFile(await download.path(), 'utf8');
 }
 
 function importBankFile(admin: AdminPage, content: string) {
@@ -65,7 +57,7 @@ test('lists a batch as sent once it is marked', async ({ admin, server }) => {
 
 test('shows the result of the bank’s answer to a downloaded batch', async ({ admin, server }) => {
   await openNewBatch(admin, server);
-  const xml = await downloadBatch(admin);
+  const { text: xml } = await downloadFile(admin, 'Download file');
   const [batchMessageId] = xml.match(/(?<=<MsgId>)[\w-]+/)!;
   const [endToEndId] = xml.match(/(?<=<EndToEndId>)\w+/)!;
   const batchUrl = admin.page.url();

@@ -1,8 +1,8 @@
 import { MAX_IMPORT_BYTES } from '@garbi/shared/admin/csv-imports';
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import type { AdminPage } from '../support/admin-page';
 import { test } from '../support/admin-test';
+import { downloadFile } from './download-file';
 
 const CAR_PARKS_CSV = [
   'Aparcamientos, enero de 2027;;;;;;',
@@ -14,11 +14,6 @@ const CAR_PARKS_CSV = [
 function chooseFile(admin: AdminPage, name: string, content: string | Buffer) {
   const file = { name, mimeType: 'text/csv', buffer: Buffer.from(content) };
   return admin.page.getByLabel('Choose a CSV file').setInputFiles(file);
-}
-
-async function downloadFile(admin: AdminPage, buttonName: string) {
-  const [download] = await Promise.all([admin.page.waitForEvent('download'), admin.pressButton(buttonName)]);
-  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
 }
 
 test('imports a Spanish spreadsheet of car parks after a preview', async ({ admin }) => {

@@ -1,4 +1,4 @@
-export interface LabelledValue {
+interface LabelledValue {
   label: string;
   value: string;
 }

@@ -20,7 +20,7 @@ export interface SupportReplyEmail {
   reply: string;
 }
 
-export interface LicenceExpiringEmail {
+interface LicenceExpiringEmail {
   kind: 'licence_expiring';
   expiry: string;
 }

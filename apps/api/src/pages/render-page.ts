@@ -1,7 +1,8 @@
-import { darkColors, lightColors, type Colors, type Language } from '@garbi/shared';
+import { darkColors, lightColors, type Language } from '@garbi/shared';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolveResourcePath } from '../resource-path';
+import { formatColorVariables } from './format-color-variables';
 import { loadTemplate } from './load-template';
 
 interface Page {
@@ -10,12 +11,6 @@ interface Page {
   title: string;
   /** Markup from a template, with the classes of `templates/page.css`. It is not escaped again. */
   contentHtml: string;
-}
-
-function formatColorVariables(colors: Colors): string {
-  return Object.entries(colors)
-    .map(([name, value]) => `--${name}: ${value};`)
-    .join(' ');
 }
 
 const require = createRequire(import.meta.url);

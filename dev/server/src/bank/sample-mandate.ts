@@ -2,6 +2,7 @@ import type { Cipher } from '@garbi/api/crypto/cipher';
 import type { MandateRow } from '@garbi/api/database/schema/index';
 import { encryptMandateDetails } from '@garbi/api/mandates/mandate-details';
 import { randomBytes } from 'node:crypto';
+import { SAMPLE_CREDITOR } from '../dev-config';
 
 export const SAMPLE_REFERENCE_PREFIX = 'GARBI-DEV-';
 
@@ -23,7 +24,7 @@ export function buildSampleMandate(
       consent: {
         text: 'Sample mandate',
         language: 'en',
-        creditorIdentifier: 'ES11000B12345674',
+        creditorIdentifier: SAMPLE_CREDITOR.identifier,
         ipAddress: '127.0.0.1',
         userAgent: 'Sample data',
       },

@@ -5,6 +5,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { validateXML } from 'xmllint-wasm';
 import { buildCamt054, buildPain002 } from '../bank/sample-bank-files';
+import { SAMPLE_CREDITOR } from '../dev-config';
 import { TEST_START_TIME } from '../testing/test-start-time';
 import type { CheckResult } from './check-result';
 
@@ -29,11 +30,7 @@ function buildBatchFile(accountHolders: string[]): string {
     messageId: BATCH_MESSAGE_ID,
     createdAt: TEST_START_TIME,
     collectionDate: '2027-01-11',
-    creditor: {
-      name: 'Garbí Mobilitat, S.L.',
-      identifier: 'ES11000B12345674',
-      iban: 'ES7921000813610123456789',
-    },
+    creditor: SAMPLE_CREDITOR,
     debits: accountHolders.map(buildDebit),
   });
 }

@@ -1,5 +1,5 @@
 /** A button that sends a request to a development route. */
-export interface ConsoleAction {
+interface ConsoleAction {
   label: string;
   method: 'POST' | 'PATCH';
   path: string;

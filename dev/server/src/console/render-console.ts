@@ -1,3 +1,4 @@
+import { formatColorVariables } from '@garbi/api/pages/format-color-variables';
 import { lightColors } from '@garbi/shared';
 import Handlebars from 'handlebars';
 import { readFileSync } from 'node:fs';
@@ -10,8 +11,7 @@ function readSiblingFile(fileName: string): string {
 
 const pageTemplate = Handlebars.compile(readSiblingFile('console.hbs'));
 const panelsTemplate = Handlebars.compile(readSiblingFile('panels.hbs'));
-const colorVariables = Object.entries(lightColors).map(([name, value]) => `--${name}: ${value};`);
-const styles = `:root { ${colorVariables.join(' ')} } ${readSiblingFile('console.css')}`;
+const styles = `:root { ${formatColorVariables(lightColors)} } ${readSiblingFile('console.css')}`;
 
 export function renderPanels(panels: ConsolePanel[]): string {
   return panelsTemplate({ panels }, { helpers: { toJson: (value: unknown) => JSON.stringify(value) } });

@@ -1,5 +1,6 @@
 import { IdParam } from '@garbi/api/http/validation';
-import { LICENCE_SIDES, messageBodySchema, REJECTION_REASONS, type Session } from '@garbi/shared';
+import { LICENCE_SIDES, REJECTION_REASONS, type Session } from '@garbi/shared';
+import { replyRequestSchema, type ReplyRequest } from '@garbi/shared/admin/support';
 import { Body, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { z } from 'zod';
 import { DevController } from '../dev-controller';
@@ -12,9 +13,6 @@ type PhotoQuery = z.infer<typeof photoQuerySchema>;
 
 const reviewRequestSchema = z.object({ rejectionReason: z.enum(REJECTION_REASONS).optional() }).prefault({});
 type ReviewRequest = z.infer<typeof reviewRequestSchema>;
-
-const replyRequestSchema = z.object({ reply: messageBodySchema });
-type ReplyRequest = z.infer<typeof replyRequestSchema>;
 
 @DevController('riders')
 export class RidersController {

@@ -10,8 +10,7 @@ export const ELIGIBILITY_REFUSALS = [
 ] as const;
 export type EligibilityRefusal = (typeof ELIGIBILITY_REFUSALS)[number];
 
-export const FINISH_REFUSALS = ['vehicle_unreachable', 'outside_car_park', 'not_charging'] as const;
-export type FinishRefusal = (typeof FINISH_REFUSALS)[number];
+export type FinishRefusal = 'vehicle_unreachable' | 'outside_car_park' | 'not_charging';
 
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUSES = {
@@ -68,7 +67,7 @@ const errorDetailsSchema = z.object({
   fields: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
   /** With `unlock_failed` and `unlock_timeout`. */
   failedUnlockCount: z.int().optional(),
-  /** With each of `FINISH_REFUSALS`; `null` when every car park is closed. */
+  /** With each `FinishRefusal`; `null` when every car park is closed. */
   nearestCarPark: nearbyCarParkSchema.nullable().optional(),
   /** With `too_far_from_car_park`. */
   distanceMeters: z.number().optional(),

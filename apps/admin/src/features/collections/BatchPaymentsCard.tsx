@@ -25,7 +25,7 @@ const COLUMNS: Column<BatchPayment>[] = [
     header: 'Rider',
     renderCell: ({ tripId, riderName, maskedIban }) => (
       <CaptionedText caption={maskedIban}>
-        <RowLink href={`/trips/${tripId}`}>{riderName ?? 'Deleted rider'}</RowLink>
+        <RowLink href={`/trips/${tripId}`}>{riderName ?? 'Deleted account'}</RowLink>
       </CaptionedText>
     ),
   },

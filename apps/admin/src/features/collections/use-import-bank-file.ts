@@ -6,10 +6,8 @@ import {
 } from '@garbi/shared/admin/collections';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRouter } from 'next/navigation';
-import { ApiError } from '../../api/errors';
+import { assertFileSize, UPLOAD_TIMEOUT_MS } from '../../api/uploads';
 import { useApiMutation } from '../../api/use-api-mutation';
-
-const IMPORT_TIMEOUT_MS = 5 * 60_000;
 
 /** Reads and imports a file, then opens its report unless the import was a repetition. */
 export function useImportBankFile(): UseMutationResult<BankFileImport, Error, File> {
@@ -20,7 +18,7 @@ export function useImportBankFile(): UseMutationResult<BankFileImport, Error, Fi
       method: 'POST',
       url: '/admin/collections/bank-files',
       data,
-      timeout: IMPORT_TIMEOUT_MS,
+      timeout: UPLOAD_TIMEOUT_MS,
     }),
     onSuccess: ({ id, isRepeated }) => {
       if (!isRepeated) router.push(`/collections/bank-files/${id}`);
@@ -29,10 +27,7 @@ export function useImportBankFile(): UseMutationResult<BankFileImport, Error, Fi
 
   return useMutation({
     mutationFn: async (file: File) => {
-      if (file.size > MAX_BANK_FILE_BYTES) {
-        const message = `file.size is ${file.size}; expected at most ${MAX_BANK_FILE_BYTES}`;
-        throw new ApiError({ code: 'payload_too_large', message });
-      }
+      assertFileSize(file, MAX_BANK_FILE_BYTES);
       return uploadContent.mutateAsync({ fileName: file.name, content: await file.text() });
     },
   });

@@ -7,10 +7,8 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { useApiClient } from '../../api/api-client';
-import { ApiError } from '../../api/errors';
+import { assertFileSize, UPLOAD_TIMEOUT_MS } from '../../api/uploads';
 import { useApiMutation } from '../../api/use-api-mutation';
-
-const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
 export interface ImportPreview {
   /** The bytes that were checked. The import sends these, even if the file has changed on disk since. */
@@ -32,11 +30,7 @@ export function usePreviewImport(kind: ImportKind): UseMutationResult<ImportPrev
   const apiClient = useApiClient();
   return useMutation({
     mutationFn: async (file: File) => {
-      // The API closes the connection on a larger upload, which a browser reports as a network failure.
-      if (file.size > MAX_IMPORT_BYTES) {
-        const message = `file.size is ${file.size}; expected at most ${MAX_IMPORT_BYTES}`;
-        throw new ApiError({ code: 'payload_too_large', message });
-      }
+      assertFileSize(file, MAX_IMPORT_BYTES);
       const content = await file.arrayBuffer();
       const request = buildUploadRequest(`/admin/imports/${kind}/preview`, content);
       return { content, report: await apiClient.sendRequest(importReportSchema, request) };
