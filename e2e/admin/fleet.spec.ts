@@ -1,11 +1,18 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/admin-test';
 
+test('names the missing fields of a car park', async ({ admin }) => {
+  await admin.openPath('/car-parks');
+  await admin.pressButton('Add car park');
+
+  await admin.pressButton('Save car park');
+
+  await admin.checkState('car-park-invalid', 'Enter a name');
+});
+
 test('adds a car park that riders then see', async ({ admin, server }) => {
   await admin.openPath('/car-parks');
   await admin.pressButton('Add car park');
-  await admin.pressButton('Save car park');
-  await admin.checkState('car-park-invalid', 'Enter a name');
 
   await admin.fillFields({
     Name: 'Mercat del Ninot',
