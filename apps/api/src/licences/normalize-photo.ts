@@ -8,6 +8,9 @@ const MAX_PHOTO_PIXELS = 50_000_000;
 const MAX_STORED_EDGE_PIXELS = 2000;
 const JPEG_QUALITY = 85;
 
+// No photo is decoded twice, so the cache of libvips would only hold memory.
+sharp.cache(false);
+
 function createPhotoError(field: string, message: string): ApiError {
   return new ApiError('invalid_photo', `${field}: ${message}`, { fields: [{ field, message }] });
 }
