@@ -20,6 +20,7 @@ async function fetchMe(
   runtime: Runtime,
   signal: AbortSignal,
 ): Promise<{ riderStatus: RiderStatus; account: Account }> {
+  const requestedAt = runtime.serverClock.getNow();
   const { reservation, trip, serverTime, ...account } = await runtime.api.sendRequest(meSchema, {
     url: '/me',
     signal,
@@ -27,7 +28,7 @@ async function fetchMe(
   const { verification, mandateStatus, language } = account.user;
   const riderStatus = { verification, mandateStatus, language, reservation, trip };
 
-  runtime.serverClock.setServerTime(serverTime);
+  runtime.serverClock.setServerTime(serverTime, requestedAt);
   runtime.queryClient.setQueryData<RiderStatus>(RIDER_STATUS_KEY, riderStatus);
   runtime.queryClient.setQueryData<Account>(ACCOUNT_KEY, account);
   return { riderStatus, account };

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -9,8 +10,16 @@ import { ScreenTitle } from '../ui/ScreenTitle';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useI18n();
+  const queryClient = useQueryClient();
+
+  /** Cached data that caused the error would cause it again, also after a restart. */
+  function retryWithoutCache(): void {
+    queryClient.clear();
+    void retry();
+  }
+
   return (
-    <Screen footer={<Button label={t('common.retry')} onPress={() => void retry()} />}>
+    <Screen footer={<Button label={t('common.retry')} onPress={retryWithoutCache} />}>
       <IconPanel icon={Wrench} tone="error" />
       <ScreenTitle
         tone="error"

@@ -14,7 +14,8 @@ export function RiderNavigator(): ReactNode {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 a swipe anywhere goes back by default, which competes with panning a map. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="search" options={{ animation: 'fade' }} />
         <Stack.Screen name="reservation" options={{ animation: 'slide_from_bottom' }} />

@@ -36,8 +36,9 @@ export class QueryPersistence {
     };
   }
 
+  /** Never rejects, because the splash screen waits for it. The library deletes a cache that it cannot read. */
   async restoreCache(): Promise<void> {
-    await persistQueryClientRestore(this.options).catch(() => this.eraseCache());
+    await persistQueryClientRestore(this.options).catch(() => this.queryClient.clear());
     await this.queryClient.invalidateQueries();
   }
 

@@ -1,7 +1,7 @@
 import type { Device } from '../services/device';
 import type { PreferencesStore } from './persisted-stores';
 
-/** A smaller change of the offset is network latency, and applying it would make timers stutter. */
+/** Correcting a smaller error would make timers stutter. */
 const OFFSET_TOLERANCE_MS = 750;
 
 /** The server's time, as the phone's clock plus a stored offset. It keeps running offline and across restarts. */
@@ -15,9 +15,15 @@ export class ServerClock {
     return new Date(this.device.getTimeMs() + this.preferences.getState().serverClockOffsetMs);
   }
 
-  setServerTime(serverTime: string): void {
-    const serverClockOffsetMs = Date.parse(serverTime) - this.device.getTimeMs();
-    const changeMs = Math.abs(serverClockOffsetMs - this.preferences.getState().serverClockOffsetMs);
-    if (changeMs > OFFSET_TOLERANCE_MS) this.preferences.setState({ serverClockOffsetMs });
+  /**
+   * `requestedAt` is this clock's time when the request was sent. A `serverTime` between then and now shows no error,
+   * however long a weak signal or a suspended app delayed the response.
+   */
+  setServerTime(serverTime: string, requestedAt: Date): void {
+    const serverTimeMs = Date.parse(serverTime);
+    const isAhead = requestedAt.getTime() > serverTimeMs + OFFSET_TOLERANCE_MS;
+    const isBehind = this.getNow().getTime() < serverTimeMs - OFFSET_TOLERANCE_MS;
+    if (!isAhead && !isBehind) return;
+    this.preferences.setState({ serverClockOffsetMs: serverTimeMs - this.device.getTimeMs() });
   }
 }

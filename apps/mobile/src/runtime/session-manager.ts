@@ -40,8 +40,7 @@ export class SessionManager {
   async signOut(signOutReason: SignOutReason): Promise<void> {
     this.state.setState({ token: null, signOutReason });
     this.preferences.setState({ hasSession: false });
-    await this.eraseRiderData();
-    await this.sessionStore.deleteToken();
+    await Promise.all([this.eraseRiderData(), this.sessionStore.deleteToken()]);
   }
 
   expireSession(): Promise<void> {

@@ -9,6 +9,7 @@ export interface LocationProvider {
   requestPermission: () => Promise<LocationPermission>;
   /** May reject, and may never settle underground. */
   getCurrentPosition: () => Promise<Position>;
+  /** Never rejects. */
   getLastPosition: (maxAgeMs: number) => Promise<Position | null>;
   /** Returns a function that stops the updates. */
   watchPosition: (listener: (position: Position) => void) => () => void;

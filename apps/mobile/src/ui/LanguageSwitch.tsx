@@ -21,6 +21,7 @@ export function LanguageSwitch(): ReactNode {
       label={t('profile.language')}
       options={LANGUAGE_OPTIONS}
       selectedValue={currentLanguage}
+      isInline
       onSelect={(language) => preferences.setState({ language })}
     />
   );

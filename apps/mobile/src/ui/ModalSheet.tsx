@@ -1,5 +1,6 @@
 import { spacing } from '@garbi/shared';
 import { View } from '@tamagui/core';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
@@ -18,11 +19,13 @@ interface ModalSheetProps {
 export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSheetProps): ReactNode {
   const { t } = useI18n();
   const bottomInset = useBottomInset();
+  // A native modal would stay above a screen that a link or the end of a trip opens.
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
       aria-label={title}
-      visible={isOpen}
+      visible={isOpen && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -8,11 +8,13 @@ interface SegmentedControlProps<Value extends string> {
   /** A screen reader announces `label`. `shortLabel` replaces it on screen. */
   options: readonly { value: Value; label: string; shortLabel?: string }[];
   selectedValue: Value | null;
+  /** Sizes the control to its options. On a phone, options that grow take the whole width of a shared row. */
+  isInline?: boolean;
   onSelect: (value: Value) => void;
 }
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactNode {
-  const { label, options, selectedValue, onSelect } = props;
+  const { label, options, selectedValue, isInline, onSelect } = props;
   return (
     <Row role="radiogroup" aria-label={label} borderRadius="$full" backgroundColor="$surface">
       {options.map((option) => {
@@ -24,7 +26,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             label={option.label}
             isChecked={isSelected}
             onPress={() => onSelect(option.value)}
-            flexGrow={1}
+            flexGrow={isInline ? 0 : 1}
             minWidth="$touchTarget"
             minHeight="$touchTarget"
             alignItems="center"

@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
+import { useI18n } from '../i18n/use-i18n';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -49,6 +50,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useI18n();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? '$secondary' : '$border';
@@ -74,6 +76,10 @@ export function TextField({
         <MaskInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          // React Native adds a return key above an iOS number pad, and labels it in English by default.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done',
+          )}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.secondary}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}

@@ -180,6 +180,19 @@ describe('stored session', () => {
     expect(await findWelcomeButton()).toBeOnTheScreen();
   });
 
+  it('leads to Welcome when the unencrypted storage fails', async () => {
+    const { phone } = await createSignedInRider();
+    jest.spyOn(phone.storage, 'getItem').mockRejectedValue(new Error('Database is corrupt'));
+    jest.spyOn(phone.storage, 'removeItem').mockRejectedValue(new Error('Database is corrupt'));
+    // React Query logs the failure outside production.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await renderApp(phone);
+
+    expect(await findWelcomeButton()).toBeOnTheScreen();
+  });
+
   it('is explained on Welcome once the API has revoked it', async () => {
     const { rider, phone } = await createSignedInRider();
     await rider.sendRequest('DELETE', '/auth/session');

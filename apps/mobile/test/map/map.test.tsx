@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { BARCELONA_CENTER } from '../../src/features/map/fit-camera';
 import { navigateToMap } from '../../src/navigation/navigate';
 import { FakeMapView } from '../fakes/FakeMapView';
@@ -136,15 +137,15 @@ describe('location', () => {
     await waitFor(() => expect(getMapCamera().center).toEqual(phone.locationProvider.position));
   });
 
-  it('opens Settings when location is blocked', async () => {
+  it('offers the prompt on Android and Settings on iOS when location is switched off', async () => {
     const { phone } = await createSignedInRider();
-    phone.locationProvider.permission = 'blocked';
+    phone.locationProvider.permission = 'services_off';
+    const expectedLabel = Platform.select({ android: 'Allow location', ios: 'Open Settings' });
     await renderApp(phone);
+
     await pressButton('Show where I am');
 
-    await pressButton('Open Settings');
-
-    expect(phone.device.openSettings).toHaveBeenCalledTimes(1);
+    expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 });
 

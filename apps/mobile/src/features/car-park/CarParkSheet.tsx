@@ -39,7 +39,7 @@ export function CarParkSheet(props: CarParkSheetProps): ReactNode {
   const blocker = useReserveBlocker(now);
   const form = useReserveForm(vehicles ?? [], () => {
     onClose();
-    router.push('/reservation');
+    router.navigate('/reservation');
   });
 
   function renderVehicles(): ReactNode {

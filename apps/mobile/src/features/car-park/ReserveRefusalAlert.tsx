@@ -27,14 +27,14 @@ export function ReserveRefusalAlert({ error }: { error: Error }): ReactNode {
   if (hasErrorCode(error, 'licence_not_approved', 'licence_expired', 'licence_category_not_accepted')) {
     const action = {
       label: t('carPark.refusals.viewVerification'),
-      onPress: () => router.push('/verification'),
+      onPress: () => router.navigate('/verification'),
     };
     return <InlineAlert tone="warning" message={t('carPark.refusals.licenceRefused')} action={action} />;
   }
   if (hasErrorCode(error, 'rental_in_progress')) {
     const rentalRoute = riderStatus && getRentalRoute(riderStatus);
     if (!rentalRoute) return null;
-    const action = { label: t('carPark.refusals.viewRental'), onPress: () => router.push(rentalRoute) };
+    const action = { label: t('carPark.refusals.viewRental'), onPress: () => router.navigate(rentalRoute) };
     return <InlineAlert tone="warning" message={t('carPark.refusals.rentalInProgress')} action={action} />;
   }
   if (hasErrorCode(error, 'car_park_closed')) {

@@ -47,6 +47,6 @@ export function useReserveBlocker(now: Date): InlineAlertProps | null {
   if (!licenceProblem) return null;
 
   const { actionName, route } = LICENCE_PROBLEMS[licenceProblem];
-  const action = { label: t(`carPark.refusals.${actionName}`), onPress: () => router.push(route) };
+  const action = { label: t(`carPark.refusals.${actionName}`), onPress: () => router.navigate(route) };
   return { icon: IdCard, message: t(`carPark.refusals.${licenceProblem}`, { categories }), action };
 }

@@ -40,7 +40,7 @@ export function useReserveForm(vehicles: readonly Vehicle[], onReserved: () => v
   function handleRefusal(error: Error): void {
     if (!hasErrorCode(error, 'mandate_not_active')) return;
     mutation.reset();
-    router.push('/payment');
+    router.navigate('/payment');
   }
 
   function reserveSelectedVehicle(): void {

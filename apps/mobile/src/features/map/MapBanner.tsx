@@ -19,7 +19,7 @@ export function MapBanner({ riderPosition }: { riderPosition: Position | null })
   const { trip, reservation, verification, mandateStatus } = riderStatus;
   const route = getResumeRoute(riderStatus) ?? '/payment';
   function openRoute(): void {
-    router.push(route);
+    router.navigate(route);
   }
 
   if (trip) return <TripBanner trip={trip} onPress={openRoute} />;

@@ -30,7 +30,7 @@ export function SearchButton(): ReactNode {
     >
       <Touchable
         label={label}
-        onPress={() => router.push('/search')}
+        onPress={() => router.navigate('/search')}
         flex={1}
         flexDirection="row"
         alignItems="center"

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useI18n } from '../../i18n/use-i18n';
 import { useServices } from '../../runtime/runtime-context';
 import { useLocationPermission } from '../../runtime/use-permission';
@@ -19,7 +20,9 @@ export function useLocationRemedy(purpose: LocationPurpose): LocationRemedy | nu
 
   const title = t(`map.location.titles.${status}`);
   const reason = t(`map.location.purposes.${purpose}`);
-  if (status === 'undetermined' || status === 'denied') {
+  // Android's settings page for an app cannot switch location on, and its prompt can.
+  const canPromptForServices = status === 'services_off' && Platform.OS === 'android';
+  if (status === 'undetermined' || status === 'denied' || canPromptForServices) {
     const action = { label: t('map.location.allow'), onPress: () => void requestPermission() };
     return { title, message: reason, action };
   }

@@ -33,7 +33,7 @@ export function RentalMapControls({ helpRoute }: { helpRoute: string }): ReactNo
         variant="floating"
         icon={LifeBuoy}
         label={t('common.help')}
-        onPress={() => router.push(helpRoute)}
+        onPress={() => router.navigate(helpRoute)}
       />
     </Row>
   );

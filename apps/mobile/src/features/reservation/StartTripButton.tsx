@@ -9,7 +9,7 @@ import { StartCheckAlert } from './StartCheckAlert';
 import { useStartCheck, type StartCheckResult } from './use-start-check';
 
 function openPreRideIfPassed(result: StartCheckResult): void {
-  if (result === 'passed') router.push('/pre-ride');
+  if (result === 'passed') router.navigate('/pre-ride');
 }
 
 interface StartTripButtonProps {

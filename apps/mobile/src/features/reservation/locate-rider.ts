@@ -20,7 +20,5 @@ function requestPosition(locationProvider: LocationProvider): Promise<Position> 
 
 /** Returns the current position or, because car parks are underground, a recent one. Returns `null` without either. */
 export function locateRider(locationProvider: LocationProvider): Promise<Position | null> {
-  return requestPosition(locationProvider)
-    .catch(() => locationProvider.getLastPosition(MAX_POSITION_AGE_MS))
-    .catch(() => null);
+  return requestPosition(locationProvider).catch(() => locationProvider.getLastPosition(MAX_POSITION_AGE_MS));
 }

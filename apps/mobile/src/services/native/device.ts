@@ -22,7 +22,9 @@ export const nativeDevice: Device = {
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   openSettings: () => Linking.openSettings(),
   openDirections: (destination, travelMode) => Linking.openURL(buildDirectionsUrl(destination, travelMode)),
-  callPhoneNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replaceAll(' ', '')}`),
+  // `openURL` rejects when no call starts. The rider can still read the number on the screen.
+  callPhoneNumber: (phoneNumber) =>
+    Linking.openURL(`tel:${phoneNumber.replaceAll(' ', '')}`).catch(() => undefined),
 
   async shareJsonFile(fileName, json) {
     // The receiving app may read the file after `shareAsync` resolves, so it stays until `deleteSharedFiles`.

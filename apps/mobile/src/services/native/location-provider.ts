@@ -40,7 +40,7 @@ export const nativeLocationProvider: LocationProvider = {
   },
 
   async getLastPosition(maxAgeMs) {
-    const location = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs });
+    const location = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs }).catch(() => null);
     return location && toPosition(location);
   },
 

@@ -52,7 +52,7 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactNode {
       <RentalMapControls helpRoute="/trip/help" />
       <MapSheet
         onHeightChange={setSheetHeight}
-        footer={<Button label={t('trip.active.end')} onPress={() => router.push('/trip/end')} />}
+        footer={<Button label={t('trip.active.end')} onPress={() => router.navigate('/trip/end')} />}
       >
         <Row justifyContent="space-between" gap="$sm">
           <StatusBadge tone="primary" label={t('trip.active.status')} hasDot />

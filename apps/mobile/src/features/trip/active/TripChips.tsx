@@ -18,7 +18,7 @@ export function TripChips({ trip }: { trip: Trip }): ReactNode {
         label={t('trip.active.battery', { batteryPct, rangeKm })}
       />
       <Chip icon={ShieldCheck} label={t(`common.insurance.${trip.insurance}`)} />
-      <Chip icon={BookOpen} label={t('trip.active.guide')} onPress={() => router.push('/trip/guide')} />
+      <Chip icon={BookOpen} label={t('trip.active.guide')} onPress={() => router.navigate('/trip/guide')} />
     </Row>
   );
 }

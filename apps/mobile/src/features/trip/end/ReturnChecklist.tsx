@@ -52,7 +52,7 @@ export function ReturnChecklist({ trip }: { trip: Trip }): ReactNode {
         variant="neutral"
         icon={LifeBuoy}
         label={t('common.help')}
-        onPress={() => router.push('/trip/help')}
+        onPress={() => router.navigate('/trip/help')}
       />
     </ScreenHeader>
   );

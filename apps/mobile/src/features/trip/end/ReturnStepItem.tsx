@@ -27,7 +27,7 @@ export function ReturnStepItem({ step, currentStep, onSelect }: ReturnStepItemPr
 
   function handlePress(): void {
     onSelect();
-    if (isGuideLink) router.push('/trip/closing-guide');
+    if (isGuideLink) router.navigate('/trip/closing-guide');
   }
 
   return (

@@ -55,7 +55,7 @@ export function TripHelpScreen(): ReactNode {
           iconTone="primary"
           title={t('trip.help.sendMessage')}
           subtitle={t('trip.help.aboutTrip', { plate: trip.vehicle.plate })}
-          onPress={() => router.push({ pathname: '/support/new', params: { tripId: trip.id } })}
+          onPress={() => router.navigate({ pathname: '/support/new', params: { tripId: trip.id } })}
         />
       </GroupedList>
       <View gap="$sm">
