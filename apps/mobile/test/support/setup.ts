@@ -7,6 +7,14 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
+// Icons and illustrations are most of a screen's elements, and only the browser tests look at them.
+jest.mock('react-native-svg', () => ({
+  ...jest.requireActual('react-native-svg'),
+  __esModule: true,
+  default: () => null,
+  Svg: () => null,
+}));
+
 // Hermes has neither, so every test runs without them.
 Reflect.deleteProperty(Intl, 'PluralRules');
 Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
