@@ -1,9 +1,11 @@
 import type { Place, PlaceCategory } from '@garbi/shared';
 import { LRUCache } from 'lru-cache';
-import MiniSearch, { type Query } from 'minisearch';
+import { setImmediate } from 'node:timers/promises';
+import { findMatches, type Matches } from './find-matches';
 import { createPlaceEntries, type PlaceEntry, type SearchablePlace } from './place-entry';
 import { listWordForms, resemblesStreetWord, selectKeywords, splitWords } from './search-words';
 import { MAX_RESULT_COUNT, selectBestPlaces } from './select-best-places';
+import { WordIndex, type Posting } from './word-index';
 
 /** Indexing yields to the event loop after each chunk. */
 const INDEXING_CHUNK_SIZE = 500;
@@ -23,58 +25,13 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, string[]>> = {
   university: ['universitat'],
 };
 
-interface PlaceDocument {
-  id: number;
-  /** Every word of a featured place's names. */
-  featuredWords: string;
-  keywords: string;
-  /** The area and the category, which narrow a search such as "metro Sants" or "Rambla Sabadell". */
-  context: string;
-}
-
-function joinWordForms(words: readonly string[]): string {
-  return words.flatMap(listWordForms).join(' ');
-}
-
-function toDocument({ id, place, isFeatured, names }: PlaceEntry): PlaceDocument {
-  const areaWords = selectKeywords(splitWords(place.area));
-  return {
-    id,
-    featuredWords: isFeatured ? joinWordForms(names.flatMap(({ words }) => words)) : '',
-    keywords: joinWordForms(names.flatMap(({ words }) => selectKeywords(words))),
-    context: joinWordForms([...areaWords, ...(CATEGORY_WORDS[place.category] ?? [])]),
-  };
-}
-
-/** Avoids the lookups that match thousands of places: one letter as a prefix, and "sant" or "bar" as an area. */
-function createNameQuery(keywords: readonly string[]): Query {
-  const prefixes = keywords.filter((keyword) => keyword.length >= MIN_PREFIX_LENGTH);
-  if (prefixes.length === 0) return { queries: [...keywords], fields: ['keywords'], prefix: false };
-
-  const queries = prefixes.map((prefix, index) => {
-    const canBeContext = index > 0 && prefix.length >= MIN_CONTEXT_WORD_LENGTH;
-    return { queries: [prefix], fields: canBeContext ? ['keywords', 'context'] : ['keywords'] };
-  });
-  return { queries };
-}
-
-/** Matches each keyword in a name or its context, with up to `editDistance` edits. */
-function createTolerantQuery(keywords: readonly string[], editDistance: number): Query {
-  return {
-    queries: keywords.filter(
-      (keyword) => keyword.length >= MIN_PREFIX_LENGTH && !resemblesStreetWord(keyword),
-    ),
-    fields: ['keywords', 'context'],
-    fuzzy: (keyword) => keyword.length >= MIN_TYPO_WORD_LENGTH && editDistance,
-  };
-}
-
 /** An immutable search index over a set of places. */
 export class PlaceIndex {
-  private readonly miniSearch = new MiniSearch<PlaceDocument>({
-    fields: ['featuredWords', 'keywords', 'context'],
-    searchOptions: { prefix: true, combineWith: 'AND' },
-  });
+  /** Every word of a featured place's names. */
+  private readonly featuredWords = new WordIndex();
+  private readonly keywords = new WordIndex();
+  /** The area and the category, which narrow a search such as "metro Sants" or "Rambla Sabadell". */
+  private readonly contextWords = new WordIndex();
 
   /** The app searches as the rider types, so most queries are the same few prefixes. */
   private readonly resultsByQuery = new LRUCache<string, Place[]>({
@@ -89,7 +46,10 @@ export class PlaceIndex {
     importedPlaces: readonly Place[],
   ): Promise<PlaceIndex> {
     const index = new PlaceIndex(createPlaceEntries(featuredPlaces, importedPlaces));
-    await index.miniSearch.addAllAsync(index.entries.map(toDocument), { chunkSize: INDEXING_CHUNK_SIZE });
+    for (const entry of index.entries) {
+      if (entry.id % INDEXING_CHUNK_SIZE === 0) await setImmediate();
+      index.addEntry(entry);
+    }
     return index;
   }
 
@@ -97,33 +57,64 @@ export class PlaceIndex {
     return this.resultsByQuery.memo(query);
   }
 
+  private addEntry({ id, place, isFeatured, names }: PlaceEntry): void {
+    const nameWords = names.map(({ words }) => words);
+    const contextWords = [
+      ...selectKeywords(splitWords(place.area)),
+      ...(CATEGORY_WORDS[place.category] ?? []),
+    ];
+
+    if (isFeatured) this.featuredWords.addEntry(id, nameWords.flat().flatMap(listWordForms));
+    this.keywords.addEntry(id, nameWords.flatMap(selectKeywords).flatMap(listWordForms));
+    this.contextWords.addEntry(id, contextWords.flatMap(listWordForms));
+  }
+
   private runSearch(query: string): Place[] {
     const words = [...new Set(splitWords(query))];
 
     // A broad query such as "c" or "carrer de" ends here, without a visit to thousands of imported places.
-    const featuredMatches = this.findMatches({ queries: words, fields: ['featuredWords'] }).entries;
+    const featuredMatches = findMatches(this.entries, words, (word) =>
+      this.featuredWords.findSimilar(word),
+    ).entries;
     const featuredPlaces = selectBestPlaces(featuredMatches, words);
     if (featuredPlaces.length === MAX_RESULT_COUNT) return featuredPlaces;
 
-    const nameMatches = this.findMatches(createNameQuery(selectKeywords(words))).entries;
+    const nameMatches = this.matchNames(selectKeywords(words)).entries;
     const matches = [...new Set([...featuredMatches, ...nameMatches])];
     return matches.length > 0 ? selectBestPlaces(matches, words) : this.searchWithTolerance(words);
   }
 
   private searchWithTolerance(words: readonly string[]): Place[] {
     for (const editDistance of EDIT_DISTANCES) {
-      const { entries, terms } = this.findMatches(createTolerantQuery(selectKeywords(words), editDistance));
-      if (entries.length > 0) return selectBestPlaces(entries, [...new Set([...words, ...terms])]);
+      const { entries, indexedWords } = this.matchWithTypos(selectKeywords(words), editDistance);
+      if (entries.length > 0) return selectBestPlaces(entries, [...new Set([...words, ...indexedWords])]);
     }
     return [];
   }
 
-  /** Returns the entries that match `query`, and the indexed `terms` through which they match. */
-  private findMatches(query: Query): { entries: PlaceEntry[]; terms: string[] } {
-    const results = this.miniSearch.search(query);
-    return {
-      entries: results.flatMap(({ id }) => this.entries[id] ?? []),
-      terms: results.flatMap(({ terms }) => terms),
-    };
+  /** Avoids the lookups that match thousands of places: one letter as a prefix, and "sant" or "bar" as an area. */
+  private matchNames(keywords: readonly string[]): Matches {
+    const prefixes = keywords.filter((keyword) => keyword.length >= MIN_PREFIX_LENGTH);
+    if (prefixes.length === 0)
+      return findMatches(this.entries, keywords, (keyword) => this.keywords.findExact(keyword));
+
+    return findMatches(this.entries, prefixes, (prefix, index) => {
+      const canBeContext = index > 0 && prefix.length >= MIN_CONTEXT_WORD_LENGTH;
+      return canBeContext ? this.findInNameOrContext(prefix, 0) : this.keywords.findSimilar(prefix);
+    });
+  }
+
+  /** Matches each keyword in a name or its context, with up to `editDistance` edits. */
+  private matchWithTypos(keywords: readonly string[], editDistance: number): Matches {
+    const prefixes = keywords.filter(
+      (keyword) => keyword.length >= MIN_PREFIX_LENGTH && !resemblesStreetWord(keyword),
+    );
+    return findMatches(this.entries, prefixes, (prefix) =>
+      this.findInNameOrContext(prefix, prefix.length >= MIN_TYPO_WORD_LENGTH ? editDistance : 0),
+    );
+  }
+
+  private findInNameOrContext(prefix: string, editDistance: number): Posting[] {
+    return [this.keywords, this.contextWords].flatMap((words) => words.findSimilar(prefix, editDistance));
   }
 }
