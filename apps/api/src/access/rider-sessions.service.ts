@@ -7,7 +7,7 @@ import { CACHE_TTL_MS } from '../caching/cached-value';
 import { generateToken, hashToken } from '../crypto/tokens';
 import { Database, type QueryExecutor } from '../database/database';
 import { sessions } from '../database/schema';
-import { prepareSessionStatement, type SessionStatement } from './session-statement';
+import { createSessionLoader, type SessionLoader } from './create-session-loader';
 
 const SESSION_LIFETIME_DAYS = 180;
 /** A session in use is renewed once less than this time remains, so it cannot expire during a trip. */
@@ -16,7 +16,7 @@ const MAX_CACHED_SESSIONS = 20_000;
 
 @Injectable()
 export class RiderSessionsService {
-  private readonly sessionStatement: SessionStatement;
+  private readonly sessionLoader: SessionLoader;
 
   private readonly userIdsByTokenHash = new LRUCache<string, Promise<string | undefined>>({
     max: MAX_CACHED_SESSIONS,
@@ -28,7 +28,7 @@ export class RiderSessionsService {
     private readonly database: Database,
     private readonly clock: Clock,
   ) {
-    this.sessionStatement = prepareSessionStatement(database);
+    this.sessionLoader = createSessionLoader(database);
   }
 
   /** Returns the new session's token. */
@@ -39,8 +39,15 @@ export class RiderSessionsService {
     return sessionToken;
   }
 
-  findUserId(sessionToken: string): Promise<string | undefined> {
-    return this.userIdsByTokenHash.memo(hashToken(sessionToken));
+  async findUserId(sessionToken: string): Promise<string | undefined> {
+    const tokenHash = hashToken(sessionToken);
+    try {
+      return await this.userIdsByTokenHash.memo(tokenHash);
+    } catch (error) {
+      // A cached failure would also fail the rider's retry.
+      this.userIdsByTokenHash.delete(tokenHash);
+      throw error;
+    }
   }
 
   async revokeSession(sessionToken: string): Promise<void> {
@@ -56,14 +63,15 @@ export class RiderSessionsService {
 
   private async loadUserId(tokenHash: string): Promise<string | undefined> {
     const now = this.clock.getNow();
-    const [session] = await this.sessionStatement.execute({ tokenHash, now });
+    const session = await this.sessionLoader.load(tokenHash);
+    if (!session || session.expiresAt <= now) return undefined;
 
-    if (session && session.expiresAt < addDays(now, RENEWAL_THRESHOLD_DAYS)) {
+    if (session.expiresAt < addDays(now, RENEWAL_THRESHOLD_DAYS)) {
       await this.database
         .update(sessions)
         .set({ expiresAt: addDays(now, SESSION_LIFETIME_DAYS) })
         .where(eq(sessions.tokenHash, tokenHash));
     }
-    return session?.userId;
+    return session.userId;
   }
 }

@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import {
   LogController,
@@ -10,6 +9,7 @@ import {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { AppConfig } from '../config/app-config';
 import { createValidationError } from './api-error';
@@ -41,6 +41,17 @@ function addRequestLog(fastify: FastifyInstance): void {
   });
 }
 
+/** Uses helmet directly, because @fastify/helmet parses the options again for every request. */
+function addSecurityHeaders(fastify: FastifyInstance): void {
+  const setHeaders = helmet({
+    // Pages are served over plain HTTP on a development network.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // The back office, on a sibling origin, embeds licence photos.
+    crossOriginResourcePolicy: { policy: 'same-site' },
+  });
+  fastify.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+}
+
 /** HTTP clients commonly send a JSON content type on a request with no body, which Fastify would refuse. */
 function acceptEmptyJsonBodies(adapter: FastifyAdapter): void {
   const parseJson = adapter.getInstance<FastifyInstance>().getDefaultJsonParser('error', 'error');
@@ -65,14 +76,9 @@ export async function createHttpAdapter(config: AppConfig, logger: Logger): Prom
     route.bodyLimit = route.config?.bodyLimitBytes;
   });
   addRequestLog(fastify);
+  addSecurityHeaders(fastify);
   acceptEmptyJsonBodies(adapter);
 
-  await fastify.register(helmet, {
-    // Pages are served over plain HTTP on a development network.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    // The back office, on a sibling origin, embeds licence photos.
-    crossOriginResourcePolicy: { policy: 'same-site' },
-  });
   await fastify.register(cors, {
     origin: [...config.corsOrigins],
     credentials: true,

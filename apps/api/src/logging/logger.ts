@@ -1,12 +1,16 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 import {
+  destination as createDestination,
   pino,
   type DestinationStream,
   type LevelWithSilent,
   type LogFn,
   type Logger as PinoLogger,
 } from 'pino';
+
+const BUFFER_BYTES = 8192;
+const FLUSH_INTERVAL_MS = 200;
 
 /** The logging methods that services use. Also their injection token. Pass an error as `{ error }`. */
 export abstract class Logger {
@@ -32,6 +36,14 @@ function serializeError(error: unknown): object {
   return { type: error.name, message: error.message, cause, stack };
 }
 
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): PinoLogger {
+/** Saves a blocking write for each request. Pino writes the rest of the buffer when the process exits. */
+function createBufferedStdout(): DestinationStream {
+  return createDestination({ sync: false, minLength: BUFFER_BYTES, periodicFlush: FLUSH_INTERVAL_MS });
+}
+
+export function createLogger(
+  level: LevelWithSilent,
+  destination: DestinationStream = createBufferedStdout(),
+): PinoLogger {
   return pino({ level, serializers: { error: serializeError, err: serializeError } }, destination);
 }

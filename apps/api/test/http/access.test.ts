@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { RiderSessionsService } from '../../src/access/rider-sessions.service';
 import { createAnonymousClient, createRider } from '../support/clients';
 import { advanceClock } from '../support/clock';
@@ -59,4 +59,14 @@ it('answers development routes for loopback clients only', async ({ server }) =>
   const response = await server.app.inject({ method: 'GET', url: '/dev/emails', remoteAddress: '192.0.2.1' });
 
   expect(response.statusCode).toBe(403);
+});
+
+it('repeats a session lookup that failed', async ({ server }) => {
+  const rider = await createRider(server);
+  vi.spyOn(server.database.$client, 'query').mockRejectedValueOnce(new Error('Connection lost'));
+  await rider.get('/me').expect(500);
+
+  const response = await rider.get('/me');
+
+  expect(response.status).toBe(200);
 });

@@ -11,6 +11,19 @@ it('compresses a large JSON response', async ({ server }) => {
   expect(response).toMatchObject({ headers: { 'content-encoding': 'gzip' }, body: { language: 'ca' } });
 });
 
+it('compresses a page that its controller sends directly', async ({ server }) => {
+  const rider = await createRider(server);
+  const { body } = await rider.post('/mandate');
+  const { pathname, search } = new URL(body.url);
+
+  const response = await rider.get(pathname + search).set('Accept-Encoding', 'gzip');
+
+  expect(response).toMatchObject({
+    headers: { 'content-encoding': 'gzip' },
+    text: expect.stringContaining('</form>'),
+  });
+});
+
 it('compresses the cached car park list', async ({ server }) => {
   const rider = await createRider(server);
   const carPark = await createCarPark(server);
