@@ -107,7 +107,8 @@ CREATE TABLE "vehicles" (
 );
 --> statement-breakpoint
 CREATE TABLE "licence_approvals" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "licence_approvals_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
 	"full_name" text NOT NULL,
 	"licence_number" text NOT NULL,
 	"issue_date" date NOT NULL,
@@ -340,6 +341,7 @@ CREATE INDEX "bank_file_entries_bank_file_id_outcome_entry_number_index" ON "ban
 CREATE INDEX "bank_files_content_hash_index" ON "bank_files" USING btree ("content_hash");--> statement-breakpoint
 CREATE INDEX "outbox_emails_next_attempt_at_id_index" ON "outbox_emails" USING btree ("next_attempt_at","id");--> statement-breakpoint
 CREATE INDEX "vehicles_car_park_id_index" ON "vehicles" USING btree ("car_park_id");--> statement-breakpoint
+CREATE INDEX "licence_approvals_user_id_index" ON "licence_approvals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "licences_review_queue_index" ON "licences" USING btree ("submitted_at") WHERE reviewed_at is null;--> statement-breakpoint
 CREATE INDEX "licences_expiry_reminder_index" ON "licences" USING btree ("expiry") WHERE expiry_reminder_sent_at is null;--> statement-breakpoint
 CREATE INDEX "mandates_user_id_index" ON "mandates" USING btree ("user_id");--> statement-breakpoint

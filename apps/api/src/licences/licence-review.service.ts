@@ -80,11 +80,7 @@ export class LicenceReviewService {
       assertApprovable(submission, approval.issueDate, now);
 
       const { userId, fullName } = submission;
-      const values = { ...approval, userId, fullName, approvedAt: now };
-      await transaction
-        .insert(licenceApprovals)
-        .values(values)
-        .onConflictDoUpdate({ target: licenceApprovals.userId, set: values });
+      await transaction.insert(licenceApprovals).values({ ...approval, userId, fullName, approvedAt: now });
       await this.recordDecision(transaction, staffId, userId, null);
     });
   }

@@ -1,6 +1,7 @@
 import type { Licence, SupportMessage, Trip, User } from '@garbi/shared';
 import { Injectable } from '@nestjs/common';
 import { eq, inArray } from 'drizzle-orm';
+import { listLicenceApprovals } from '../licences/list-licence-approvals';
 import { Clock } from '../adapters/clock';
 import { Database } from '../database/database';
 import { getSingleRow } from '../database/query-results';
@@ -31,7 +32,7 @@ export interface DataExport {
   user: User;
   termsAcceptance: { version: string | null; acceptedAt: Date | null };
   licence: ExportedLicence | null;
-  licenceApproval: typeof licenceApprovals.$inferSelect | null;
+  licenceApprovals: (typeof licenceApprovals.$inferSelect)[];
   mandates: MandateRecord[];
   reservations: ReservationRow[];
   trips: Trip[];
@@ -62,10 +63,6 @@ export class DataExportService {
         .from(users)
         .where(eq(users.id, userId)),
     );
-    const [licenceApproval = null] = await database
-      .select()
-      .from(licenceApprovals)
-      .where(eq(licenceApprovals.userId, userId));
     const tripIds = database.select({ id: trips.id }).from(trips).where(eq(trips.userId, userId));
 
     return {
@@ -73,7 +70,7 @@ export class DataExportService {
       user,
       termsAcceptance,
       licence: await this.exportLicence(userId),
-      licenceApproval,
+      licenceApprovals: await listLicenceApprovals(database, userId),
       mandates: await this.mandateRecords.listMandateRecords(database, userId),
       reservations: await database.select().from(reservations).where(eq(reservations.userId, userId)),
       trips: await this.tripQueries.listAllTrips(userId),

@@ -2,16 +2,19 @@ import { Injectable } from '@nestjs/common';
 import { addYears } from 'date-fns/addYears';
 import { eq, max } from 'drizzle-orm';
 import { z } from 'zod';
+import { listLicenceApprovals } from '../licences/list-licence-approvals';
 import { Cipher } from '../crypto/cipher';
 import { Database, type Transaction } from '../database/database';
 import { getSingleRow } from '../database/query-results';
-import { licenceApprovals, restrictedRecords, trips } from '../database/schema';
+import { restrictedRecords, trips } from '../database/schema';
 import { MandateRecordsService } from '../mandates/mandate-records.service';
 import { RESTRICTED_RECORD_YEARS } from '../terms/retention-periods';
 
 const restrictedRecordSchema = z.object({
-  fullName: z.string(),
-  licenceNumber: z.string(),
+  /** Oldest first. */
+  approvals: z.array(
+    z.object({ fullName: z.string(), licenceNumber: z.string(), approvedAt: z.coerce.date() }),
+  ),
   /** Oldest first, each with its evidence of consent. */
   mandates: z.array(z.looseObject({ reference: z.string(), accountHolder: z.string(), iban: z.string() })),
 });
@@ -26,7 +29,7 @@ export class RestrictedRecordsService {
     private readonly mandateRecords: MandateRecordsService,
   ) {}
 
-  /** Stores the identity that staff last approved and the mandates. Does nothing for a rider who has not ridden. */
+  /** Stores the identities that staff approved and the mandates. Does nothing for a rider who has not ridden. */
   async createRecord(transaction: Transaction, userId: string): Promise<void> {
     const { lastEndAt } = getSingleRow(
       await transaction
@@ -36,13 +39,11 @@ export class RestrictedRecordsService {
     );
     if (!lastEndAt) return;
 
-    const { fullName, licenceNumber } = getSingleRow(
-      await transaction.select().from(licenceApprovals).where(eq(licenceApprovals.userId, userId)),
-    );
+    const approvals = await listLicenceApprovals(transaction, userId);
     const mandates = await this.mandateRecords.listMandateRecords(transaction, userId);
     await transaction.insert(restrictedRecords).values({
       userId,
-      encryptedRecord: this.cipher.encryptJson({ fullName, licenceNumber, mandates }),
+      encryptedRecord: this.cipher.encryptJson(restrictedRecordSchema.parse({ approvals, mandates })),
       purgeAt: addYears(lastEndAt, RESTRICTED_RECORD_YEARS),
     });
   }

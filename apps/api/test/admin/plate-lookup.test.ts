@@ -3,7 +3,7 @@ import { plateMatchListSchema } from '@garbi/shared/admin/fines';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { trips } from '../../src/database/schema';
+import { licenceApprovals, trips } from '../../src/database/schema';
 import { createStaffClient } from '../support/clients';
 import { advanceClock } from '../support/clock';
 import { it } from '../support/fixtures';
@@ -41,6 +41,16 @@ it('names the driver of a trip in progress', async ({ server }) => {
   await advanceClock(server, { minutes: 30 });
 
   expect(await lookUpPlate(server, vehicle.plate, '2027-01-08T10:20')).toMatchObject([{ driver: DRIVER }]);
+});
+
+it('names the identity that was approved at the time of the trip', async ({ server }) => {
+  const { rider, vehicle } = await createCompletedTrip(server);
+  const laterApproval = { fullName: 'Laia Puig', licenceNumber: '11111111H', issueDate: '2020-01-01' };
+  await server.database
+    .insert(licenceApprovals)
+    .values({ ...laterApproval, userId: rider.user.id, approvedAt: server.clock.getNow() });
+
+  expect(await lookUpPlate(server, vehicle.plate, '2027-01-08T10:06')).toMatchObject([{ driver: DRIVER }]);
 });
 
 it('returns both trips when the vehicle changed rider in that minute', async ({ server }) => {

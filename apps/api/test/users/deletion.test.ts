@@ -135,7 +135,10 @@ describe('the restricted record', () => {
     await rider.delete('/me');
 
     const record = await server.app.get(RestrictedRecordsService).findRecord(rider.user.id);
-    expect(record).toEqual({ fullName, licenceNumber, mandates: [expect.objectContaining({ iban })] });
+    expect(record).toEqual({
+      approvals: [{ fullName, licenceNumber, approvedAt: expect.any(Date) }],
+      mandates: [expect.objectContaining({ iban })],
+    });
   });
 
   it('is purged three years after the last trip', async ({ server }) => {

@@ -76,7 +76,7 @@ describe('GET /me/export', () => {
       user: { email, fullName, phone },
       termsAcceptance: { acceptedAt: TEST_START_TIME.toISOString() },
       licence: { frontPhotoBase64: frontPhoto.toString('base64') },
-      licenceApproval: { licenceNumber },
+      licenceApprovals: [{ licenceNumber }],
       mandates: [{ iban }],
       reservations: [{ id: trip.reservationId }],
       trips: [{ id: trip.id }],
@@ -94,7 +94,7 @@ describe('GET /me/export', () => {
     expect(response.body).toMatchObject({
       user: otherRider.user,
       licence: null,
-      licenceApproval: null,
+      licenceApprovals: [],
       mandates: [],
       reservations: [],
       trips: [],

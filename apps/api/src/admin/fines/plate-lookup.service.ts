@@ -3,10 +3,11 @@ import { listInstantsAt } from '@garbi/shared/admin/time';
 import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, asc, eq, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import { listLicenceApprovals } from '../../licences/list-licence-approvals';
 import { Clock } from '../../adapters/clock';
 import { recordAuditEntry } from '../../audit/record-audit-entry';
 import { Database } from '../../database/database';
-import { licenceApprovals, tripEvents, trips, vehicles } from '../../database/schema';
+import { tripEvents, trips, vehicles } from '../../database/schema';
 import { createNotFoundError } from '../../http/api-error';
 import { RestrictedRecordsService } from '../../users/restricted-records.service';
 import { selectTripSummaries } from '../trips/select-trip-summaries';
@@ -57,17 +58,15 @@ export class PlateLookupService {
       matchTripsInMinute(vehicle.id, instant, now),
     );
     const matchingTrips = await selectTripSummaries(this.database, or(...conditions), [asc(trips.startAt)]);
-    return Promise.all(
-      matchingTrips.map(async (trip) => ({ trip, driver: await this.findDriver(trip.rider.id) })),
-    );
+    return Promise.all(matchingTrips.map(async (trip) => ({ trip, driver: await this.findDriver(trip) })));
   }
 
-  private async findDriver(userId: string): Promise<DriverIdentity | null> {
-    const [approval] = await this.database
-      .select()
-      .from(licenceApprovals)
-      .where(eq(licenceApprovals.userId, userId));
-    const identity = approval ?? (await this.restrictedRecords.findRecord(userId));
+  /** Returns the identity that was approved when the trip was created. */
+  private async findDriver({ rider, createdAt }: PlateMatch['trip']): Promise<DriverIdentity | null> {
+    const restrictedRecord = await this.restrictedRecords.findRecord(rider.id);
+    const approvals = restrictedRecord?.approvals ?? (await listLicenceApprovals(this.database, rider.id));
+    const identity =
+      approvals.findLast(({ approvedAt }) => approvedAt <= new Date(createdAt)) ?? approvals[0];
     return identity ? { fullName: identity.fullName, licenceNumber: identity.licenceNumber } : null;
   }
 }

@@ -1,7 +1,7 @@
 import type { LicenceDetail, LicenceSummary } from '@garbi/shared/admin/licences';
 import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import { Database } from '../../database/database';
 import { licenceApprovals, licences, users } from '../../database/schema';
 import { createNotFoundError } from '../../http/api-error';
@@ -50,7 +50,9 @@ export class LicenceQueueService {
       .from(licences)
       .innerJoin(users, eq(users.id, licences.userId))
       .leftJoin(licenceApprovals, eq(licenceApprovals.userId, licences.userId))
-      .where(eq(licences.id, licenceId));
+      .where(eq(licences.id, licenceId))
+      .orderBy(desc(licenceApprovals.id))
+      .limit(1);
     if (!licence) throw createNotFoundError('Licence', licenceId);
 
     const { acceptedLicenceCategories } = await this.settings.getSettings();

@@ -1,6 +1,6 @@
 import { LICENCE_CATEGORIES, LICENCE_SIDES } from '@garbi/shared';
 import { sql } from 'drizzle-orm';
-import { date, index, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { bytea, WITH_TIME_ZONE } from './columns';
 import { users } from './users';
 
@@ -45,13 +45,18 @@ export const licencePhotos = pgTable(
   (table) => [primaryKey({ columns: [table.licenceId, table.side] })],
 );
 
-/** The identity that staff last approved. It outlives a later submission that is pending or rejected. */
-export const licenceApprovals = pgTable('licence_approvals', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  fullName: text().notNull(),
-  licenceNumber: text().notNull(),
-  issueDate: date().notNull(),
-  approvedAt: timestamp(WITH_TIME_ZONE).notNull(),
-});
+/** Each identity that staff approved for a rider. A traffic fine needs the one that applied during the trip. */
+export const licenceApprovals = pgTable(
+  'licence_approvals',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    fullName: text().notNull(),
+    licenceNumber: text().notNull(),
+    issueDate: date().notNull(),
+    approvedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
