@@ -5,12 +5,11 @@ import {
 } from '@garbi/shared/admin/collections';
 import { Injectable } from '@nestjs/common';
 import { desc, eq, or, sql } from 'drizzle-orm';
-import { hash } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { Clock } from '../adapters/clock';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import { Cipher } from '../crypto/cipher';
 import { Database } from '../database/database';
-import { getSingleRow } from '../database/query-results';
 import { bankFileEntries, bankFiles, collectionBatches, payments } from '../database/schema';
 import { writeInBatches } from '../database/write-in-batches';
 import { PaymentEventsService } from '../payments/payment-events.service';
@@ -45,17 +44,27 @@ export class BankFileImportService {
   ): Promise<BankFileImport> {
     const { format, entries } = await parseBankFile(content);
     const matches = matchBankEntries(entries, await this.findBatchedPayments(entries));
-    const report = await this.applyMatches(matches);
-
     const contentHash = hash('sha256', content);
-    const earlierFileId = report.some(isStateChange) ? undefined : await this.findBankFileId(contentHash);
-    if (earlierFileId)
-      return { ...(await this.bankFilesService.getBankFile(earlierFileId)), isRepeated: true };
+    const earlierFileId = await this.findBankFileId(contentHash);
+    const file = { id: randomUUID(), fileName, format, contentHash, createdAt: this.clock.getNow() };
 
-    const encryptedFile = this.cipher.encryptBytes(Buffer.from(content));
-    const file = { fileName, format, contentHash, encryptedFile, createdAt: this.clock.getNow() };
-    const bankFileId = await this.insertBankFile(staffId, file, report);
-    return { ...(await this.bankFilesService.getBankFile(bankFileId)), isRepeated: false };
+    // Recorded first, so that an interrupted import is audited too.
+    await recordAuditEntry(this.database, {
+      staffId,
+      action: 'bank_file_imported',
+      targetId: earlierFileId ?? file.id,
+      createdAt: file.createdAt,
+    });
+    const report = await this.applyMatches(matches);
+    if (earlierFileId && !report.some(isStateChange)) {
+      return { ...(await this.bankFilesService.getBankFile(earlierFileId)), isRepeated: true };
+    }
+
+    await this.insertBankFile(
+      { ...file, encryptedFile: this.cipher.encryptBytes(Buffer.from(content)) },
+      report,
+    );
+    return { ...(await this.bankFilesService.getBankFile(file.id)), isRepeated: false };
   }
 
   private async findBatchedPayments(entries: BankEntry[]): Promise<BatchedPayment[]> {
@@ -131,28 +140,19 @@ export class BankFileImportService {
     return bankFile?.id;
   }
 
-  private insertBankFile(
-    staffId: string,
-    file: typeof bankFiles.$inferInsert,
-    report: EntryMatch[],
-  ): Promise<string> {
+  private insertBankFile(file: typeof bankFiles.$inferSelect, report: EntryMatch[]): Promise<void> {
     const sortedReport = ENTRY_OUTCOMES.flatMap((outcome) =>
       report.filter((match) => match.outcome === outcome),
     );
 
     return this.database.transaction(async (transaction) => {
-      const { id } = getSingleRow(
-        await transaction.insert(bankFiles).values(file).returning({ id: bankFiles.id }),
-      );
-      const rows = sortedReport.map((match, index) => ({ ...match, bankFileId: id, entryNumber: index + 1 }));
+      await transaction.insert(bankFiles).values(file);
+      const rows = sortedReport.map((match, index) => ({
+        ...match,
+        bankFileId: file.id,
+        entryNumber: index + 1,
+      }));
       await writeInBatches(rows, (chunk) => transaction.insert(bankFileEntries).values(chunk));
-      await recordAuditEntry(transaction, {
-        staffId,
-        action: 'bank_file_imported',
-        targetId: id,
-        createdAt: file.createdAt,
-      });
-      return id;
     });
   }
 }

@@ -52,6 +52,9 @@ export class BankFilesService implements OnModuleInit {
   }
 
   async listEntries(bankFileId: string, { cursor }: BankFileEntriesQuery): Promise<Page<BankFileEntry>> {
+    if ((await this.database.$count(bankFiles, eq(bankFiles.id, bankFileId))) === 0) {
+      throw createNotFoundError('Bank file', bankFileId);
+    }
     const { entryNumber, outcome, reference, tripId, amount, currency, reasonCode } = bankFileEntries;
     const rows = await this.database
       .select({ id: entryNumber, outcome, reference, tripId, amount, currency, reasonCode })

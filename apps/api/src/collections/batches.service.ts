@@ -55,6 +55,9 @@ export class BatchesService {
   }
 
   async listPayments(batchId: string, { state, cursor }: BatchPaymentsQuery): Promise<Page<BatchPayment>> {
+    if ((await this.database.$count(collectionBatches, eq(collectionBatches.id, batchId))) === 0) {
+      throw createNotFoundError('Batch', batchId);
+    }
     const rows = await this.database
       .select({
         id: payments.id,
