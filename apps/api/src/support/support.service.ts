@@ -1,6 +1,7 @@
 import type { CreateSupportMessageRequest, SupportMessage } from '@garbi/shared';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq } from 'drizzle-orm';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, desc, eq, gt } from 'drizzle-orm';
 import { lockUser } from '../access/lock-user';
 import { Clock } from '../adapters/clock';
 import { recordAuditEntry } from '../audit/record-audit-entry';
@@ -12,6 +13,9 @@ import { ApiError, createNotFoundError } from '../http/api-error';
 import { matchUnreadReplies } from './match-unread-replies';
 import { toSupportMessage } from './to-support-message';
 
+const MAX_RECENT_MESSAGE_COUNT = 10;
+const MESSAGE_LIMIT_MINUTES = 10;
+
 interface NewSupportMessage extends CreateSupportMessageRequest {
   userId: string;
 }
@@ -19,6 +23,19 @@ interface NewSupportMessage extends CreateSupportMessageRequest {
 async function assertOwnTrip(transaction: Transaction, userId: string, tripId: string): Promise<void> {
   const tripCount = await transaction.$count(trips, and(eq(trips.id, tripId), eq(trips.userId, userId)));
   if (tripCount === 0) throw createNotFoundError('Trip', tripId);
+}
+
+async function assertBelowMessageLimit(transaction: Transaction, userId: string, now: Date): Promise<void> {
+  const isRecent = gt(supportMessages.createdAt, subMinutes(now, MESSAGE_LIMIT_MINUTES));
+  const messageCount = await transaction.$count(
+    supportMessages,
+    and(eq(supportMessages.userId, userId), isRecent),
+  );
+  if (messageCount < MAX_RECENT_MESSAGE_COUNT) return;
+  throw new ApiError(
+    'rate_limited',
+    `User ${userId} sent ${messageCount} messages in ${MESSAGE_LIMIT_MINUTES} minutes`,
+  );
 }
 
 @Injectable()
@@ -32,6 +49,7 @@ export class SupportService {
   createMessage(userId: string, { body, tripId }: CreateSupportMessageRequest): Promise<SupportMessage> {
     return this.database.transaction(async (transaction) => {
       await lockUser(transaction, userId);
+      await assertBelowMessageLimit(transaction, userId, this.clock.getNow());
       if (tripId) await assertOwnTrip(transaction, userId, tripId);
       return this.insertMessage(transaction, { userId, tripId, body });
     });

@@ -23,6 +23,15 @@ async function createAnsweredMessage(server: TestServer) {
 }
 
 describe('messages', () => {
+  it('refuses an eleventh message in ten minutes', async ({ server }) => {
+    const rider = await createRider(server);
+    await Promise.all(Array.from({ length: 10 }, () => sendMessage(rider)));
+
+    const response = await rider.post('/support-messages').send({ body: 'Hello?' });
+
+    expect(response.body.code).toBe('rate_limited');
+  });
+
   it('lists a rider’s messages, newest first', async ({ server }) => {
     const rider = await createRider(server);
     const firstMessage = await sendMessage(rider);
