@@ -3,7 +3,7 @@ import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import type { PreparedStatement } from '../database/prepared-statement';
 import { carParks, vehicles, type VehicleRow } from '../database/schema';
-import { isReservable } from '../vehicles/availability';
+import { matchReservableVehicles } from '../vehicles/availability';
 
 export interface CarParkStatements {
   allCarParks: PreparedStatement<{ now: Date }, CarPark>;
@@ -13,7 +13,7 @@ export interface CarParkStatements {
 }
 
 const CAR_PARK_ID = sql.placeholder('carParkId');
-const IS_RESERVABLE = isReservable(sql.placeholder('now'));
+const IS_RESERVABLE = matchReservableVehicles(sql.placeholder('now'));
 
 function buildCarParkQuery(database: Database, condition?: SQL) {
   const { id, name, address, lat, lon, openingHours, accessNotes, chargerCount } = carParks;

@@ -1,6 +1,6 @@
 import { BILLED_TRIP_STATES, calculateTripCost } from '@garbi/shared';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { endCarParks } from '../car-parks/trip-car-parks';
 import type { Database } from '../database/database';
 import { carParks, trips, vehicles } from '../database/schema';
 import type { ExportRow } from './create-csv-file';
@@ -23,8 +23,6 @@ export const TRIP_COLUMNS = [
   'insurance_eur',
   ...AMOUNT_COLUMNS,
 ] as const;
-
-const endCarParks = alias(carParks, 'end_car_parks');
 
 /** Yields the billed trips that ended in `period`, oldest first. */
 export async function* generateTripRows(

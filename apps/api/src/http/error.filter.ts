@@ -13,8 +13,6 @@ function convertFrameworkError(exception: HttpException): ApiError {
       return new ApiError('payload_too_large', exception.message);
     case HttpStatus.UNSUPPORTED_MEDIA_TYPE:
       return new ApiError('unsupported_media_type', exception.message);
-    case HttpStatus.TOO_MANY_REQUESTS:
-      return new ApiError('rate_limited', 'This client exceeded the request limit of the route');
     default:
       return createValidationError([{ field: 'body', message: exception.message }]);
   }

@@ -8,7 +8,7 @@ export const bankAccountFormSchema = z
   .prefault({ accountHolder: '', iban: '' });
 export type BankAccount = z.infer<typeof bankAccountFormSchema>;
 
-export type BankAccountError = 'nameInvalid' | 'ibanMissing' | 'ibanInvalid' | 'ibanOutsideSepa';
+type BankAccountError = 'nameInvalid' | 'ibanMissing' | 'ibanInvalid' | 'ibanOutsideSepa';
 export type BankAccountErrors = Partial<Record<keyof BankAccount, BankAccountError>>;
 
 type BankAccountResult =

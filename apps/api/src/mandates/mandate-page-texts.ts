@@ -3,7 +3,7 @@ import type { Language } from '@garbi/shared';
 const en = {
   title: 'SEPA Direct Debit Mandate',
   lead: 'Pay for each trip from your bank account. Setting it up is free.',
-  outstanding: (amount: string) => `We’ll also collect the ${amount} that is outstanding.`,
+  describeOutstandingAmount: (amount: string) => `We’ll also collect the ${amount} that is outstanding.`,
   accountHolder: 'Account holder',
   creditor: 'Creditor',
   creditorIdentifier: 'Creditor identifier',
@@ -28,7 +28,7 @@ const en = {
 const es: typeof en = {
   title: 'Orden de domiciliación de adeudo directo SEPA',
   lead: 'Paga cada viaje desde tu cuenta bancaria. Activarla es gratis.',
-  outstanding: (amount) => `También cobraremos los ${amount} pendientes.`,
+  describeOutstandingAmount: (amount) => `También cobraremos los ${amount} pendientes.`,
   accountHolder: 'Titular de la cuenta',
   creditor: 'Acreedor',
   creditorIdentifier: 'Identificador del acreedor',
@@ -53,7 +53,7 @@ const es: typeof en = {
 const ca: typeof en = {
   title: 'Ordre de domiciliació de dèbit directe SEPA',
   lead: 'Paga cada viatge des del teu compte bancari. Activar-la és gratis.',
-  outstanding: (amount) => `També cobrarem els ${amount} pendents.`,
+  describeOutstandingAmount: (amount) => `També cobrarem els ${amount} pendents.`,
   accountHolder: 'Titular del compte',
   creditor: 'Creditor',
   creditorIdentifier: 'Identificador del creditor',

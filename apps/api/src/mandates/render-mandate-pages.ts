@@ -25,7 +25,8 @@ export function renderMandateForm({ language, outstandingCents, errors, ...form 
     ...form,
     texts,
     wording: getMandateWording(language, form.creditor.name),
-    outstandingNotice: outstandingCents > 0 && texts.outstanding(formatCents(outstandingCents, language)),
+    outstandingNotice:
+      outstandingCents > 0 && texts.describeOutstandingAmount(formatCents(outstandingCents, language)),
     accountHolderError: errors.accountHolder && texts.errors[errors.accountHolder],
     ibanError: errors.iban && texts.errors[errors.iban],
   });

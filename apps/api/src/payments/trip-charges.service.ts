@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, ne } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { endCarParks, startCarParks } from '../car-parks/trip-car-parks';
 import { Clock } from '../adapters/clock';
 import type { Transaction } from '../database/database';
 import { getSingleRow } from '../database/query-results';
-import { carParks, mandates, payments, trips, vehicles, type TripRow } from '../database/schema';
+import { mandates, payments, trips, vehicles, type TripRow } from '../database/schema';
 import { EmailOutbox } from '../emails/email-outbox';
 import type { DirectDebitNotice } from '../emails/rider-email';
 import { insertDueRefunds } from './due-refunds';
@@ -13,9 +13,6 @@ import { insertPaymentAttempt, withdrawPendingPayment } from './payment-attempts
 import { PaymentSchedulingService } from './payment-scheduling.service';
 import { findActiveMandate } from './rider-mandate';
 import { setTripPaymentState } from './trip-payment-state';
-
-const startCarParks = alias(carParks, 'start_car_parks');
-const endCarParks = alias(carParks, 'end_car_parks');
 
 /** Each method expects `transaction` to have locked the rider and the trip, and to have stored the new total. */
 @Injectable()

@@ -14,7 +14,7 @@ import {
   type UserRow,
   type VehicleRow,
 } from '../database/schema';
-import { isReservable } from '../vehicles/availability';
+import { matchReservableVehicles } from '../vehicles/availability';
 import { rentedVehicleColumns, type RentedVehicleRow } from '../vehicles/to-vehicle';
 
 /** Everything that decides whether a rider may reserve a vehicle. */
@@ -80,7 +80,7 @@ export function prepareInsertStatement(database: Database): InsertStatement {
           eq(vehicles.id, sql.placeholder('vehicleId')),
           eq(vehicles.carParkId, sql.placeholder('carParkId')),
           eq(vehicles.state, 'available'),
-          isReservable(sql.placeholder('createdAt')),
+          matchReservableVehicles(sql.placeholder('createdAt')),
         ),
       )
       .returning({ id: vehicles.id, carParkId: vehicles.carParkId, currentUserId: vehicles.currentUserId }),

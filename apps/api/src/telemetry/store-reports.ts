@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
-import { buildParkedState, isReservable } from '../vehicles/availability';
+import { buildParkedState, matchReservableVehicles } from '../vehicles/availability';
 import type { MergedReport } from './merge-reports';
 
 export type UpdatedVehicle = {
@@ -20,7 +20,7 @@ export async function storeReports(
   // Rows are locked in id order, so that processes with overlapping batches cannot deadlock.
   const { rows } = await database.execute<UpdatedVehicle>(sql`
     with report as materialized (
-      select record.*, ${isReservable(now)} as was_reservable
+      select record.*, ${matchReservableVehicles(now)} as was_reservable
       from json_to_recordset(${JSON.stringify(records)}) as record(
         "vehicleId" uuid, "reportedAt" timestamptz, lat float8, lon float8, "positionReportedAt" timestamptz,
         "batteryPct" integer, "isLocked" boolean, "isMoving" boolean, "isPluggedIn" boolean, "plugChangedAt" timestamptz
@@ -45,7 +45,7 @@ export async function storeReports(
       end
     from report
     where vehicles.id = report."vehicleId"
-    returning report."vehicleId", (${isReservable(now)}) <> was_reservable as "hasAvailabilityChanged"
+    returning report."vehicleId", (${matchReservableVehicles(now)}) <> was_reservable as "hasAvailabilityChanged"
   `);
   return rows;
 }

@@ -1,11 +1,8 @@
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { endCarParks, startCarParks } from '../car-parks/trip-car-parks';
 import type { Database } from '../database/database';
-import { carParks, mandates, payments, trips, vehicles } from '../database/schema';
+import { mandates, payments, trips, vehicles } from '../database/schema';
 import type { TripRecord } from './to-trip';
-
-const startCarParks = alias(carParks, 'start_car_parks');
-const endCarParks = alias(carParks, 'end_car_parks');
 
 /** Returns the trips that match `condition`, latest `startAt` first. */
 export function selectTripRecords(

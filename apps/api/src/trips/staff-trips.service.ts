@@ -1,8 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { requireCarPark } from '../car-parks/require-car-park';
 import { recordAuditEntry } from '../audit/record-audit-entry';
-import type { Transaction } from '../database/database';
-import { carParks } from '../database/schema';
 import { createValidationError } from '../http/api-error';
 import { TripChargesService } from '../payments/trip-charges.service';
 import { assertTripState } from './assert-trip-state';
@@ -23,11 +21,6 @@ function assertInstantBetween(field: string, instant: Date, earliest: Date, late
   ]);
 }
 
-async function assertCarParkExists(transaction: Transaction, carParkId: string): Promise<void> {
-  if (await transaction.$count(carParks, eq(carParks.id, carParkId))) return;
-  throw createValidationError([{ field: 'carParkId', message: `Car park ${carParkId} does not exist` }]);
-}
-
 @Injectable()
 export class StaffTripsService {
   constructor(
@@ -42,7 +35,7 @@ export class StaffTripsService {
       const { transaction, trip, now } = context;
       assertTripState(trip, ['active', 'ending']);
       assertInstantBetween('endAt', end.endAt, getStartAt(trip), now);
-      await assertCarParkExists(transaction, end.carParkId);
+      await requireCarPark(transaction, end.carParkId);
 
       await beginEnding(context, end, 'support');
       await recordAuditEntry(transaction, {

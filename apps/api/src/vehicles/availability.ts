@@ -13,7 +13,7 @@ export function buildParkedState(batteryPct: SQLWrapper = vehicles.batteryPct): 
 }
 
 /** Matches the vehicles that are offered at `now`. A reservation past `expiresAt` no longer holds its vehicle. */
-export function isReservable(now: Date | Placeholder): SQL<boolean> {
+export function matchReservableVehicles(now: Date | Placeholder): SQL<boolean> {
   return sql`(
     ${vehicles.isLocked}
     and ${vehicles.batteryPct} >= ${MIN_RESERVABLE_BATTERY_PCT}

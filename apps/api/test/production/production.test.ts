@@ -61,6 +61,19 @@ it('starts with no sample data or test login', async () => {
   ]);
 });
 
+it('limits sign-in links for each client behind a trusted proxy', async () => {
+  const stack = await createStack();
+  stack.environment.TRUSTED_PROXIES = '127.0.0.1';
+  const { url } = await stack.startApiProcess();
+  const requestLink = (clientAddress: string) =>
+    supertest(url).post('/auth/link').set('X-Forwarded-For', clientAddress);
+  await Promise.all(Array.from({ length: 120 }, () => requestLink('192.0.2.1')));
+
+  const responses = [await requestLink('192.0.2.1'), await requestLink('192.0.2.2')];
+
+  expect(responses.map(({ body }) => body.code)).toEqual(['rate_limited', 'validation_failed']);
+});
+
 it('bundles no development module', () => {
   const sourceMapNames = readdirSync(resolveResourcePath('dist')).filter((name) => name.endsWith('.map'));
 

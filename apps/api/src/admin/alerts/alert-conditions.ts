@@ -10,7 +10,10 @@ function matchInsideRing(ring: readonly number[][]): SQL {
   return sql`point(${vehicles.lon}, ${vehicles.lat}) <@ ${ring.flat().join(',')}::polygon`;
 }
 
-/** The first ring of a GeoJSON polygon is its outline, and the others are holes. */
+/**
+ * In SQL, so that listing alerts does not load the whole fleet. The first ring of a GeoJSON polygon is its outline,
+ * and the others are holes.
+ */
 const IS_OUTSIDE_ZONE = sql.join(
   RIDING_ZONE.coordinates.map((ring, index) =>
     index === 0 ? sql`not ${matchInsideRing(ring)}` : matchInsideRing(ring),

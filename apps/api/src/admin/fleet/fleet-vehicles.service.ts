@@ -1,13 +1,13 @@
-import type { Position } from '@garbi/shared';
 import type { FleetVehicle, VehicleInput, VehicleQuery } from '@garbi/shared/admin/fleet';
 import type { Page } from '@garbi/shared/admin/pagination';
 import type { CreatedResource } from '@garbi/shared/admin/references';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { Database, type Transaction } from '../../database/database';
+import { requireCarPark } from '../../car-parks/require-car-park';
+import { Database } from '../../database/database';
 import { carParks, vehicles } from '../../database/schema';
-import { ApiError, createNotFoundError, createValidationError } from '../../http/api-error';
+import { ApiError, createNotFoundError } from '../../http/api-error';
 import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { matchAnyId, matchPlates, matchSubstring } from '../search-conditions';
 import { selectNullableInstant } from '../select-instant';
@@ -28,15 +28,6 @@ const vehicleColumns = {
   isMoving: vehicles.isMoving,
   isPluggedIn: vehicles.isPluggedIn,
 };
-
-async function getCarParkPosition(transaction: Transaction, carParkId: string): Promise<Position> {
-  const [position] = await transaction
-    .select({ lat: carParks.lat, lon: carParks.lon })
-    .from(carParks)
-    .where(eq(carParks.id, carParkId));
-  if (position) return position;
-  throw createValidationError([{ field: 'carParkId', message: `Car park ${carParkId} does not exist` }]);
-}
 
 @Injectable()
 export class FleetVehiclesService {
@@ -72,7 +63,7 @@ export class FleetVehiclesService {
     await this.changes.applyChange(
       { staffId, action: 'vehicle_created', targetId: id },
       async (transaction) => {
-        const position = await getCarParkPosition(transaction, input.carParkId);
+        const position = await requireCarPark(transaction, input.carParkId);
         // The battery counts as empty until the first report.
         await transaction.insert(vehicles).values({ ...input, ...position, id, state: 'charging_blocked' });
       },
@@ -94,7 +85,7 @@ export class FleetVehiclesService {
         }
 
         const hasMoved = input.carParkId !== vehicle.carParkId;
-        const position = hasMoved ? await getCarParkPosition(transaction, input.carParkId) : {};
+        const position = hasMoved ? await requireCarPark(transaction, input.carParkId) : {};
         await transaction
           .update(vehicles)
           .set({ ...input, ...position })

@@ -1,13 +1,11 @@
 import type { TripSummary } from '@garbi/shared/admin/trips';
 import { eq, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { endCarParks } from '../../car-parks/trip-car-parks';
 import type { Database } from '../../database/database';
 import { carParks, trips, users, vehicles } from '../../database/schema';
 import { PAGE_QUERY_LIMIT } from '../pagination';
 import { riderReferenceColumns } from '../riders/rider-reference-columns';
 import { selectInstant, selectNullableInstant } from '../select-instant';
-
-const endCarParks = alias(carParks, 'end_car_parks');
 
 /** Returns at most `PAGE_QUERY_LIMIT` trips. */
 export function selectTripSummaries(
