@@ -36,6 +36,7 @@ export const previewServices: AppServices = {
   locationProvider: previewLocationProvider,
   notifier: previewNotifier,
   imagePicker: previewImagePicker,
-  MapView: PreviewMapView,
+  // `?no-map` shows a build that has no map access token.
+  MapView: new URLSearchParams(location.search).has('no-map') ? null : PreviewMapView,
   MandateWebView: PreviewMandateWebView,
 };

@@ -24,7 +24,7 @@ test('shows the states of a trip in progress', async ({ app, server, t }) => {
   await app.pressButton(t('common.done'));
 
   await app.updatePhone({ isOnline: false });
-  await app.checkState('trip-offline', t('trip.alerts.offline.message'));
+  await app.checkState('trip-offline', t('trip.alerts.offline'));
 
   await app.pressButton(t('common.help'));
   await app.checkState('trip-help', t('trip.help.accident.title'));

@@ -1,14 +1,12 @@
-import type { StaffSession } from '@garbi/dev-server/staff/staff.controller';
 import type { RemoteTestServer } from '@garbi/dev-server/testing/remote-test-server';
+import { sendStaffRequest } from '@garbi/dev-server/testing/send-staff-request';
 import { REJECTION_REASONS } from '@garbi/shared';
 import { test } from '../../support/app-test';
 import { openCarPark, openMapBelow } from '../../support/open-map';
 
 async function setAcceptedLicenceCategories(server: RemoteTestServer, acceptedLicenceCategories: string[]) {
-  const { sessionToken } = await server.sendRequest<StaffSession>('POST', '/dev/staff', { role: 'admin' });
-  const headers = { Cookie: `garbi_staff_session=${sessionToken}` };
-  const settings = await server.sendRequest<object>('GET', '/admin/settings', undefined, headers);
-  await server.sendRequest('PUT', '/admin/settings', { ...settings, acceptedLicenceCategories }, headers);
+  const settings = await sendStaffRequest<object>(server, 'GET', '/admin/settings');
+  await sendStaffRequest(server, 'PUT', '/admin/settings', { ...settings, acceptedLicenceCategories });
 }
 
 test('shows the motorbikes, their features and the refusals', async ({ app, server, t }) => {
@@ -79,6 +77,14 @@ test('shows the refusal of a licence category', async ({ app, server, t }) => {
     'car-park-licence-category',
     t('carPark.refusals.licenceCategory', { categories: 'A1, A2, A' }),
   );
+});
+
+test('shows the refusal of a missing licence', async ({ app, server, t }) => {
+  await openMapBelow(app, '/onboarding', await server.createRider({ verification: 'none' }));
+  await app.pressButton('Estació del Nord');
+  await app.expectText('4821 MKL');
+
+  await app.checkState('car-park-licence-missing', t('carPark.refusals.licenceMissing'));
 });
 
 test('shows the refusals of a licence that is not approved', async ({ app, server, t }) => {

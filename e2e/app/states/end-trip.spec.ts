@@ -1,6 +1,6 @@
 import { DEFAULT_PHONE_POSITION } from '@garbi/dev-server/phone/phone-state';
-import type { Route } from '@playwright/test';
 import { test } from '../../support/app-test';
+import { holdRequests } from '../../support/hold-requests';
 
 test('shows the steps of a return', async ({ app, server, t }) => {
   const rider = await server.createRider();
@@ -32,10 +32,10 @@ test('shows each answer to a finish', async ({ app, page, server, t }) => {
   await server.advanceClock({ minutes: 11, seconds: 51 });
   await app.openPath('/trip/end', rider);
 
-  const heldRequest = new Promise<Route>((resolve) => void page.route('**/finish', resolve, { times: 1 }));
+  const releaseRequests = await holdRequests(page, '**/finish');
   await finishButton.click();
   await app.checkState('end-trip-checking', t('trip.end.finish.checking'));
-  await (await heldRequest).continue();
+  releaseRequests();
   await app.checkState('end-trip-unreachable', t('trip.end.unreachable.title'));
 
   await server.updateVehicle(vehicleId, { ...DEFAULT_PHONE_POSITION, isConnected: true });
@@ -64,7 +64,7 @@ test('shows the report of a trip that cannot be finished', async ({ app, server,
   await app.openPath('/trip/end', rider);
   await app.expectText(t('trip.cannotFinish.action'));
   await app.updatePhone({ isOnline: false });
-  await app.checkState('end-trip-offline', t('trip.alerts.offline.title'));
+  await app.checkState('end-trip-offline', t('common.offline.notice'));
 
   await app.pressButton(t('trip.cannotFinish.action'));
   await app.checkState('end-trip-report-offline', t('trip.cannotFinish.offline'));

@@ -1,16 +1,11 @@
-import type { StaffSession } from '@garbi/dev-server/staff/staff.controller';
 import type { RemoteRider } from '@garbi/dev-server/testing/remote-rider';
 import type { RemoteTestServer } from '@garbi/dev-server/testing/remote-test-server';
+import { sendStaffRequest } from '@garbi/dev-server/testing/send-staff-request';
 import { test } from '../../support/app-test';
 import { holdRequests } from '../../support/hold-requests';
 
 const HISTORY_PAGE_SIZE = 20;
 const CAR_PARK_NAMES = ['Estació del Nord', 'Sagrada Família', 'Aeroport T1'];
-
-async function postAsStaff(server: RemoteTestServer, url: string, data: object) {
-  const { sessionToken } = await server.sendRequest<StaffSession>('POST', '/dev/staff');
-  await server.sendRequest('POST', url, data, { Cookie: `garbi_staff_session=${sessionToken}` });
-}
 
 async function completeTrips(server: RemoteTestServer, rider: RemoteRider, tripCount: number) {
   for (let index = 0; index < tripCount; index++) {
@@ -51,7 +46,7 @@ test('a trip that finished automatically is disputed and reviewed', async ({ app
   await app.pressButton(t('support.form.dispute.submit'));
   await app.checkState('trip-summary-disputed', t('history.summary.disputed'));
 
-  await postAsStaff(server, `/admin/trips/${trip.id}/resolve-dispute`, { correctedEndAt: null });
+  await sendStaffRequest(server, 'POST', `/admin/trips/${trip.id}/resolve-dispute`, { correctedEndAt: null });
   await app.checkState('trip-summary-dispute-resolved', t('history.summary.disputeResolved'));
 });
 
@@ -61,7 +56,7 @@ test('History opens a free trip and one that support finished', async ({ app, se
   const trip = await rider.startTrip();
   const { serverTime: endAt } = await server.advanceClock({ minutes: 9 });
   const { id: carParkId } = await rider.getCarPark('Sagrada Família');
-  await postAsStaff(server, `/admin/trips/${trip.id}/end`, { endAt, carParkId });
+  await sendStaffRequest(server, 'POST', `/admin/trips/${trip.id}/end`, { endAt, carParkId });
   await app.openPath('/history', rider);
 
   await app.pressButton(t('history.chargeStatuses.free'));

@@ -20,6 +20,22 @@ test('shows the pins, the list and the connection warnings', async ({ app, serve
   await app.pressButton(t('map.showMap'));
   await app.page.locator('canvas').press('Minus');
   await app.checkState('map-clusters', t('search.placeholder'));
+
+  await app.page.route('**/car-parks', (route) => route.abort());
+  await app.page.reload();
+  await app.checkState('map-unreachable', t('map.notices.unreachable'));
+});
+
+test('shows a build without a map', async ({ app, server, t }) => {
+  await app.openPath('/?no-map', await server.createRider());
+  await app.checkState('no-map-list', 'Estació del Nord');
+
+  await app.pressButton('Estació del Nord');
+  await app.checkState('no-map-car-park', '4821 MKL');
+
+  await app.pressButton(t('carPark.reserveVehicle', { plate: '4821 MKL' }));
+  await app.expectText(t('reservation.lookForPlate'));
+  await app.checkState('no-map-reservation', 'Take the lift');
 });
 
 test('shows the map without car parks', async ({ app, server, t }) => {
@@ -63,7 +79,7 @@ test('shows the banner of a trip', async ({ app, server, t }) => {
   await server.advanceClock({ minutes: 11 });
   await openMapBelow(app, '/trip', rider);
 
-  await app.checkState('map-trip-banner', t('map.banner.active'));
+  await app.checkState('map-trip-banner', t('trip.active.status'));
 });
 
 test('shows the banner of a missing direct debit', async ({ app, server, t }) => {

@@ -1,5 +1,5 @@
-import type { Route } from '@playwright/test';
 import { test } from '../../support/app-test';
+import { holdRequests } from '../../support/hold-requests';
 
 test('shows the covers, the unlock and the guide', async ({ app, page, server, t }) => {
   const rider = await server.createRider();
@@ -15,10 +15,10 @@ test('shows the covers, the unlock and the guide', async ({ app, page, server, t
   await app.checkState('pre-ride-comparison', t('insurance.comparison.motorbike'));
   await app.pressButton(t('common.done'));
 
-  const heldRequest = new Promise<Route>((resolve) => void page.route('**/unlock', resolve));
+  const releaseRequests = await holdRequests(page, '**/unlock');
   await app.pressButton(/0[.,]55/);
   await app.checkState('pre-ride-unlocking', t('trip.unlock.unlocking.message', { plate: '4821 MKL' }));
-  await (await heldRequest).continue();
+  releaseRequests();
 
   for (const [index, name] of (['unplug', 'helmet', 'openTopCase', 'power', 'start'] as const).entries()) {
     if (index > 0) await app.pressButton(t('common.next'));

@@ -1,6 +1,7 @@
 import { ca } from './ca';
 import { en } from './en';
 import { es } from './es';
+import { selectDeviceLanguage } from './select-device-language';
 
 /** Replaces each text of `catalogue` with the sorted list of its placeholders. */
 function extractPlaceholders(catalogue: object): object {
@@ -18,3 +19,11 @@ it.each(Object.entries({ es, ca }))(
     expect(extractPlaceholders(catalogue)).toEqual(extractPlaceholders(en));
   },
 );
+
+it.each([
+  [['ca-ES'], 'ca'],
+  [['fr-FR'], 'en'],
+  [['fr-FR', 'es-MX'], 'es'],
+])('translates for the device locales %j into "%s"', (languageTags, expectedLanguage) => {
+  expect(selectDeviceLanguage(languageTags)).toBe(expectedLanguage);
+});

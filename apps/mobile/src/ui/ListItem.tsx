@@ -9,6 +9,7 @@ import { Row } from './Row';
 import { StatusBadge, type StatusBadgeProps } from './StatusBadge';
 import { Text } from './Text';
 import type { Tone } from './theme/tones';
+import { useIsNarrow } from './theme/use-is-narrow';
 import { Touchable } from './Touchable';
 
 const ROW_STYLE = {
@@ -48,11 +49,12 @@ export function ListItem(props: ListItemProps): ReactNode {
     trailing,
     onPress,
   } = props;
+  const isNarrow = useIsNarrow();
   const hasEndContent = Boolean(value ?? badge ?? trailing);
 
   const content = (
     <>
-      {leading ?? (icon && <IconCircle icon={icon} tone={iconTone} />)}
+      {leading ?? (icon && !isNarrow && <IconCircle icon={icon} tone={iconTone} />)}
       <View flex={1}>
         <Text variant="bodyStrong" color={`$${titleColor}`}>
           {title}

@@ -2,9 +2,9 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { View } from '@tamagui/core';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { View as NativeView } from 'react-native';
+import { PinnedFooter } from './PinnedFooter';
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from './SheetFrame';
 import { useIsCompact } from './theme/use-is-compact';
-import { useBottomInset } from './use-bottom-inset';
 import { useMaxSheetHeight } from './use-map-layout';
 import { useMeasuredHeight } from './use-measured-height';
 
@@ -24,7 +24,6 @@ interface MapSheetProps {
 
 /** A sheet over a map, as tall as its content. `children` scroll when they do not fit. */
 export function MapSheet({ header, footer, onHeightChange, onClose, children }: MapSheetProps): ReactNode {
-  const bottomInset = useBottomInset();
   const maxHeight = useMaxSheetHeight() - (useIsCompact() ? 0 : MIN_MAP_HEIGHT);
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
@@ -50,16 +49,7 @@ export function MapSheet({ header, footer, onHeightChange, onClose, children }: 
         </NativeView>
       </BottomSheetScrollView>
       <NativeView onLayout={measureFooter}>
-        <View
-          gap="$sm"
-          paddingHorizontal="$lg"
-          paddingTop="$sm"
-          paddingBottom={bottomInset}
-          borderTopWidth={1}
-          borderColor={footer && fullHeight > maxHeight ? '$border' : 'transparent'}
-        >
-          {footer}
-        </View>
+        <PinnedFooter hasDivider={Boolean(footer) && fullHeight > maxHeight}>{footer}</PinnedFooter>
       </NativeView>
     </SheetFrame>
   );

@@ -4,8 +4,9 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
+import { PinnedFooter } from './PinnedFooter';
 import { Text } from './Text';
-import { useBottomInset } from './use-bottom-inset';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 interface ModalSheetProps {
   isOpen: boolean;
@@ -18,7 +19,7 @@ interface ModalSheetProps {
 /** A sheet over a dimmed screen. The native modal confines the screen reader and handles Android's back button. */
 export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSheetProps): ReactNode {
   const { t } = useI18n();
-  const bottomInset = useBottomInset();
+  const [hasOverflow, measurementProps] = useScrollOverflow();
   // A native modal would stay above a screen that a link or the end of a trip opens.
   const isScreenFocused = useIsFocused();
 
@@ -47,18 +48,21 @@ export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSh
           backgroundColor="$background"
         >
           <ScrollView
+            {...measurementProps}
             tabIndex={0}
             alwaysBounceVertical={false}
-            contentContainerStyle={{ gap: spacing.md, paddingHorizontal: spacing.lg }}
+            contentContainerStyle={{
+              gap: spacing.md,
+              paddingHorizontal: spacing.lg,
+              paddingBottom: spacing.sm,
+            }}
           >
             <Text role="heading" aria-level={2} variant="heading">
               {title}
             </Text>
             {children}
           </ScrollView>
-          <View gap="$sm" paddingHorizontal="$lg" paddingTop="$lg" paddingBottom={bottomInset}>
-            {footer}
-          </View>
+          <PinnedFooter hasDivider={hasOverflow}>{footer}</PinnedFooter>
         </View>
       </View>
     </Modal>

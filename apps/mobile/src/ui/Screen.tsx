@@ -1,9 +1,12 @@
 import { spacing } from '@garbi/shared';
 import { View } from '@tamagui/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PinnedFooter } from './PinnedFooter';
 import { useBottomInset, useTabBarInset } from './use-bottom-inset';
+import { useMeasuredHeight } from './use-measured-height';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 interface ScreenProps {
   /** Pinned above the content; usually a `ScreenHeader`. */
@@ -20,7 +23,8 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const tabBarInset = useTabBarInset();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, measureFooter] = useMeasuredHeight();
+  const [hasOverflow, measurementProps] = useScrollOverflow();
   const edgeInset = hasTabBar ? tabBarInset : bottomInset;
 
   return (
@@ -28,6 +32,7 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          {...measurementProps}
           bottomOffset={(footer ? footerHeight : 0) + spacing.lg}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -47,19 +52,8 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
         <View flex={1}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset - spacing.md }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          <View
-            gap="$sm"
-            paddingHorizontal="$lg"
-            paddingTop="$sm"
-            paddingBottom={bottomInset}
-            backgroundColor="$background"
-          >
-            {footer}
-          </View>
+        <KeyboardStickyView offset={{ opened: bottomInset - spacing.md }} onLayout={measureFooter}>
+          <PinnedFooter hasDivider={hasOverflow}>{footer}</PinnedFooter>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -1,4 +1,4 @@
-import { styled, Text as BaseText, type GetProps } from '@tamagui/core';
+import { styled, Text as BaseText } from '@tamagui/core';
 import type { FontVariant } from 'react-native';
 
 const TABULAR_FIGURES: FontVariant[] = ['tabular-nums'];
@@ -32,5 +32,3 @@ export const Text = styled(BaseText, {
   } as const,
   defaultVariants: { variant: 'body' },
 });
-
-export type TextProps = GetProps<typeof Text>;

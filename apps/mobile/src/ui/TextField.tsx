@@ -7,24 +7,15 @@ import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
 import { useI18n } from '../i18n/use-i18n';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
+import { INPUT_STYLE } from './input-style';
 import { Row } from './Row';
 import { Text } from './Text';
-import { FONT_FAMILIES } from './theme/fonts';
 import { useColors } from './theme/use-colors';
 
 const BORDER_WIDTH = 1.5;
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.button - 2 * BORDER_WIDTH,
-    paddingHorizontal: 0,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { ...INPUT_STYLE, minHeight: sizes.button - 2 * BORDER_WIDTH, paddingHorizontal: 0 },
   multiline: { minHeight: 140, maxHeight: 240, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
 });
 

@@ -22,6 +22,15 @@ async function leaveResumedScreen(buttonName: string) {
   await act(async () => navigateToMap());
 }
 
+it('leads from an unknown link to the map', async () => {
+  const { phone } = await createSignedInRider();
+  await renderApp(phone, '/unknown/link');
+
+  await pressButton('Go to the start');
+
+  expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+});
+
 describe('pins', () => {
   it('renders the cached pins before any response arrives', async () => {
     const { phone } = await createSignedInRider();

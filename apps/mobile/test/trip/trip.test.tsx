@@ -78,7 +78,7 @@ describe('meter', () => {
   });
 });
 
-describe('on the road', () => {
+describe('active trip', () => {
   it('opens directions to a car park chosen from the list', async () => {
     const { phone } = await createRiderWithTrip();
     phone.MapView = null;

@@ -11,6 +11,7 @@ export const MAP_CSS = `
   pointer-events: none;
 }
 .schematic-label { letter-spacing: 1px; text-transform: uppercase; }
+[data-zoomed-out] .schematic-label { display: none; }
 /* Generated content keeps area names out of the page's text, as they are on a real map. */
 .schematic-label::before { content: attr(data-name); }
 .schematic-caption {

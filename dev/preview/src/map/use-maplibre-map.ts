@@ -4,6 +4,9 @@ import { toCoordinates } from '@garbi/shared';
 import { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
+/** Below this zoom, the area labels would overlap. */
+const MIN_LABEL_ZOOM = 11;
+
 /** Creates a map in `containerRef` and forwards its events to the callbacks of `props`. */
 export function useMapLibreMap(
   containerRef: RefObject<HTMLElement | null>,
@@ -39,6 +42,9 @@ export function useMapLibreMap(
     newMap.on('click', ({ originalEvent }) => {
       if (originalEvent.target === newMap.getCanvas()) handlePress();
     });
+    newMap.on('render', () =>
+      container.toggleAttribute('data-zoomed-out', newMap.getZoom() < MIN_LABEL_ZOOM),
+    );
     // Screenshots wait until this attribute is gone.
     newMap.on('render', () => container.toggleAttribute('data-rendering', true));
     newMap.on('idle', () => container.toggleAttribute('data-rendering', false));

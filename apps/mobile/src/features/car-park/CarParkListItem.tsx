@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { joinDetails } from '../../i18n/join-details';
 import { useI18n } from '../../i18n/use-i18n';
 import { ListItem } from '../../ui/ListItem';
-import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { formatOpeningStatus } from './format-opening-status';
 
 interface CarParkListItemProps {
@@ -17,13 +16,12 @@ interface CarParkListItemProps {
 
 export function CarParkListItem({ carPark, origin, now, onSelect }: CarParkListItemProps): ReactNode {
   const { t, formatDistance } = useI18n();
-  const isCompact = useIsCompact();
   const distanceText = origin && formatDistance(calculateDistanceMeters(origin, carPark));
   const isAvailable = carPark.availableCount > 0 && isCarParkOpen(carPark, now);
 
   return (
     <ListItem
-      icon={isCompact ? undefined : SquareParking}
+      icon={SquareParking}
       title={carPark.name}
       subtitle={joinDetails(distanceText, formatOpeningStatus(t, carPark.openingHours, now))}
       badge={{

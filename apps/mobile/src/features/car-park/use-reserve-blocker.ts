@@ -42,7 +42,7 @@ export function useReserveBlocker(now: Date): InlineAlertProps | null {
   const categories = useServiceConfig().data?.acceptedLicenceCategories.join(', ') ?? '';
 
   if (!isOnline) {
-    return { icon: WifiOff, title: t('map.notices.offline'), message: t('carPark.refusals.offline') };
+    return { icon: WifiOff, title: t('common.offline.notice'), message: t('carPark.refusals.offline') };
   }
   if (!licenceProblem) return null;
 

@@ -19,7 +19,7 @@ export function CostBreakdown({ trip }: { trip: Trip }): ReactNode {
   return (
     <Card gap="$sm" paddingHorizontal="$lg" paddingVertical={14}>
       <AmountRow
-        label={formatCostLine(t('history.summary.riding'), trip.perMinuteCents)}
+        label={formatCostLine(t('insurance.riding'), trip.perMinuteCents)}
         amount={formatCents(ridingCents)}
       />
       {trip.insurance === 'full' ? (
@@ -28,7 +28,7 @@ export function CostBreakdown({ trip }: { trip: Trip }): ReactNode {
           amount={formatCents(insuranceCents)}
         />
       ) : (
-        <AmountRow label={t('history.summary.thirdPartyCover')} amount={t('history.summary.included')} />
+        <AmountRow label={t('history.summary.thirdPartyCover')} amount={t('insurance.included')} />
       )}
       <Divider />
       <View>

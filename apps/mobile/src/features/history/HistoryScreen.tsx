@@ -2,13 +2,13 @@ import { getServiceDate, spacing } from '@garbi/shared';
 import { View } from '@tamagui/core';
 import Route from 'lucide-react-native/icons/route';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { RefreshControl, SectionList } from 'react-native';
 import { useTripHistory, type TripHistoryQuery } from '../../api/trip-history';
 import { useI18n } from '../../i18n/use-i18n';
 import { navigateToMap } from '../../navigation/navigate';
+import { useCurrentMinute } from '../../runtime/use-current-minute';
 import { useIsOnline } from '../../runtime/use-is-online';
-import { useServerTime } from '../../runtime/use-server-time';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { LoadingPlaceholder } from '../../ui/LoadingPlaceholder';
 import { QueryFallback } from '../../ui/QueryFallback';
@@ -18,6 +18,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { StatusMessage } from '../../ui/StatusMessage';
 import { useColors } from '../../ui/theme/use-colors';
 import { useTabBarInset } from '../../ui/use-bottom-inset';
+import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
 import { groupTripsByMonth } from './group-trips-by-month';
 import { MonthHeader } from './MonthHeader';
 import { TripRow } from './TripRow';
@@ -76,15 +77,9 @@ export function HistoryScreen(): ReactNode {
   const history = useTripHistory();
   const { primary } = useColors();
   const tabBarInset = useTabBarInset();
-  const currentDate = useServerTime(getServiceDate);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const currentDate = getServiceDate(useCurrentMinute());
+  const refreshProps = usePullToRefresh(history);
   const sections = useMemo(() => groupTripsByMonth(history.data?.pages ?? []), [history.data]);
-
-  async function refreshHistory(): Promise<void> {
-    setIsRefreshing(true);
-    await history.refetch();
-    setIsRefreshing(false);
-  }
 
   function loadNextPage(): void {
     if (history.hasNextPage && !history.isFetchingNextPage && !history.isFetchNextPageError) {
@@ -111,14 +106,7 @@ export function HistoryScreen(): ReactNode {
         ListFooterComponent={<ListFooter history={history} />}
         onEndReached={loadNextPage}
         onEndReachedThreshold={0.5}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing && !history.isPaused}
-            onRefresh={() => void refreshHistory()}
-            tintColor={primary}
-            colors={[primary]}
-          />
-        }
+        refreshControl={<RefreshControl {...refreshProps} tintColor={primary} colors={[primary]} />}
         contentContainerStyle={{
           flexGrow: 1,
           paddingHorizontal: spacing.lg,

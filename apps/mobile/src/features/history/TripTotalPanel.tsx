@@ -30,7 +30,7 @@ export function TripTotalPanel({ trip }: { trip: BilledTrip }): ReactNode {
         </Text>
         <Text variant={isCompact ? 'title' : 'timer'}>{formatCents(trip.totalCents)}</Text>
         <Text color="$textSecondary">
-          {t('history.minutes', { minutes: trip.minutes })} ·{' '}
+          {t('common.minutes', { minutes: trip.minutes })} ·{' '}
           {formatDate(trip.startAt, isCompact ? 'dayMonth' : 'weekdayDayMonth')}
         </Text>
       </View>

@@ -1,14 +1,15 @@
 import { sortByDistance, spacing, type CarPark, type Position } from '@garbi/shared';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { View } from '@tamagui/core';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 import { useCarParks } from '../../api/car-parks';
 import { useI18n } from '../../i18n/use-i18n';
 import { useCurrentMinute } from '../../runtime/use-current-minute';
+import { CardRow } from '../../ui/CardRow';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { StatusMessage } from '../../ui/StatusMessage';
+import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
 import { CarParkListItem } from '../car-park/CarParkListItem';
 import { BARCELONA_CENTER } from './fit-camera';
 
@@ -25,33 +26,17 @@ export function CarParkList({ riderPosition, bottomInset, onSelectCarPark }: Car
   const { t } = useI18n();
   const now = useCurrentMinute();
   const query = useCarParks();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(query);
   const carParks = useMemo(
     () => sortByDistance(query.data ?? [], riderPosition ?? BARCELONA_CENTER),
     [query.data, riderPosition],
   );
 
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
   function renderCarPark({ item, index }: ListRenderItemInfo<CarPark>): ReactElement {
-    const topRadius = index === 0 ? '$card' : 0;
-    const bottomRadius = index === carParks.length - 1 ? '$card' : 0;
     return (
-      <View
-        borderColor="$border"
-        borderWidth={1}
-        borderTopWidth={index === 0 ? 1 : 0}
-        borderTopLeftRadius={topRadius}
-        borderTopRightRadius={topRadius}
-        borderBottomLeftRadius={bottomRadius}
-        borderBottomRightRadius={bottomRadius}
-      >
+      <CardRow isFirst={index === 0} isLast={index === carParks.length - 1}>
         <CarParkListItem carPark={item} origin={riderPosition} now={now} onSelect={onSelectCarPark} />
-      </View>
+      </CardRow>
     );
   }
 
@@ -60,8 +45,7 @@ export function CarParkList({ riderPosition, bottomInset, onSelectCarPark }: Car
       testID="car-park-list"
       data={carParks}
       renderItem={renderCarPark}
-      refreshing={isRefreshing && !query.isPaused}
-      onRefresh={() => void refreshList()}
+      {...refreshProps}
       contentContainerStyle={{
         flexGrow: 1,
         paddingHorizontal: spacing.lg,

@@ -9,6 +9,7 @@ import type { MapMarker, MapViewProps } from '../../services/map-view';
 import { useMapInsets } from '../../ui/use-map-layout';
 import { CarParkPin, type PinContent } from './CarParkPin';
 import { groupCarParks, type CarParkGroup } from './group-car-parks';
+import { MapFallback } from './MapFallback';
 import {
   createDestinationMarker,
   createNamedMarker,
@@ -37,7 +38,7 @@ interface CarParkMapProps extends ForwardedProps {
   riderPosition?: Position | null;
 }
 
-/** Fills its parent with the map, or with a plain background in a build that has no map. */
+/** Fills its parent with the map. */
 export function CarParkMap({
   focus,
   bottomInset,
@@ -92,7 +93,7 @@ export function CarParkMap({
 
   return (
     <View position="absolute" inset={0} backgroundColor="$mapBackground">
-      {MapView && (
+      {MapView ? (
         <MapView
           {...forwardedProps}
           initialCamera={pinCamera}
@@ -103,6 +104,8 @@ export function CarParkMap({
           onGesture={() => overrideCamera(null)}
           onMoveEnd={setVisibleCamera}
         />
+      ) : (
+        <MapFallback insets={insets} />
       )}
     </View>
   );

@@ -21,7 +21,7 @@ export function TripBanner({ trip, onPress }: { trip: Trip; onPress: () => void 
   return (
     <ActiveRentalBanner
       icon={Motorbike}
-      title={t(trip.state === 'ending' ? 'map.banner.ending' : 'map.banner.active')}
+      title={t(trip.state === 'ending' ? 'map.banner.ending' : 'trip.active.status')}
       subtitle={joinDetails(plate, formatCents(totalCents))}
       timerText={formatTimer(elapsedSeconds)}
       onPress={onPress}

@@ -20,7 +20,8 @@ export function useMapNotice(areTilesAvailable: boolean, reloadTiles: () => void
     return t('map.notices.outOfDate', { time: formatDate(dataUpdatedAt, isFromToday ? 'time' : 'dayMonth') });
   }
 
-  if (!isOnline) return { icon: WifiOff, title: t('map.notices.offline'), message: formatOutOfDateMessage() };
+  if (!isOnline)
+    return { icon: WifiOff, title: t('common.offline.notice'), message: formatOutOfDateMessage() };
   if (isError) {
     const action = { label: t('common.retry'), onPress: () => void refetch() };
     return { icon: WifiOff, title: t('map.notices.unreachable'), message: formatOutOfDateMessage(), action };

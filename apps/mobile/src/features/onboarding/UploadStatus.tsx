@@ -6,6 +6,7 @@ import { hasErrorCode, NetworkError } from '../../api/errors';
 import { useI18n } from '../../i18n/use-i18n';
 import { Footnote } from '../../ui/Footnote';
 import { InlineAlert } from '../../ui/InlineAlert';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import type { LicenceUpload } from './use-licence-upload';
 
@@ -18,11 +19,9 @@ function UploadProgress({ uploadedPct }: { uploadedPct: number }): ReactNode {
   const { t } = useI18n();
   const label = t('onboarding.review.uploading', { percent: uploadedPct });
   return (
-    <View role="progressbar" aria-label={label} aria-valuenow={uploadedPct} gap={6} paddingBottom="$xs">
+    <View role="progressbar" aria-label={label} aria-valuenow={uploadedPct} gap="$xs" paddingBottom="$xs">
       <Footnote>{label}</Footnote>
-      <View height={5} borderRadius="$full" backgroundColor="$border">
-        <View width={`${uploadedPct}%`} height="100%" borderRadius="$full" backgroundColor="$secondary" />
-      </View>
+      <ProgressBar filledPct={uploadedPct} />
     </View>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { ListItem } from '../../ui/ListItem';
 import type { StatusBadgeProps } from '../../ui/StatusBadge';
-import { useIsCompact } from '../../ui/theme/use-is-compact';
 
 interface BankAccountItemProps {
   maskedIban: string | null;
@@ -13,10 +12,9 @@ interface BankAccountItemProps {
 
 export function BankAccountItem({ maskedIban, badge, isReplacement }: BankAccountItemProps): ReactNode {
   const { t } = useI18n();
-  const isCompact = useIsCompact();
   return (
     <ListItem
-      icon={isCompact ? undefined : Landmark}
+      icon={Landmark}
       title={maskedIban ?? t('profile.paymentMethod')}
       subtitle={t(isReplacement ? 'payment.replacement' : 'payment.directDebit')}
       badge={badge}

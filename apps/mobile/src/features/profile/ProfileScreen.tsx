@@ -12,7 +12,6 @@ import { LanguageSwitch } from '../../ui/LanguageSwitch';
 import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { getUnreadReplyBadge } from '../support/get-unread-reply-badge';
 import { AccountList } from './AccountList';
 import { ExportDataItem } from './ExportDataItem';
@@ -21,7 +20,6 @@ import { SignOutItem } from './SignOutItem';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useI18n();
-  const isCompact = useIsCompact();
   const { data: account, refetch } = useAccount();
   // The tab stays mounted, so each visit reloads the statuses and the reply count.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -33,11 +31,7 @@ export function ProfileScreen(): ReactNode {
         <ProfileHeader />
         <AccountList licence={account?.licence} />
         <GroupedList>
-          <ListItem
-            icon={isCompact ? undefined : Languages}
-            title={t('profile.language')}
-            trailing={<LanguageSwitch />}
-          />
+          <ListItem icon={Languages} title={t('profile.language')} trailing={<LanguageSwitch />} />
           <ListItem
             icon={LifeBuoy}
             title={t('profile.help')}

@@ -3,6 +3,7 @@ import { View } from '@tamagui/core';
 import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { Text } from '../../ui/Text';
@@ -38,14 +39,7 @@ export function Countdown({ reservation, isExpiringSoon }: CountdownProps): Reac
         </Text>
         {isExpiringSoon && <StatusBadge tone="warning" label={t('reservation.expiringSoon')} hasDot />}
       </Row>
-      <View height={6} marginTop={2} borderRadius="$full" backgroundColor="$border">
-        <View
-          width={`${remainingPct}%`}
-          height="100%"
-          borderRadius="$full"
-          backgroundColor={isExpiringSoon ? '$tertiary' : '$secondary'}
-        />
-      </View>
+      <ProgressBar filledPct={remainingPct} color={isExpiringSoon ? 'tertiary' : 'secondary'} />
     </View>
   );
 }

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import { useReserveVehicle } from '../../api/reservations';
 import { useI18n } from '../../i18n/use-i18n';
+import { navigateToCarPark } from '../../navigation/navigate';
 import { Button } from '../../ui/Button';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
-import { navigateToCarPark } from '../car-park/navigate-to-car-park';
 
 interface ReserveAgainButtonProps {
   endedReservation: Reservation;
@@ -26,7 +26,7 @@ export function ReserveAgainButton({ endedReservation, vehicle }: ReserveAgainBu
   return (
     <>
       {hasErrorCode(error, 'vehicle_unavailable') ? (
-        <InlineAlert tone="warning" message={t('reservation.ended.justTaken')} />
+        <InlineAlert tone="warning" message={t('carPark.refusals.vehicleTaken')} />
       ) : (
         <RequestErrorAlert error={error} />
       )}

@@ -27,7 +27,7 @@ export function RideEstimate({ pickupCarPark, returnCarPark }: RideEstimateProps
   const minutes = estimateRideMinutes(pickupCarPark, returnCarPark);
   const { totalCents } = calculateTripCost(minutes, getTripRates(config, 'third_party'));
   const estimates = [
-    { label: t('search.destination.estimatedTime'), value: t('search.destination.minutes', { minutes }) },
+    { label: t('search.destination.estimatedTime'), value: t('common.minutes', { minutes }) },
     { label: t('search.destination.estimatedCost'), value: formatCents(totalCents) },
   ];
   return (

@@ -1,27 +1,14 @@
-import { MAX_PLACE_QUERY_LENGTH, sizes } from '@garbi/shared';
+import { MAX_PLACE_QUERY_LENGTH } from '@garbi/shared';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { useI18n } from '../../i18n/use-i18n';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { INPUT_STYLE } from '../../ui/input-style';
 import { Row } from '../../ui/Row';
-import { FONT_FAMILIES } from '../../ui/theme/fonts';
 import { useColors } from '../../ui/theme/use-colors';
-
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.button,
-    paddingHorizontal: 10,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-});
 
 interface SearchFieldProps {
   value: string;
@@ -40,7 +27,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
         placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.secondary}
-        style={[styles.input, { color: colors.text }]}
+        style={[INPUT_STYLE, { paddingHorizontal: 10, color: colors.text }]}
         autoFocus
         autoComplete="off"
         autoCorrect={false}

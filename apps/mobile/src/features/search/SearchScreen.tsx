@@ -45,7 +45,7 @@ export function SearchScreen(): ReactNode {
         <InlineAlert
           tone="warning"
           icon={WifiOff}
-          title={t('map.notices.offline')}
+          title={t('common.offline.notice')}
           message={t('search.offline')}
         />
       )}

@@ -10,9 +10,9 @@ import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { SupportPhoneItem } from '../trip/help/SupportPhoneItem';
 import { CommonQuestions } from './CommonQuestions';
 import { getUnreadReplyBadge } from './get-unread-reply-badge';
+import { SupportPhoneItem } from './SupportPhoneItem';
 
 export function HelpScreen(): ReactNode {
   const { t } = useI18n();

@@ -3,8 +3,8 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useRiderStatus } from '../../api/me';
+import { navigateToStage } from '../../navigation/navigate';
 import { useRiderValue, type RiderValueDefinition } from '../../runtime/use-rider-value';
-import { navigateToStage } from '../reservation/navigate-to-stage';
 import { useDestination } from '../search/use-destination';
 
 const DEFAULT_POLL_INTERVAL_MS = 4000;

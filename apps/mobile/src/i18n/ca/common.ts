@@ -9,12 +9,17 @@ export const common: typeof english = {
   help: 'Ajuda',
   loading: 'Carregant',
   openSettings: 'Obre la Configuració',
-  contactSupport: 'Contacta amb suport',
+  contactSupport: 'Contacta amb nosaltres',
   backToMap: 'Torna al mapa',
   stepProgress: '%{stepNumber} de %{stepCount}',
+  minutes: '%{minutes} min',
   tabs: { map: 'Mapa', history: 'Historial', profile: 'Perfil' },
   insurance: { third_party: 'A tercers', full: 'A tot risc' },
-  offline: { title: 'No tens connexió', message: 'Es carregarà tan bon punt et tornis a connectar.' },
+  offline: {
+    notice: 'No tens connexió.',
+    title: 'No tens connexió',
+    message: 'Es carregarà tan bon punt et tornis a connectar.',
+  },
   errors: {
     loadFailed: 'No ho hem pogut carregar',
     network: 'No podem connectar amb Garbí. Revisa la connexió i torna-ho a provar.',
@@ -30,6 +35,6 @@ export const common: typeof english = {
   crash: {
     title: 'Alguna cosa',
     accent: 'ha fallat',
-    message: 'Si tens una reserva o un viatge, continua en curs. Torna-ho a provar per seguir.',
+    message: 'Si tens una reserva o un viatge, continua en curs. Torna-ho a provar per continuar.',
   },
 };

@@ -4,7 +4,6 @@ export const history: typeof english = {
   monthTotal: { one: '1 viatge · %{total}', other: '%{count} viatges · %{total}' },
   origin: 'Origen: %{carParkName}',
   today: 'Avui',
-  minutes: '%{minutes} min',
   offline: 'No tens connexió, així que pot ser que això no estigui al dia.',
   loadMoreFailed: 'No hem pogut carregar els viatges anteriors.',
   empty: {
@@ -22,12 +21,10 @@ export const history: typeof english = {
   },
   summary: {
     title: 'Viatge completat',
-    riding: 'Trajecte',
     costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Assegurança a tercers',
-    included: 'Inclosa',
     total: 'Total, IVA inclòs',
-    vat: 'Inclou %{amount} d’IVA al %{percent} %',
+    vat: 'Inclou %{amount} d’IVA al %{percent}%',
     endSources: {
       rider: 'El comptador s’ha aturat en endollar la moto.',
       automatic: 'Hem finalitzat el viatge per tu. El comptador s’ha aturat en endollar la moto.',

@@ -5,7 +5,7 @@ export const insurance: typeof english = {
   accent: 'l’assegurança',
   included: 'Inclosa',
   perMinute: '%{price}/min',
-  riding: 'Conducció',
+  riding: 'Trajecte',
   total: 'Pagues',
   summaries: {
     third_party: 'Cobreix lesions i danys a altres persones. Els danys a la moto van a càrrec teu.',
@@ -13,7 +13,7 @@ export const insurance: typeof english = {
   },
   details: {
     third_party: 'Cobreix lesions i danys a altres persones, però no els danys a la moto.',
-    full: 'Cobreix altres persones i la moto. Pagues com a màxim %{excess} pels seus danys.',
+    full: 'Cobreix altres persones i la moto. Pagues com a màxim %{excess} per danys a la moto.',
   },
   insurer: 'Asseguradora',
   policyNumber: 'Número de pòlissa',

@@ -6,14 +6,13 @@ export const map: typeof english = {
   locate: 'Mostra on soc',
   loading: 'Carregant aparcaments',
   riderPosition: 'La teva posició',
-  cluster: 'Apropa’t a %{carParkCount} aparcaments',
+  cluster: 'Amplia per veure %{carParkCount} aparcaments',
   list: {
     title: 'Aparcaments',
     emptyTitle: 'Encara no hi ha aparcaments',
     emptyMessage: 'Estem preparant els primers. Torna aviat.',
   },
   notices: {
-    offline: 'No tens connexió.',
     unreachable: 'No podem connectar amb Garbí.',
     outOfDate: 'Aquestes dades (%{time}) poden estar desactualitzades.',
     tilesFailed: 'El plànol no s’ha carregat.',
@@ -35,22 +34,21 @@ export const map: typeof english = {
     },
     instructions: {
       blocked: 'Permet-la a la Configuració.',
-      approximate: 'Activa la ubicació exacta a la Configuració.',
+      approximate: 'Activa-la a la Configuració.',
       services_off: 'Activa-la a la Configuració.',
     },
   },
   banner: {
     reservation: 'La %{plate} t’espera',
     unlocking: 'Desbloqueja la %{plate}',
-    active: 'Viatge en curs',
-    ending: 'Acabant el viatge',
+    ending: 'Finalitzant el viatge',
     none: { title: 'Acaba el registre', subtitle: 'Afegeix el carnet per començar' },
     pending_review: { title: 'Estem revisant el teu carnet', subtitle: 'T’avisarem per correu' },
-    rejected: { title: 'No hem pogut validar el carnet', subtitle: 'Mira per què i torna’l a enviar' },
+    rejected: { title: 'No hem pogut aprovar el carnet', subtitle: 'Mira per què i torna’l a enviar' },
     mandate: {
       none: { title: 'Només falta un pas', subtitle: 'Configura el pagament per reservar' },
       pending: { title: 'El pagament és gairebé a punt', subtitle: 'Consulta la domiciliació' },
-      failed: { title: 'La domiciliació ha fallat', subtitle: 'Torna-la a configurar per seguir' },
+      failed: { title: 'La domiciliació ha fallat', subtitle: 'Torna-la a configurar per continuar' },
     },
   },
 };

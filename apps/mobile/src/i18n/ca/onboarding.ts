@@ -43,7 +43,7 @@ export const onboarding: typeof english = {
     title: 'Fotografia el carnet',
     front: {
       accent: 'per davant',
-      message: 'Posa’l pla perquè es llegeixi tot bé.',
+      message: 'Posa’l sobre una taula perquè es llegeixi bé.',
       label: 'Carnet per davant',
     },
     back: {
@@ -78,7 +78,7 @@ export const onboarding: typeof english = {
     readTerms: 'Llegeix les condicions i l’avís',
     reviewWarning: 'No podràs reservar fins que ho tornem a revisar.',
     submit: 'Envia a revisió',
-    uploading: 'Pujant les fotos… %{percent} %',
+    uploading: 'Pujant les fotos… %{percent}%',
     uploadFailed: 'L’enviament ha fallat. No has perdut res: revisa la connexió i torna-ho a provar.',
     unreadablePhoto: {
       front: 'No hem pogut llegir la foto de davant.',

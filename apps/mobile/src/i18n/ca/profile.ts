@@ -29,7 +29,7 @@ export const profile: typeof english = {
     title: 'Vols tancar la sessió?',
     message: 'Per tornar, només has de demanar un enllaç nou amb el teu correu.',
     reservationWarning:
-      'Tancar la sessió no cancel·la la reserva. Hauràs de tornar a entrar per iniciar el viatge.',
+      'Tancar la sessió no cancel·la la reserva. Hauràs de tornar a entrar per començar el viatge.',
     tripWarning:
       'El viatge continua en curs, i el comptador també. Hauràs de tornar a entrar per finalitzar-lo.',
     confirm: 'Sí, tanca-la',

@@ -54,7 +54,6 @@ export const reservation: typeof english = {
     noVehicles: 'Ara no queden més motos a %{carParkName}. Al mapa veuràs les més properes.',
     reserveAgain: 'Reserva la %{plate}',
     reserveOther: 'Reserva la %{plate}',
-    justTaken: 'Algú acaba de reservar aquesta moto.',
   },
   none: {
     title: 'Cap reserva ni viatge',

@@ -33,7 +33,6 @@ export const search: typeof english = {
     returnNearby: 'On tornar la moto',
     estimatedTime: 'Temps estimat',
     estimatedCost: 'Cost estimat',
-    minutes: '%{minutes} min',
     estimateBasis: 'Sortida: %{name}. Amb assegurança a tercers.',
     walkInstead:
       '%{name} és l’aparcament més proper a l’origen i a la destinació. Potser hi arribes abans a peu.',

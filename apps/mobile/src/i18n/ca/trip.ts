@@ -31,7 +31,7 @@ export const trip: typeof english = {
     },
   },
   guide: {
-    skip: 'Omet, ja conec la moto',
+    skip: 'Ja conec aquesta moto',
     done: 'Som-hi!',
     unplug: {
       title: 'Desendolla',
@@ -109,10 +109,7 @@ export const trip: typeof english = {
       title: 'Bateria baixa.',
       message: 'Autonomia: %{rangeKm} km. Ves a l’aparcament més proper.',
     },
-    offline: {
-      title: 'No tens connexió.',
-      message: 'Les dades poden no estar al dia.',
-    },
+    offline: 'Les dades poden no estar al dia.',
     closingSoon: {
       title: '%{carParkName} tanca a les %{time}.',
       message: 'Tria un altre aparcament si no hi arribes a temps.',
@@ -130,7 +127,7 @@ export const trip: typeof english = {
     title: 'Ajuda',
     accent: 'en ruta',
     callEmergency: 'Truca al 112',
-    callSupport: 'Truca a suport',
+    callSupport: 'Truca’ns',
     sendMessage: 'Escriu-nos',
     aboutTrip: 'Sobre el viatge amb la %{plate}',
     insurance: 'La teva assegurança',
@@ -155,7 +152,7 @@ export const trip: typeof english = {
         hint: 'S’obre sola.',
       },
       bay: {
-        title: 'Aparca a la plaça Garbí',
+        title: 'Aparca en una plaça Garbí',
         hint: 'Posa el cavallet i apaga la moto.',
       },
       plugIn: {
@@ -178,7 +175,7 @@ export const trip: typeof english = {
     outsideCarPark: {
       title: 'Cal ser en un aparcament Garbí.',
       nearest: 'Tens %{carParkName} a %{distance}.',
-      allClosed: 'Ara són tots tancats: contacta amb suport.',
+      allClosed: 'Ara són tots tancats: contacta amb nosaltres.',
     },
     unreachable: {
       title: 'La moto no respon.',
@@ -193,18 +190,18 @@ export const trip: typeof english = {
     action: 'No puc finalitzar',
     title: 'Què t’ho impedeix?',
     message:
-      'Direm a suport que has provat de finalitzar a les %{time}, perquè pugui tancar el viatge a aquella hora.',
+      'Has provat de finalitzar a les %{time}. Avisa’ns perquè puguem tancar el viatge a aquella hora.',
     problems: {
       charger: 'No hi ha carregador lliure o no funciona',
       access: 'No puc entrar a l’aparcament',
       other: 'Un altre motiu',
     },
-    send: 'Envia-ho a suport',
+    send: 'Envia l’avís',
     dismiss: 'Ara no',
-    offline: 'No tens connexió. Hem desat l’hora: envia-ho quan tinguis cobertura.',
+    offline: 'No tens connexió. Hem desat l’hora: envia l’avís quan tinguis cobertura.',
     body: 'No puc finalitzar el viatge amb la %{plate}. Ho he provat per primer cop a les %{time} del %{date}. Motiu: %{problem}.',
-    sentTitle: 'Suport ja té el teu viatge',
+    sentTitle: 'Hem rebut el teu avís',
     sentMessage:
-      'Saben que has provat de finalitzar a les %{time}. Queda’t amb la moto si pots; et respondrem per correu i a Ajuda.',
+      'Sabem que has provat de finalitzar a les %{time}. Queda’t amb la moto si pots; et respondrem per correu i a Ajuda.',
   },
 };

@@ -10,9 +10,14 @@ export const common = {
   contactSupport: 'Contact support',
   backToMap: 'Back to the map',
   stepProgress: '%{stepNumber} of %{stepCount}',
+  minutes: '%{minutes} min',
   tabs: { map: 'Map', history: 'History', profile: 'Profile' },
   insurance: { third_party: 'Third-party', full: 'Full cover' },
-  offline: { title: 'You’re offline', message: 'This will load as soon as you’re connected again.' },
+  offline: {
+    notice: 'You’re offline.',
+    title: 'You’re offline',
+    message: 'This will load as soon as you’re connected again.',
+  },
   errors: {
     loadFailed: 'We couldn’t load this',
     network: 'We can’t reach Garbí. Check your connection and try again.',

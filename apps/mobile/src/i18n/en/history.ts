@@ -2,7 +2,6 @@ export const history = {
   monthTotal: { one: '1 trip · %{total}', other: '%{count} trips · %{total}' },
   origin: 'From %{carParkName}',
   today: 'Today',
-  minutes: '%{minutes} min',
   offline: 'You’re offline, so this may be out of date.',
   loadMoreFailed: 'We couldn’t load your older trips.',
   empty: {
@@ -20,10 +19,8 @@ export const history = {
   },
   summary: {
     title: 'Trip complete',
-    riding: 'Riding',
     costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Third-party cover',
-    included: 'Included',
     total: 'Total, VAT included',
     vat: 'Includes %{amount} of VAT at %{percent}%',
     endSources: {

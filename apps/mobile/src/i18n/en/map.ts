@@ -11,7 +11,6 @@ export const map = {
     emptyMessage: 'We’re getting the first ones ready. Check back soon.',
   },
   notices: {
-    offline: 'You’re offline.',
     unreachable: 'We can’t reach Garbí.',
     outOfDate: 'These car parks are from %{time} and may be out of date.',
     tilesFailed: 'The street map didn’t load.',
@@ -40,7 +39,6 @@ export const map = {
   banner: {
     reservation: '%{plate} is held for you',
     unlocking: 'Unlock %{plate}',
-    active: 'Trip in progress',
     ending: 'Finishing your trip',
     none: { title: 'Finish signing up', subtitle: 'Add your licence to start riding' },
     pending_review: { title: 'We’re checking your licence', subtitle: 'We’ll email you when it’s done' },

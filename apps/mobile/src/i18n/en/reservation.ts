@@ -52,7 +52,6 @@ export const reservation = {
     noVehicles: '%{carParkName} has no other motorbike right now. The map shows the nearest ones.',
     reserveAgain: 'Reserve %{plate} again',
     reserveOther: 'Reserve %{plate} instead',
-    justTaken: 'Someone has just taken that motorbike.',
   },
   none: {
     title: 'No reservation or trip',

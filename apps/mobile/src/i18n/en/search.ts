@@ -32,7 +32,6 @@ export const search = {
     returnNearby: 'Where to return the motorbike',
     estimatedTime: 'Estimated ride',
     estimatedCost: 'Estimated cost',
-    minutes: '%{minutes} min',
     estimateBasis: 'From %{name}, with third-party cover.',
     walkInstead: '%{name} is the nearest car park to both ends, so walking may be quicker.',
     chooseMotorbike: 'Choose a motorbike',

@@ -106,10 +106,7 @@ export const trip = {
       title: 'Low battery.',
       message: 'About %{rangeKm} km left. Head for the nearest car park.',
     },
-    offline: {
-      title: 'You’re offline.',
-      message: 'Your trip continues. Battery and chargers may be out of date.',
-    },
+    offline: 'Your trip continues. Battery and chargers may be out of date.',
     closingSoon: {
       title: '%{carParkName} closes at %{time}.',
       message: 'Choose another car park if you won’t make it.',

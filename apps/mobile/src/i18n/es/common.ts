@@ -9,12 +9,17 @@ export const common: typeof english = {
   help: 'Ayuda',
   loading: 'Cargando',
   openSettings: 'Abrir Ajustes',
-  contactSupport: 'Contactar con soporte',
+  contactSupport: 'Contactar con nosotros',
   backToMap: 'Volver al mapa',
   stepProgress: '%{stepNumber} de %{stepCount}',
+  minutes: '%{minutes} min',
   tabs: { map: 'Mapa', history: 'Historial', profile: 'Perfil' },
   insurance: { third_party: 'A terceros', full: 'A todo riesgo' },
-  offline: { title: 'No tienes conexión', message: 'Se cargará en cuanto vuelvas a conectarte.' },
+  offline: {
+    notice: 'No tienes conexión.',
+    title: 'No tienes conexión',
+    message: 'Se cargará en cuanto vuelvas a conectarte.',
+  },
   errors: {
     loadFailed: 'No hemos podido cargarlo',
     network: 'No podemos conectar con Garbí. Revisa tu conexión y vuelve a intentarlo.',
@@ -30,6 +35,6 @@ export const common: typeof english = {
   crash: {
     title: 'Algo',
     accent: 'ha fallado',
-    message: 'Si tienes una reserva o un viaje, sigue en curso. Reinténtalo para continuar.',
+    message: 'Si tienes una reserva o un viaje, sigue en curso. Vuelve a intentarlo para continuar.',
   },
 };

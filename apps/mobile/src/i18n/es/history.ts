@@ -4,7 +4,6 @@ export const history: typeof english = {
   monthTotal: { one: '1 viaje · %{total}', other: '%{count} viajes · %{total}' },
   origin: 'Desde %{carParkName}',
   today: 'Hoy',
-  minutes: '%{minutes} min',
   offline: 'No tienes conexión, así que puede que esto no esté al día.',
   loadMoreFailed: 'No hemos podido cargar tus viajes anteriores.',
   empty: {
@@ -22,12 +21,10 @@ export const history: typeof english = {
   },
   summary: {
     title: 'Viaje completado',
-    riding: 'Trayecto',
     costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Seguro a terceros',
-    included: 'Incluido',
     total: 'Total, IVA incluido',
-    vat: 'Incluye %{amount} de IVA al %{percent} %',
+    vat: 'Incluye %{amount} de IVA al %{percent}%',
     endSources: {
       rider: 'El contador se paró al enchufar la moto.',
       automatic: 'Hemos finalizado el viaje por ti. El contador se paró al enchufar la moto.',

@@ -5,7 +5,7 @@ export const insurance: typeof english = {
   accent: 'tu seguro',
   included: 'Incluido',
   perMinute: '%{price}/min',
-  riding: 'Conducción',
+  riding: 'Trayecto',
   total: 'Pagas',
   summaries: {
     third_party: 'Cubre lesiones y daños a otras personas. Los daños a la moto corren de tu cuenta.',
@@ -13,7 +13,7 @@ export const insurance: typeof english = {
   },
   details: {
     third_party: 'Cubre lesiones y daños a otras personas, pero no los daños a la moto.',
-    full: 'Cubre a otras personas y la moto. Pagas como máximo %{excess} por sus daños.',
+    full: 'Cubre a otras personas y la moto. Pagas como máximo %{excess} por daños a la moto.',
   },
   insurer: 'Aseguradora',
   policyNumber: 'Número de póliza',

@@ -6,14 +6,13 @@ export const map: typeof english = {
   locate: 'Ver dónde estoy',
   loading: 'Cargando aparcamientos',
   riderPosition: 'Tu posición',
-  cluster: 'Acercar a %{carParkCount} aparcamientos',
+  cluster: 'Ampliar para ver %{carParkCount} aparcamientos',
   list: {
     title: 'Aparcamientos',
     emptyTitle: 'Aún no hay aparcamientos',
     emptyMessage: 'Estamos preparando los primeros. Vuelve pronto.',
   },
   notices: {
-    offline: 'No tienes conexión.',
     unreachable: 'No podemos conectar con Garbí.',
     outOfDate: 'Estos datos (%{time}) pueden estar desactualizados.',
     tilesFailed: 'El callejero no se ha cargado.',
@@ -35,18 +34,17 @@ export const map: typeof english = {
     },
     instructions: {
       blocked: 'Permítela en Ajustes.',
-      approximate: 'Activa la ubicación exacta en Ajustes.',
+      approximate: 'Actívala en Ajustes.',
       services_off: 'Actívala en Ajustes.',
     },
   },
   banner: {
     reservation: 'La %{plate} te espera',
     unlocking: 'Desbloquea la %{plate}',
-    active: 'Viaje en curso',
     ending: 'Finalizando tu viaje',
     none: { title: 'Termina tu registro', subtitle: 'Añade tu carné para empezar' },
     pending_review: { title: 'Estamos revisando tu carné', subtitle: 'Te avisaremos por correo' },
-    rejected: { title: 'No hemos podido validar tu carné', subtitle: 'Mira por qué y envíalo de nuevo' },
+    rejected: { title: 'No hemos podido aprobar tu carné', subtitle: 'Mira por qué y envíalo de nuevo' },
     mandate: {
       none: { title: 'Solo falta un paso', subtitle: 'Configura el pago para reservar' },
       pending: { title: 'El pago está casi listo', subtitle: 'Consulta tu domiciliación' },

@@ -43,7 +43,7 @@ export const onboarding: typeof english = {
     title: 'Fotografía tu carné',
     front: {
       accent: 'por\u00A0delante',
-      message: 'Ponlo en plano para que se lea todo bien.',
+      message: 'Ponlo sobre una mesa para que se lea bien.',
       label: 'Carné por delante',
     },
     back: {
@@ -78,7 +78,7 @@ export const onboarding: typeof english = {
     readTerms: 'Leer las condiciones y el aviso',
     reviewWarning: 'No podrás reservar hasta que lo volvamos a revisar.',
     submit: 'Enviar a revisión',
-    uploading: 'Subiendo tus fotos… %{percent} %',
+    uploading: 'Subiendo tus fotos… %{percent}%',
     uploadFailed:
       'El envío no se ha completado. No has perdido nada: revisa tu conexión y vuelve a intentarlo.',
     unreadablePhoto: {

@@ -29,7 +29,7 @@ export const profile: typeof english = {
     title: '¿Cerrar la sesión?',
     message: 'Para volver, solo tienes que pedir un enlace nuevo con tu correo.',
     reservationWarning:
-      'Cerrar la sesión no cancela tu reserva. Tendrás que volver a entrar para iniciar el viaje.',
+      'Cerrar la sesión no cancela tu reserva. Tendrás que volver a entrar para empezar el viaje.',
     tripWarning:
       'Tu viaje sigue en curso, y el contador también. Tendrás que volver a entrar para finalizarlo.',
     confirm: 'Sí, cerrarla',

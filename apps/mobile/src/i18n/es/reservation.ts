@@ -54,7 +54,6 @@ export const reservation: typeof english = {
     noVehicles: 'Ahora no quedan más motos en %{carParkName}. En el mapa verás las más cercanas.',
     reserveAgain: 'Reservar la %{plate}',
     reserveOther: 'Reservar la %{plate}',
-    justTaken: 'Alguien acaba de reservar esa moto.',
   },
   none: {
     title: 'Sin reserva ni viaje',

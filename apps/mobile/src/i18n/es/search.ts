@@ -34,7 +34,6 @@ export const search: typeof english = {
     returnNearby: 'Dónde devolver la moto',
     estimatedTime: 'Tiempo estimado',
     estimatedCost: 'Coste estimado',
-    minutes: '%{minutes} min',
     estimateBasis: 'Desde %{name}, con seguro a terceros.',
     walkInstead: '%{name} es el aparcamiento más cercano al origen y al destino. Quizá llegues antes a pie.',
     chooseMotorbike: 'Elegir una moto',

@@ -62,7 +62,7 @@ export const support: typeof english = {
       title: 'Reclama',
       accent: 'el cargo',
       message:
-        'Cuéntanos qué ha pasado. Si el cobro aún no se ha enviado a tu banco, lo retendremos hasta decidir.',
+        'Cuéntanos qué ha pasado. Si el cobro aún no se ha enviado a tu banco, lo retendremos hasta resolverlo.',
       placeholder: 'Por ejemplo: llegué a las 10:05, pero el cargador no funcionaba.',
       submit: 'Enviar reclamación',
       sent: 'Reclamación enviada.',

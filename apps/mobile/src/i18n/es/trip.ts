@@ -109,10 +109,7 @@ export const trip: typeof english = {
       title: 'Batería baja.',
       message: 'Autonomía: %{rangeKm} km. Ve al aparcamiento más cercano.',
     },
-    offline: {
-      title: 'No tienes conexión.',
-      message: 'Tu viaje sigue, pero los datos pueden no estar al día.',
-    },
+    offline: 'Tu viaje sigue, pero los datos pueden no estar al día.',
     closingSoon: {
       title: '%{carParkName} cierra a las %{time}.',
       message: 'Elige otro aparcamiento si no llegas a tiempo.',
@@ -130,8 +127,8 @@ export const trip: typeof english = {
     title: 'Ayuda',
     accent: 'en ruta',
     callEmergency: 'Emergencias: llamar al 112',
-    callSupport: 'Llamar a soporte de Garbí',
-    sendMessage: 'Envíanos un mensaje',
+    callSupport: 'Llámanos',
+    sendMessage: 'Escríbenos',
     aboutTrip: 'Sobre tu viaje con la %{plate}',
     insurance: 'Tu seguro',
     accident: {
@@ -148,7 +145,7 @@ export const trip: typeof english = {
     steps: {
       ticketMachine: {
         title: 'Acércate a la máquina de tiques',
-        hint: 'Para a su lado. No necesitas tique.',
+        hint: 'Detente al lado. No necesitas tique.',
       },
       barrier: {
         title: 'Espera ante la barrera',
@@ -179,7 +176,7 @@ export const trip: typeof english = {
     outsideCarPark: {
       title: 'Finaliza en un aparcamiento Garbí.',
       nearest: 'El más cercano es %{carParkName}, a %{distance}.',
-      allClosed: 'Ahora están todos cerrados: contacta con soporte.',
+      allClosed: 'Ahora están todos cerrados: contacta con nosotros.',
     },
     unreachable: {
       title: 'No podemos conectar con la moto.',
@@ -193,19 +190,18 @@ export const trip: typeof english = {
   cannotFinish: {
     action: 'No puedo finalizar',
     title: '¿Qué te lo impide?',
-    message:
-      'Diremos a soporte que intentaste finalizar a las %{time}, para que pueda cerrar tu viaje a esa hora.',
+    message: 'Intentaste finalizar a las %{time}. Avísanos para que podamos cerrar tu viaje a esa hora.',
     problems: {
       charger: 'No hay cargador libre o no funciona',
       access: 'No puedo entrar al aparcamiento',
       other: 'Otro motivo',
     },
-    send: 'Enviar a soporte',
+    send: 'Enviar aviso',
     dismiss: 'Ahora no',
     offline: 'No tienes conexión. Hemos guardado la hora: envíalo cuando tengas cobertura.',
     body: 'No puedo finalizar mi viaje con la %{plate}. Lo intenté por primera vez a las %{time} del %{date}. Motivo: %{problem}.',
-    sentTitle: 'Soporte ya tiene tu viaje',
+    sentTitle: 'Hemos recibido tu aviso',
     sentMessage:
-      'Saben que intentaste finalizar a las %{time}. Quédate con la moto si puedes; te responderemos por correo y en Ayuda.',
+      'Sabemos que intentaste finalizar a las %{time}. Quédate con la moto si puedes; te responderemos por correo y en Ayuda.',
   },
 };

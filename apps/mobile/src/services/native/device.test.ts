@@ -8,7 +8,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'ca-ES' }, { languageTag: 'es-ES' }],
 }));
 
-const openUrl = jest.spyOn(Linking, 'openURL');
+const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
 
 function getSharedFile() {
   return new File(jest.mocked(shareAsync).mock.lastCall[0]);
@@ -33,6 +33,12 @@ it('dials a phone number without its spaces', async () => {
   await nativeDevice.callPhoneNumber('+34 930 00 00 00');
 
   expect(openUrl).toHaveBeenLastCalledWith('tel:+34930000000');
+});
+
+it('does not reject when no call starts', async () => {
+  openUrl.mockRejectedValueOnce(new Error('Unable to open URL: tel:112'));
+
+  await expect(nativeDevice.callPhoneNumber('112')).resolves.toBeUndefined();
 });
 
 it('shares a file that contains the JSON', async () => {

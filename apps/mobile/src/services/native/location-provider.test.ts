@@ -53,7 +53,15 @@ it('returns the current position as lat and lon', async () => {
   expect(await nativeLocationProvider.getCurrentPosition()).toEqual({ lat: 41.39, lon: 2.17 });
 });
 
+it('returns no last position when the request fails', async () => {
+  location.getLastKnownPositionAsync.mockRejectedValue(new Error('Location is unavailable'));
+
+  expect(await nativeLocationProvider.getLastPosition(300_000)).toBeNull();
+});
+
 it('limits the age of the last position', async () => {
+  location.getLastKnownPositionAsync.mockResolvedValue(FIX);
+
   await nativeLocationProvider.getLastPosition(300_000);
 
   expect(location.getLastKnownPositionAsync).toHaveBeenCalledWith({ maxAge: 300_000 });

@@ -5,7 +5,6 @@ import { joinDetails } from '../../../i18n/join-details';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useCurrentMinute } from '../../../runtime/use-current-minute';
 import { ListItem } from '../../../ui/ListItem';
-import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { formatOpeningStatus } from '../../car-park/format-opening-status';
 
 interface ReturnCarParkItemProps {
@@ -17,7 +16,6 @@ interface ReturnCarParkItemProps {
 export function ReturnCarParkItem({ carPark, position, onPress }: ReturnCarParkItemProps): ReactNode {
   const { t, formatDistance } = useI18n();
   const now = useCurrentMinute();
-  const isCompact = useIsCompact();
   const isOpen = isCarParkOpen(carPark, now);
   const availability = isOpen
     ? t('carPark.freeChargerCount', { count: carPark.freeChargerCount })
@@ -25,7 +23,7 @@ export function ReturnCarParkItem({ carPark, position, onPress }: ReturnCarParkI
 
   return (
     <ListItem
-      icon={isCompact ? undefined : SquareParking}
+      icon={SquareParking}
       iconTone={isOpen && carPark.freeChargerCount > 0 ? 'primary' : 'neutral'}
       title={carPark.name}
       subtitle={joinDetails(formatDistance(calculateDistanceMeters(position, carPark)), availability)}

@@ -34,8 +34,8 @@ export function TripAlerts({ trip }: { trip: Trip }): ReactNode {
         <InlineAlert
           tone="warning"
           icon={WifiOff}
-          title={t('trip.alerts.offline.title')}
-          message={t('trip.alerts.offline.message')}
+          title={t('common.offline.notice')}
+          message={t('trip.alerts.offline')}
         />
       )}
       <PluggedInAlert trip={trip} />

@@ -14,7 +14,7 @@ import { RadioCard } from '../../../ui/RadioCard';
 import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
 import { SelectionIndicator } from '../../../ui/SelectionIndicator';
 import { Text } from '../../../ui/Text';
-import { SupportPhoneItem } from '../help/SupportPhoneItem';
+import { SupportPhoneItem } from '../../support/SupportPhoneItem';
 
 const PROBLEMS = ['charger', 'access', 'other'] as const;
 

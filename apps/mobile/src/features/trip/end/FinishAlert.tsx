@@ -28,9 +28,7 @@ export function FinishAlert({ trip, error }: FinishAlertProps): ReactNode {
     return <InlineAlert tone="primary" icon={Lock} message={t('trip.end.lockingNote')} />;
   if (!isOnline) {
     const message = t('trip.end.offline', { minutes: AUTOMATIC_FINISH_MINUTES });
-    return (
-      <InlineAlert tone="warning" icon={WifiOff} title={t('trip.alerts.offline.title')} message={message} />
-    );
+    return <InlineAlert tone="warning" icon={WifiOff} title={t('common.offline.notice')} message={message} />;
   }
   if (!error || isResolvedByPlugIn) return <PluggedInAlert trip={trip} />;
   if (hasErrorCode(error, 'outside_car_park'))

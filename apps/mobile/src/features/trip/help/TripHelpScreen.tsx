@@ -17,8 +17,8 @@ import { SectionLabel } from '../../../ui/SectionLabel';
 import { InsuranceDetails } from '../../insurance/InsuranceDetails';
 import { StageFallback } from '../../reservation/StageFallback';
 import { useLastDefined } from '../../reservation/use-last-defined';
+import { SupportPhoneItem } from '../../support/SupportPhoneItem';
 import { InstructionList } from '../InstructionList';
-import { SupportPhoneItem } from './SupportPhoneItem';
 
 const EMERGENCY_PHONE_NUMBER = '112';
 

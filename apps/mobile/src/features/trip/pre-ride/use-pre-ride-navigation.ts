@@ -1,9 +1,8 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { navigateToMap } from '../../../navigation/navigate';
+import { navigateToMap, navigateToStage } from '../../../navigation/navigate';
 import { useBackHandler } from '../../../navigation/use-back-handler';
-import { navigateToStage } from '../../reservation/navigate-to-stage';
 
 interface PreRideProgress {
   isReservationOver: boolean;

@@ -1,7 +1,6 @@
 import { createCarPark } from '../../../test/support/create-car-park';
-import { findPickupCarPark } from '../car-park/find-pickup-car-park';
-import { findReturnCarPark } from '../car-park/find-return-car-park';
-import { estimateRideMinutes } from './estimate-ride-minutes';
+import { findPickupCarPark } from './find-pickup-car-park';
+import { findReturnCarPark } from './find-return-car-park';
 
 const ORIGIN = { lat: 41.394, lon: 2.18 };
 const NOON = new Date('2027-01-08T11:00:00Z');
@@ -9,7 +8,7 @@ const NOON = new Date('2027-01-08T11:00:00Z');
 const CAR_PARKS = [
   createCarPark('Farthest', { lon: 2.22 }),
   createCarPark('Closed', { lon: 2.18, openingHours: '18:00-23:00' }),
-  createCarPark('Full of flat batteries', { lon: 2.19, availableCount: 0, freeChargerCount: 0 }),
+  createCarPark('Unusable', { lon: 2.19, availableCount: 0, freeChargerCount: 0 }),
   createCarPark('Usable', { lon: 2.2 }),
 ];
 
@@ -21,9 +20,14 @@ it('returns at the nearest open car park that has a free charger', () => {
   expect(findReturnCarPark(CAR_PARKS, ORIGIN, NOON)?.name).toBe('Usable');
 });
 
-it.each([
-  { name: 'Sagrada Família', position: { lat: 41.405, lon: 2.1712 }, expectedMinutes: 10 },
-  { name: 'the airport', position: { lat: 41.2886, lon: 2.0727 }, expectedMinutes: 32 },
-])('estimates $expectedMinutes minutes to $name', ({ position, expectedMinutes }) => {
-  expect(estimateRideMinutes(ORIGIN, position)).toBe(expectedMinutes);
+it('falls back to a full car park when no charger is free anywhere', () => {
+  const carParks = [createCarPark('Full', { freeChargerCount: 0 })];
+
+  expect(findReturnCarPark(carParks, ORIGIN, NOON)?.name).toBe('Full');
+});
+
+it('finds nothing when every car park is closed', () => {
+  const carParks = [createCarPark('Closed', { openingHours: '18:00-23:00' })];
+
+  expect(findReturnCarPark(carParks, ORIGIN, NOON)).toBeUndefined();
 });

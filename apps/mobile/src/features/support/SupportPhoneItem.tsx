@@ -1,9 +1,9 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useI18n } from '../../../i18n/use-i18n';
-import { useServices } from '../../../runtime/runtime-context';
-import { ListItem } from '../../../ui/ListItem';
-import { formatPhoneNumber } from '../../../ui/masks/phone-mask';
+import { useI18n } from '../../i18n/use-i18n';
+import { useServices } from '../../runtime/runtime-context';
+import { ListItem } from '../../ui/ListItem';
+import { formatPhoneNumber } from '../../ui/masks/phone-mask';
 
 export function SupportPhoneItem({ phoneNumber }: { phoneNumber: string }): ReactNode {
   const { t } = useI18n();
