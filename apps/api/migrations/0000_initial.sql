@@ -367,6 +367,7 @@ CREATE INDEX "trips_created_at_id_index" ON "trips" USING btree ("created_at","i
 CREATE INDEX "trips_end_at_id_index" ON "trips" USING btree ("end_at","id");--> statement-breakpoint
 CREATE INDEX "trips_state_created_at_id_index" ON "trips" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "trips_dispute_queue_index" ON "trips" USING btree ("disputed_at","id") WHERE state = 'disputed';--> statement-breakpoint
+CREATE INDEX "trips_unfinished_index" ON "trips" USING btree ("created_at","id") WHERE state in ('unlocking', 'active', 'ending');--> statement-breakpoint
 CREATE INDEX "trips_failed_payment_index" ON "trips" USING btree ("created_at","id") WHERE payment_state = 'failed';--> statement-breakpoint
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "support_messages_user_id_created_at_index" ON "support_messages" USING btree ("user_id","created_at");--> statement-breakpoint

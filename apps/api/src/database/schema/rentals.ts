@@ -98,6 +98,7 @@ export const trips = pgTable(
     index('trips_dispute_queue_index')
       .on(table.disputedAt, table.id)
       .where(sql`state = 'disputed'`),
+    index('trips_unfinished_index').on(table.createdAt, table.id).where(IS_UNFINISHED),
     index('trips_failed_payment_index')
       .on(table.createdAt, table.id)
       .where(sql`payment_state = 'failed'`),
