@@ -66,7 +66,7 @@ function isSameDestination(first: PlaceEntry, second: PlaceEntry): boolean {
 }
 
 /**
- * Returns the best `MAX_RESULT_COUNT` distinct places of `matches`. It does not use the index's BM25 scores, which
+ * Returns the best `MAX_RESULT_COUNT` distinct places of `matches`. It does not use BM25 scores, which
  * favour the rarest completion of a prefix over the best-known place.
  */
 export function selectBestPlaces(matches: readonly PlaceEntry[], words: readonly string[]): Place[] {
