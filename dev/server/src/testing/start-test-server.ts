@@ -2,7 +2,7 @@ import type { Database } from '@garbi/api/database/database';
 import { createLogger } from '@garbi/api/logging/logger';
 import { createServer } from 'node:http';
 import { createDevServer, type DevServer } from '../create-dev-server';
-import { createDevConfig } from '../dev-config';
+import { createDevConfig, DEV_URLS } from '../dev-config';
 import { waitForPort } from '../wait-for-port';
 
 export interface TestServerOptions {
@@ -20,7 +20,7 @@ export interface TestServer extends DevServer {
 
 /** Starts a development API on a free loopback port, with no data and no timers. */
 export async function startTestServer(database: Database, options: TestServerOptions): Promise<TestServer> {
-  const { frozenAt, previewUrl = 'http://localhost:8082', backOfficeUrl = 'http://localhost:3001' } = options;
+  const { frozenAt, previewUrl = DEV_URLS.previewUrl, backOfficeUrl = DEV_URLS.backOfficeUrl } = options;
 
   // The configuration contains the API's own URL, so the port is bound before the application exists.
   const httpServer = createServer({ keepAliveTimeout: 0 }).listen(0, '127.0.0.1');
