@@ -1,5 +1,8 @@
 import type { Position } from '@garbi/shared';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { PermissionStatus } from './permission-status';
+
+export const MAX_POSITION_AGE_MS = 5 * millisecondsInMinute;
 
 /** `granted` is precise location. With `services_off`, location is switched off for the whole phone. */
 export type LocationPermission = PermissionStatus | 'approximate' | 'services_off';

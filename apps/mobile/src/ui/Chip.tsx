@@ -24,14 +24,15 @@ interface ChipProps {
   icon?: LucideIcon;
   /** Replaces `icon`. */
   leading?: ReactNode;
+  isTabular?: boolean;
   onPress?: () => void;
 }
 
-export function Chip({ label, icon, leading, onPress }: ChipProps): ReactNode {
+export function Chip({ label, icon, leading, isTabular, onPress }: ChipProps): ReactNode {
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} color="primaryText" size={16} />)}
-      <Text variant="captionStrong" flexShrink={1}>
+      <Text variant="captionStrong" flexShrink={1} isTabular={isTabular}>
         {label}
       </Text>
     </>

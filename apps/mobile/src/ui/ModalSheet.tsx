@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
+import { Button } from './Button';
 import { PinnedFooter } from './PinnedFooter';
 import { Text } from './Text';
 import { useScrollOverflow } from './use-scroll-overflow';
@@ -12,7 +13,8 @@ interface ModalSheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
-  footer: ReactNode;
+  /** Defaults to a button that closes the sheet. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -62,7 +64,9 @@ export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSh
             </Text>
             {children}
           </ScrollView>
-          <PinnedFooter hasDivider={hasOverflow}>{footer}</PinnedFooter>
+          <PinnedFooter hasDivider={hasOverflow}>
+            {footer ?? <Button variant="tonal" label={t('common.done')} onPress={onClose} />}
+          </PinnedFooter>
         </View>
       </View>
     </Modal>

@@ -2,6 +2,7 @@ import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { Text } from './Text';
 import { useIsCompact } from './theme/use-is-compact';
+import { useAnnouncement } from './use-announcement';
 
 interface ScreenTitleProps {
   title: string;
@@ -11,6 +12,8 @@ interface ScreenTitleProps {
   hasLineBreak?: boolean;
   tone?: 'primary' | 'error';
   description?: string;
+  /** Has the screen reader say the title, for a screen whose title changes with its state. */
+  isAnnounced?: boolean;
 }
 
 export function ScreenTitle({
@@ -19,8 +22,10 @@ export function ScreenTitle({
   hasLineBreak,
   tone = 'primary',
   description,
+  isAnnounced,
 }: ScreenTitleProps): ReactNode {
   const variant = useIsCompact() ? 'titleCompact' : 'title';
+  useAnnouncement(isAnnounced ? [title, accent].join(' ') : undefined);
   return (
     <View gap="$sm" paddingTop="$xs">
       <Text role="heading" aria-level={1} variant={variant}>

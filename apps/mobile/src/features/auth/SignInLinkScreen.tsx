@@ -14,7 +14,6 @@ import { IconPanel } from '../../ui/IconPanel';
 import { LoadingPlaceholder } from '../../ui/LoadingPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { useLinkVerification } from './use-link-verification';
 
 const STATUS_ICONS = {
@@ -31,9 +30,6 @@ function SignInLinkStatus({ token }: { token: string }): ReactNode {
   const navigation = useNavigation();
   const { outcome, failure, retryVerification } = useLinkVerification(token);
   const status = failure ?? 'verifying';
-  const title = t(`auth.link.${status}.title`);
-  const accent = t(`auth.link.${status}.accent`);
-  useAnnouncement(`${title} ${accent}`);
 
   useEffect(() => {
     if (outcome === 'session_kept') navigateBack();
@@ -59,8 +55,9 @@ function SignInLinkStatus({ token }: { token: string }): ReactNode {
     <Screen footer={footer}>
       <IconPanel icon={STATUS_ICONS[status]} tone={failure ? 'warning' : 'primary'} height={300} />
       <ScreenTitle
-        title={title}
-        accent={accent}
+        title={t(`auth.link.${status}.title`)}
+        accent={t(`auth.link.${status}.accent`)}
+        isAnnounced
         hasLineBreak
         description={t(`auth.link.${status}.message`, { minutes: SIGN_IN_LINK_MINUTES })}
       />

@@ -7,7 +7,8 @@ import { useI18n } from '../../i18n/use-i18n';
 import { useRuntime } from '../../runtime/runtime-context';
 import { Chip } from '../../ui/Chip';
 import { Logo } from '../../ui/illustrations/Logo';
-import { WelcomeScene } from '../../ui/illustrations/WelcomeScene';
+import { Cityscape } from '../../ui/illustrations/parts/Cityscape';
+import { ScenePanel } from '../../ui/illustrations/ScenePanel';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { LanguageSwitch } from '../../ui/LanguageSwitch';
 import { Row } from '../../ui/Row';
@@ -28,7 +29,9 @@ export function WelcomeIntroduction(): ReactNode {
   return (
     <>
       {notice && <InlineAlert tone={notice.tone} message={t(notice.messageKey)} />}
-      <WelcomeScene height={notice ? 220 : 280} />
+      <ScenePanel height={notice ? 220 : 280}>
+        <Cityscape />
+      </ScenePanel>
       <Row gap="$sm">
         <Logo size={32} />
         <Text variant="titleCompact" flex={1}>

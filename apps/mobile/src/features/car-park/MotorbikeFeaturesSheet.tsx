@@ -10,7 +10,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
-import { Button } from '../../ui/Button';
 import { HeaderPanel } from '../../ui/HeaderPanel';
 import { IconCircle } from '../../ui/IconCircle';
 import { MotorbikeThumbnail } from '../../ui/illustrations/MotorbikeThumbnail';
@@ -41,12 +40,7 @@ export function MotorbikeFeaturesSheet({
   const { t } = useI18n();
   const isCompact = useIsCompact();
   return (
-    <ModalSheet
-      isOpen={isOpen}
-      title={t('carPark.features.title')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
+    <ModalSheet isOpen={isOpen} title={t('carPark.features.title')} onClose={onClose}>
       <HeaderPanel circleSize={110}>
         <View alignItems="center" padding="$lg">
           <MotorbikeThumbnail width={isCompact ? 120 : 210} />

@@ -1,7 +1,6 @@
 import { getServiceDate, spacing } from '@garbi/shared';
 import { View } from '@tamagui/core';
 import Route from 'lucide-react-native/icons/route';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, type ReactNode } from 'react';
 import { RefreshControl, SectionList } from 'react-native';
 import { useTripHistory, type TripHistoryQuery } from '../../api/trip-history';
@@ -11,6 +10,7 @@ import { useCurrentMinute } from '../../runtime/use-current-minute';
 import { useIsOnline } from '../../runtime/use-is-online';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { LoadingPlaceholder } from '../../ui/LoadingPlaceholder';
+import { OfflineAlert } from '../../ui/OfflineAlert';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import { Screen } from '../../ui/Screen';
@@ -33,9 +33,7 @@ function ListHeader({ history }: HistoryProps): ReactNode {
   return (
     <View gap="$lg" paddingTop="$sm">
       <ScreenTitle title={t('common.tabs.history')} />
-      {history.data && !isOnline && (
-        <InlineAlert tone="warning" icon={WifiOff} message={t('history.offline')} />
-      )}
+      {history.data && !isOnline && <OfflineAlert message={t('history.offline')} />}
       {history.isRefetchError && isOnline && <RequestErrorAlert error={history.error} />}
     </View>
   );

@@ -17,12 +17,7 @@ export function CompareCoversButton({ prices }: { prices: Prices }): ReactNode {
         label={t('insurance.comparison.title')}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet
-        isOpen={isOpen}
-        title={t('insurance.comparison.title')}
-        onClose={() => setIsOpen(false)}
-        footer={<Button variant="tonal" label={t('common.done')} onPress={() => setIsOpen(false)} />}
-      >
+      <ModalSheet isOpen={isOpen} title={t('insurance.comparison.title')} onClose={() => setIsOpen(false)}>
         <CoverComparison prices={prices} />
       </ModalSheet>
     </>

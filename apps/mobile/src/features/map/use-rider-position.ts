@@ -1,12 +1,9 @@
 import type { Position } from '@garbi/shared';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../runtime/runtime-context';
 import { useLocationPermission } from '../../runtime/use-permission';
-import type { LocationPermission } from '../../services/location-provider';
-
-const MAX_INITIAL_POSITION_AGE_MS = 5 * millisecondsInMinute;
+import { MAX_POSITION_AGE_MS, type LocationPermission } from '../../services/location-provider';
 
 export function canReadPosition(permission: LocationPermission | undefined): boolean {
   return permission === 'granted' || permission === 'approximate';
@@ -23,7 +20,7 @@ export function useRiderPosition(): Position | null {
   useEffect(() => {
     if (!isPermitted || !isFocused) return undefined;
     void locationProvider
-      .getLastPosition(MAX_INITIAL_POSITION_AGE_MS)
+      .getLastPosition(MAX_POSITION_AGE_MS)
       .then((lastPosition) => setPosition((currentPosition) => currentPosition ?? lastPosition));
     return locationProvider.watchPosition(setPosition);
   }, [locationProvider, isPermitted, isFocused]);

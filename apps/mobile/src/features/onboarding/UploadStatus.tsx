@@ -1,11 +1,11 @@
 import type { LicenceSide } from '@garbi/shared';
 import { View } from '@tamagui/core';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { hasErrorCode, NetworkError } from '../../api/errors';
 import { useI18n } from '../../i18n/use-i18n';
 import { Footnote } from '../../ui/Footnote';
 import { InlineAlert } from '../../ui/InlineAlert';
+import { OfflineAlert } from '../../ui/OfflineAlert';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import type { LicenceUpload } from './use-licence-upload';
@@ -44,7 +44,7 @@ export function UploadStatus({ upload, onRetake }: UploadStatusProps): ReactNode
     return <InlineAlert tone="warning" message={t('onboarding.review.termsOutdated')} />;
   }
   if (error instanceof NetworkError) {
-    return <InlineAlert tone="warning" icon={WifiOff} message={t('onboarding.review.uploadFailed')} />;
+    return <OfflineAlert message={t('onboarding.review.uploadFailed')} />;
   }
   return <RequestErrorAlert error={error} />;
 }

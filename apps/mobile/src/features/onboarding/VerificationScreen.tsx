@@ -17,7 +17,6 @@ import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { CategoryRefusalAlert } from './CategoryRefusalAlert';
 import { getLicenceStatus, type LicenceStatus } from './licence-status';
 import { UnderAgeAlert } from './UnderAgeAlert';
@@ -75,11 +74,8 @@ function VerificationStatus({ riderStatus }: { riderStatus: RiderStatus }): Reac
   const nextStep = findNextStep(status, needsMandate);
 
   const { icon, tone } = STATUS_PANELS[status];
-  const title = t(`onboarding.verification.${status}.title`);
-  const accent = t(`onboarding.verification.${status}.accent`);
   const sentences = [t(`onboarding.verification.${status}.message`)];
   if (status === 'pending_review' && needsMandate) sentences.push(t('onboarding.verification.paymentHint'));
-  useAnnouncement(`${title} ${accent}`);
 
   const footer = (
     <>
@@ -95,7 +91,14 @@ function VerificationStatus({ riderStatus }: { riderStatus: RiderStatus }): Reac
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
       <IconPanel icon={icon} tone={tone} height={190} />
-      <ScreenTitle tone={tone} title={title} accent={accent} hasLineBreak description={sentences.join(' ')} />
+      <ScreenTitle
+        tone={tone}
+        title={t(`onboarding.verification.${status}.title`)}
+        accent={t(`onboarding.verification.${status}.accent`)}
+        isAnnounced
+        hasLineBreak
+        description={sentences.join(' ')}
+      />
       {account?.user.verification === verification && <AccountAlerts account={account} />}
       <VerificationChecklist licenceStatus={status} mandateStatus={mandateStatus} />
     </Screen>

@@ -1,6 +1,5 @@
 import type { Mandate } from '@garbi/shared';
 import { router } from 'expo-router';
-import Euro from 'lucide-react-native/icons/euro';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
@@ -34,7 +33,11 @@ export function MandateDetails({ mandate }: { mandate: Mandate }): ReactNode {
         />
       ))}
       {outstandingTrips.length > 1 && (
-        <ListItem icon={Euro} title={t('payment.outstandingTotal')} value={formatCents(outstandingCents)} />
+        <ListItem
+          icon={ReceiptText}
+          title={t('payment.outstandingTotal')}
+          value={formatCents(outstandingCents)}
+        />
       )}
     </GroupedList>
   );

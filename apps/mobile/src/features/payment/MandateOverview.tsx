@@ -12,7 +12,6 @@ import { IconPanel } from '../../ui/IconPanel';
 import { ListItem } from '../../ui/ListItem';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { MandateDetails } from './MandateDetails';
 
 const STATUS_ICONS = { none: Landmark, pending: Hourglass, active: BadgeCheck, failed: Landmark };
@@ -46,17 +45,15 @@ export function MandateOverview({ mandate }: { mandate: Mandate }): ReactNode {
   const hasSeveralRows = replacementMaskedIban !== null || outstandingCents > 0;
   const hasRoomForPanel = !useIsCompact() || !hasSeveralRows;
   const tone = status === 'failed' ? 'error' : 'primary';
-  const title = t(`payment.${status}.title`);
-  const accent = t(`payment.${status}.accent`);
-  useAnnouncement(`${title} ${accent}`);
 
   return (
     <>
       {hasRoomForPanel && <IconPanel icon={STATUS_ICONS[status]} tone={tone} height={200} />}
       <ScreenTitle
         tone={tone}
-        title={title}
-        accent={accent}
+        title={t(`payment.${status}.title`)}
+        accent={t(`payment.${status}.accent`)}
+        isAnnounced
         hasLineBreak={status !== 'none'}
         description={t(`payment.${status}.message`)}
       />

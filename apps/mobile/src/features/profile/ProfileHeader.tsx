@@ -1,11 +1,11 @@
 import { View } from '@tamagui/core';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../api/me';
 import { useI18n } from '../../i18n/use-i18n';
 import { HeaderPanel } from '../../ui/HeaderPanel';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { LoadingPlaceholder } from '../../ui/LoadingPlaceholder';
+import { OfflineAlert } from '../../ui/OfflineAlert';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
@@ -17,8 +17,7 @@ export function ProfileHeader(): ReactNode {
   const isCompact = useIsCompact();
   const { data: account, isPaused, isError, refetch } = useAccount();
 
-  if (!account && isPaused)
-    return <InlineAlert tone="warning" icon={WifiOff} message={t('history.offline')} />;
+  if (!account && isPaused) return <OfflineAlert message={t('history.offline')} />;
   if (!account && isError) {
     const retryAction = { label: t('common.retry'), onPress: () => void refetch() };
     return <InlineAlert tone="warning" message={t('profile.detailsUnavailable')} action={retryAction} />;

@@ -12,7 +12,6 @@ import { InlineAlert } from '../../ui/InlineAlert';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { ReserveAgainButton } from './ReserveAgainButton';
 import { VehicleCard } from './VehicleCard';
 
@@ -30,7 +29,6 @@ export function EndedReservation({ reservation }: { reservation: Reservation }):
     time: formatDate(reservation.expiresAt, 'time'),
   });
 
-  useAnnouncement(description);
   // The countdown can end a moment before the API releases the vehicle.
   useEffect(() => {
     if (reservation.state !== 'active') void refreshCarParks(queryClient);
@@ -54,6 +52,7 @@ export function EndedReservation({ reservation }: { reservation: Reservation }):
         accent={t(`reservation.ended.${reason}.accent`)}
         description={description}
         hasLineBreak
+        isAnnounced
       />
       {!vehicles && <QueryFallback query={carParkQuery} placeholderHeights={[100]} />}
       {vehicles?.length === 0 && <InlineAlert message={t('reservation.ended.noVehicles', { carParkName })} />}

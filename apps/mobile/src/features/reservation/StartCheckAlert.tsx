@@ -1,12 +1,12 @@
 import { MAX_START_DISTANCE_METERS } from '@garbi/shared';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { useIsOnline } from '../../runtime/use-is-online';
 import { useLocationPermission } from '../../runtime/use-permission';
 import { InlineAlert } from '../../ui/InlineAlert';
+import { OfflineAlert } from '../../ui/OfflineAlert';
 import { LocationPermissionAlert } from '../map/LocationPermissionAlert';
 import type { StartCheckResult } from './use-start-check';
 
@@ -16,8 +16,7 @@ export function StartCheckAlert({ result }: { result: StartCheckResult | undefin
   const isOnline = useIsOnline();
   const { status } = useLocationPermission();
 
-  if (!isOnline)
-    return <InlineAlert tone="warning" icon={WifiOff} message={t('reservation.start.offline')} />;
+  if (!isOnline) return <OfflineAlert message={t('reservation.start.offline')} />;
   if (status !== 'granted') return <LocationPermissionAlert />;
   if (result === 'no_position') {
     return (

@@ -1,9 +1,7 @@
 import type { Position } from '@garbi/shared';
-import { millisecondsInMinute } from 'date-fns/constants';
-import type { LocationProvider } from '../../services/location-provider';
+import { MAX_POSITION_AGE_MS, type LocationProvider } from '../../services/location-provider';
 
 const POSITION_TIMEOUT_MS = 10_000;
-const MAX_POSITION_AGE_MS = 5 * millisecondsInMinute;
 
 function requestPosition(locationProvider: LocationProvider): Promise<Position> {
   return new Promise((resolve, reject) => {

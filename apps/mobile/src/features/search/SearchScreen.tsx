@@ -1,11 +1,10 @@
 import type { Place } from '@garbi/shared';
 import { View } from '@tamagui/core';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { useBackHandler } from '../../navigation/use-back-handler';
 import { useIsOnline } from '../../runtime/use-is-online';
-import { InlineAlert } from '../../ui/InlineAlert';
+import { OfflineAlert } from '../../ui/OfflineAlert';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { DestinationView } from './DestinationView';
@@ -41,14 +40,7 @@ export function SearchScreen(): ReactNode {
   );
   return (
     <Screen header={header}>
-      {!isOnline && (
-        <InlineAlert
-          tone="warning"
-          icon={WifiOff}
-          title={t('common.offline.notice')}
-          message={t('search.offline')}
-        />
-      )}
+      {!isOnline && <OfflineAlert title={t('common.offline.notice')} message={t('search.offline')} />}
       {/* Keeps status messages at the top, where the keyboard does not cover them. */}
       <View>
         {isOnline && searchText ? (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../api/me';
@@ -31,7 +31,7 @@ export function HelpScreen(): ReactNode {
           onPress={() => router.navigate('/support/new')}
         />
         <ListItem
-          icon={MessagesSquare}
+          icon={MessageCircle}
           iconTone="primary"
           title={t('support.messages.action')}
           badge={getUnreadReplyBadge(unreadReplyCount, t)}

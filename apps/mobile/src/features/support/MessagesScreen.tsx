@@ -1,6 +1,6 @@
 import { spacing } from '@garbi/shared';
 import { router } from 'expo-router';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -33,7 +33,7 @@ export function MessagesScreen(): ReactNode {
   );
   const emptyContent = messages ? (
     <StatusMessage
-      icon={MessagesSquare}
+      icon={MessageCircle}
       title={t('support.messages.emptyTitle')}
       message={t('support.messages.emptyMessage')}
     />

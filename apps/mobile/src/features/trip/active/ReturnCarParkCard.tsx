@@ -4,7 +4,6 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useServices } from '../../../runtime/runtime-context';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { GroupedList } from '../../../ui/GroupedList';
 import { IconButton } from '../../../ui/IconButton';
@@ -59,7 +58,6 @@ export function ReturnCarParkCard({
         isOpen={isListOpen}
         title={t('trip.active.returnCarParks')}
         onClose={() => setIsListOpen(false)}
-        footer={<Button variant="tonal" label={t('common.done')} onPress={() => setIsListOpen(false)} />}
       >
         <GroupedList>
           {nearestCarParks.map((carPark) => (

@@ -1,11 +1,11 @@
 import type { Trip } from '@garbi/shared';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useIsOnline } from '../../../runtime/use-is-online';
 import { InlineAlert } from '../../../ui/InlineAlert';
+import { OfflineAlert } from '../../../ui/OfflineAlert';
 import { PluggedInAlert } from '../PluggedInAlert';
 import { isBatteryLow } from './is-battery-low';
 
@@ -30,14 +30,7 @@ export function TripAlerts({ trip }: { trip: Trip }): ReactNode {
           message={t('trip.alerts.lowBattery.message', { rangeKm: trip.vehicle.rangeKm })}
         />
       )}
-      {!isOnline && (
-        <InlineAlert
-          tone="warning"
-          icon={WifiOff}
-          title={t('common.offline.notice')}
-          message={t('trip.alerts.offline')}
-        />
-      )}
+      {!isOnline && <OfflineAlert title={t('common.offline.notice')} message={t('trip.alerts.offline')} />}
       <PluggedInAlert trip={trip} />
     </>
   );

@@ -1,6 +1,5 @@
 import type { Trip } from '@garbi/shared';
 import { View } from '@tamagui/core';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useServiceConfig } from '../../../api/service-config';
 import { useSendSupportMessage } from '../../../api/support';
@@ -10,6 +9,7 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { InlineAlert } from '../../../ui/InlineAlert';
 import { ModalSheet } from '../../../ui/ModalSheet';
+import { OfflineAlert } from '../../../ui/OfflineAlert';
 import { RadioCard } from '../../../ui/RadioCard';
 import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
 import { SelectionIndicator } from '../../../ui/SelectionIndicator';
@@ -71,7 +71,7 @@ export function CannotFinishSheet({
       {isOnline ? (
         <RequestErrorAlert error={report.error} />
       ) : (
-        <InlineAlert tone="warning" icon={WifiOff} message={t('trip.cannotFinish.offline')} />
+        <OfflineAlert message={t('trip.cannotFinish.offline')} />
       )}
       <Button
         label={t('trip.cannotFinish.send')}

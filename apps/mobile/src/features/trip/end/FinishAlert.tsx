@@ -2,12 +2,12 @@ import { AUTOMATIC_FINISH_MINUTES, type Trip } from '@garbi/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/errors';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useIsOnline } from '../../../runtime/use-is-online';
 import { InlineAlert } from '../../../ui/InlineAlert';
+import { OfflineAlert } from '../../../ui/OfflineAlert';
 import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
 import { PluggedInAlert } from '../PluggedInAlert';
 import { OutsideCarParkAlert } from './OutsideCarParkAlert';
@@ -28,7 +28,7 @@ export function FinishAlert({ trip, error }: FinishAlertProps): ReactNode {
     return <InlineAlert tone="primary" icon={Lock} message={t('trip.end.lockingNote')} />;
   if (!isOnline) {
     const message = t('trip.end.offline', { minutes: AUTOMATIC_FINISH_MINUTES });
-    return <InlineAlert tone="warning" icon={WifiOff} title={t('common.offline.notice')} message={message} />;
+    return <OfflineAlert title={t('common.offline.notice')} message={message} />;
   }
   if (!error || isResolvedByPlugIn) return <PluggedInAlert trip={trip} />;
   if (hasErrorCode(error, 'outside_car_park'))

@@ -9,7 +9,6 @@ import { ScreenTitle } from '../../../ui/ScreenTitle';
 import { StepProgress } from '../../../ui/StepProgress';
 import { Text } from '../../../ui/Text';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
-import { useAnnouncement } from '../../../ui/use-announcement';
 import { InstructionList } from '../InstructionList';
 import type { GuideSteps } from './guide-steps';
 
@@ -27,15 +26,12 @@ export function Guide({ steps, doneLabel, skipLabel }: GuideProps): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const { name, Scene } = steps[stepIndex] ?? steps[0];
   const textKey = `trip.guide.${name}` as const;
-  const title = t(`${textKey}.title`);
-  const accent = t(`${textKey}.accent`);
   const description = t(`${textKey}.description`);
 
   function showPreviousStep(): void {
     setStepIndex(stepIndex - 1);
   }
 
-  useAnnouncement(`${title} ${accent}`);
   useBackHandler(stepIndex > 0, showPreviousStep);
 
   const header = (
@@ -56,7 +52,12 @@ export function Guide({ steps, doneLabel, skipLabel }: GuideProps): ReactNode {
     // The key resets the scroll position for each step.
     <Screen key={name} header={header} footer={footer}>
       <Scene height={SCENE_HEIGHT} />
-      <ScreenTitle title={title} accent={accent} description={isCompact ? undefined : description} />
+      <ScreenTitle
+        title={t(`${textKey}.title`)}
+        accent={t(`${textKey}.accent`)}
+        isAnnounced
+        description={isCompact ? undefined : description}
+      />
       <InstructionList instructionKeys={[`${textKey}.first`, `${textKey}.second`, `${textKey}.third`]} />
       {isCompact && <Text color="$textSecondary">{description}</Text>}
     </Screen>

@@ -15,7 +15,6 @@ import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
-import { useAnnouncement } from '../../../ui/use-announcement';
 import { useCancellation } from '../../reservation/use-cancellation';
 import { VehicleCard } from '../../reservation/VehicleCard';
 import type { Unlock } from './use-unlock';
@@ -32,7 +31,6 @@ export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unloc
   const description = t('trip.unlock.exhausted.message', { plate: trip.vehicle.plate });
   const carParkName = startCarPark.name;
   const networkError = unlock.error instanceof NetworkError ? unlock.error : null;
-  useAnnouncement(description);
 
   const footer = (
     <>
@@ -71,6 +69,7 @@ export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unloc
         tone="error"
         description={description}
         hasLineBreak
+        isAnnounced
       />
       {!carParkQuery.data && <QueryFallback query={carParkQuery} placeholderHeights={[100]} />}
       {carParkQuery.data && !otherVehicle && (

@@ -14,7 +14,6 @@ import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
-import { useAnnouncement } from '../../../ui/use-announcement';
 import { RateBreakdown } from '../../insurance/RateBreakdown';
 import { useCancellation } from '../../reservation/use-cancellation';
 import { UnlockButton } from './UnlockButton';
@@ -33,7 +32,6 @@ export function UnlockAttempt({ trip, unlock }: { trip: Trip; unlock: Unlock }):
   const status = getUnlockStatus(unlock);
   const tone = unlock.isPending ? 'primary' : 'error';
   const description = t(`trip.unlock.${status}.message`, { plate: trip.vehicle.plate });
-  useAnnouncement(description);
 
   const footer = (
     <>
@@ -60,6 +58,7 @@ export function UnlockAttempt({ trip, unlock }: { trip: Trip; unlock: Unlock }):
         tone={tone}
         description={description}
         hasLineBreak
+        isAnnounced
       />
       <Card padding="$md">
         <RateBreakdown insurance={trip.insurance} rates={trip} />

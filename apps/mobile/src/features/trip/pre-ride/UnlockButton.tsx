@@ -1,11 +1,10 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/errors';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useIsOnline } from '../../../runtime/use-is-online';
 import { Button } from '../../../ui/Button';
-import { InlineAlert } from '../../../ui/InlineAlert';
+import { OfflineAlert } from '../../../ui/OfflineAlert';
 import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import type { Unlock } from './use-unlock';
@@ -31,7 +30,7 @@ export function UnlockButton({ unlock, label, onPress }: UnlockButtonProps): Rea
   const isOnline = useIsOnline();
   return (
     <>
-      {!isOnline && <InlineAlert tone="warning" icon={WifiOff} message={t('reservation.start.offline')} />}
+      {!isOnline && <OfflineAlert message={t('reservation.start.offline')} />}
       {isOnline && !hasErrorCode(unlock.error, ...SCREEN_LEVEL_ERRORS) && (
         <RequestErrorAlert error={unlock.error} />
       )}
