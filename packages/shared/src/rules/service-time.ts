@@ -30,5 +30,7 @@ export function getServiceMonth(instant: Date): string {
 /** Returns the wall-clock time of `instant` in Barcelona, in minutes after midnight. */
 export function getServiceMinuteOfDay(instant: Date): number {
   const { hour, minute } = getWallClockParts(instant);
-  return Number(hour) * 60 + Number(minute);
+  // iOS can apply the phone's 12-hour setting despite `hourCycle`. The UTC offset, 1 or 2 hours, is the same in both.
+  const offsetHours = (Number(hour) - instant.getUTCHours() + 24) % 12;
+  return ((instant.getUTCHours() + offsetHours) % 24) * 60 + Number(minute);
 }
