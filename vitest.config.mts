@@ -1,7 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+/** Each worker has its own pools, and PostgreSQL allows 100 connections by default. */
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       { test: { name: 'shared', include: ['packages/shared/**/*.test.ts'] } },
       {

@@ -1,7 +1,11 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { BACK_OFFICE_API_URL } from './support/admin-urls';
 import { findChromium } from './support/chromium';
 import { BACK_OFFICE_PORT, BACK_OFFICE_URL, PREVIEW_PORT, PREVIEW_URL } from './support/urls';
+
+/** One process hosts the APIs of all workers. */
+const MAX_WORKER_COUNT = 3;
 
 const PHONE = { baseURL: PREVIEW_URL, viewport: { width: 390, height: 844 }, locale: 'en-GB' };
 const SMALL_PHONE = { ...PHONE, viewport: { width: 320, height: 640 } };
@@ -18,7 +22,7 @@ export default defineConfig<{ fontScale: number }>({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
@@ -27,7 +31,8 @@ export default defineConfig<{ fontScale: number }>({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'app', testDir: 'app', use: PHONE },
+    { name: 'app-flows', testDir: 'app', testIgnore: 'states/*', use: PHONE },
+    { name: 'app', testDir: 'app/states', use: PHONE },
     { name: 'app-dark-es', testDir: 'app/states', use: { ...PHONE, colorScheme: 'dark', locale: 'es-ES' } },
     { name: 'app-small-ca', testDir: 'app/states', use: { ...SMALL_PHONE, locale: 'ca-ES', fontScale: 1.3 } },
     { name: 'admin', testDir: 'admin', use: DESKTOP },

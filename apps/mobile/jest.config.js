@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+/** One process hosts the APIs of all workers. */
+const MAX_WORKER_COUNT = 4;
+
 /** Dependencies that ship untranspiled code, by name prefix. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -29,5 +34,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // Each test file loads the whole app, and a worker does not release all of it.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,
 };

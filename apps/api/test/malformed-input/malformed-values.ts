@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 /** Characters that PostgreSQL cannot store, or that have a meaning in SQL, search patterns, URLs or headers. */
-export const SPECIAL_TEXTS = ['\0', '\uD800', `'"\\%_:*&|!(<`, '\r\nX: 1', '\u202E🛵'];
+const SPECIAL_TEXTS = ['\0', '\uD800', `'"\\%_:*&|!(<`, '\r\nX: 1', '\u202E🛵'];
 
 const WRONG_TYPES = [undefined, null, -1, '', [], { toString: 1 }];
 const EXTREME_NUMBERS = [0, 0.5, Number.MIN_VALUE, 2 ** 31, 2 ** 53, -Number.MAX_VALUE];

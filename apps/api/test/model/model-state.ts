@@ -11,7 +11,7 @@ export interface ModelRider {
   hasActiveMandate: boolean;
 }
 
-export interface Telemetry {
+interface Telemetry {
   isInCarPark: boolean;
   isPluggedIn: boolean;
   isLocked: boolean;
