@@ -2,6 +2,7 @@ import { meSchema, type Me, type User } from '@garbi/shared';
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Runtime } from '../runtime/create-runtime';
 import { useRuntime } from '../runtime/runtime-context';
+import { useIsOnline } from '../runtime/use-is-online';
 import { PERSISTED_QUERIES } from './query-keys';
 import { usePollInterval } from './use-poll-interval';
 
@@ -34,11 +35,19 @@ async function fetchMe(
   return { riderStatus, account };
 }
 
+/** Every trip starts plugged in. If the signal is lost before the unplugging is seen, the meter must still run. */
+function assumeRideHasBegun(riderStatus: RiderStatus): RiderStatus {
+  const { trip } = riderStatus;
+  if (!trip || trip.meterStoppedAt !== trip.startAt) return riderStatus;
+  return { ...riderStatus, trip: { ...trip, meterStoppedAt: null } };
+}
+
 export function useRiderStatus(pollIntervalMs?: number): UseQueryResult<RiderStatus> {
   const runtime = useRuntime();
   return useQuery({
     queryKey: RIDER_STATUS_KEY,
     queryFn: async ({ signal }) => (await fetchMe(runtime, signal)).riderStatus,
+    select: useIsOnline() ? undefined : assumeRideHasBegun,
     refetchInterval: usePollInterval(pollIntervalMs),
   });
 }

@@ -1,5 +1,6 @@
 import { DEFAULT_PHONE_POSITION } from '@garbi/dev-server/phone/phone-state';
 import { sendStaffRequest } from '@garbi/dev-server/testing/send-staff-request';
+import type { Trip } from '@garbi/shared';
 import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import { router } from 'expo-router';
@@ -7,7 +8,12 @@ import { MapSheet } from '../../src/ui/MapSheet';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp, restartApp } from '../support/render-app';
-import { advanceClocks, createRiderWithTrip, waitUntilStored } from '../support/rentals';
+import {
+  advanceClocks,
+  createRiderWithReservation,
+  createRiderWithTrip,
+  waitUntilStored,
+} from '../support/rentals';
 
 // Counts the renders of the real component.
 jest.mock('../../src/ui/MapSheet', () => ({
@@ -59,6 +65,25 @@ describe('meter', () => {
 
     expect(await findElapsedTime('20:00')).toBeOnTheScreen();
     expect(screen.getByText('€9.00')).toBeOnTheScreen();
+  });
+
+  it('runs when the signal is lost before the motorbike is unplugged', async () => {
+    const { server, rider, phone, reservation } = await createRiderWithReservation();
+    await server.updateVehicle(reservation.vehicleId, { isPluggedIn: true });
+    const request = {
+      reservationId: reservation.id,
+      insurance: 'third_party',
+      position: reservation.carPark,
+    };
+    const trip = await rider.sendRequest<Trip>('POST', '/trips', request);
+    await rider.sendRequest('POST', `/trips/${trip.id}/unlock`);
+    await renderApp(phone);
+    await screen.findByText(/Ending now is free/);
+
+    await phone.networkMonitor.setIsOnline(false);
+    await advanceClocks(server, phone, { minutes: 5 });
+
+    expect(await findElapsedTime('05:00')).toBeOnTheScreen();
   });
 
   it('returns to the time of the plug-in on reconnecting', async () => {
