@@ -18,7 +18,6 @@ export function PinnedFooter({ hasDivider, children }: PinnedFooterProps): React
       paddingBottom={bottomInset}
       borderTopWidth={1}
       borderColor={hasDivider ? '$border' : '$background'}
-      backgroundColor="$background"
     >
       {children}
     </View>

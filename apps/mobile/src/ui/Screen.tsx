@@ -53,7 +53,9 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset - spacing.md }} onLayout={measureFooter}>
-          <PinnedFooter hasDivider={hasOverflow}>{footer}</PinnedFooter>
+          <View backgroundColor="$background">
+            <PinnedFooter hasDivider={hasOverflow}>{footer}</PinnedFooter>
+          </View>
         </KeyboardStickyView>
       ) : null}
     </View>
