@@ -121,25 +121,23 @@ describe('a batch', () => {
     const entrance = { lat: 41.405, lon: 2.1712 };
     await server.clock.addOffset(30);
 
-    await server.app
-      .get(TelemetryService)
-      .ingestReports([
-        createReport(vehicle.id, {
-          reportedAt: new Date('2027-01-08T09:00:30Z'),
-          batteryPct: 61,
-          position: null,
-        }),
-        createReport(vehicle.id, {
-          reportedAt: new Date('2027-01-08T09:00:20Z'),
-          batteryPct: 62,
-          position: entrance,
-        }),
-        createReport(vehicle.id, {
-          reportedAt: new Date('2027-01-08T09:00:10Z'),
-          batteryPct: 63,
-          position: { lat: 41.4, lon: 2.17 },
-        }),
-      ]);
+    await server.app.get(TelemetryService).ingestReports([
+      createReport(vehicle.id, {
+        reportedAt: new Date('2027-01-08T09:00:30Z'),
+        batteryPct: 61,
+        position: null,
+      }),
+      createReport(vehicle.id, {
+        reportedAt: new Date('2027-01-08T09:00:20Z'),
+        batteryPct: 62,
+        position: entrance,
+      }),
+      createReport(vehicle.id, {
+        reportedAt: new Date('2027-01-08T09:00:10Z'),
+        batteryPct: 63,
+        position: { lat: 41.4, lon: 2.17 },
+      }),
+    ]);
 
     expect(await readVehicle(server, vehicle.id)).toMatchObject({ ...entrance, batteryPct: 61 });
   });
@@ -147,15 +145,13 @@ describe('a batch', () => {
   it('does not restore a position that is older than the stored report', async ({ server }) => {
     const vehicle = await createVehicle(server, await createCarPark(server));
 
-    await server.app
-      .get(TelemetryService)
-      .ingestReports([
-        createReport(vehicle.id, {
-          reportedAt: new Date('2027-01-08T08:00:00Z'),
-          position: { lat: 41.5, lon: 2.1 },
-        }),
-        createReport(vehicle.id, { position: null }),
-      ]);
+    await server.app.get(TelemetryService).ingestReports([
+      createReport(vehicle.id, {
+        reportedAt: new Date('2027-01-08T08:00:00Z'),
+        position: { lat: 41.5, lon: 2.1 },
+      }),
+      createReport(vehicle.id, { position: null }),
+    ]);
 
     expect(await readVehicle(server, vehicle.id)).toMatchObject({ lat: vehicle.lat, lon: vehicle.lon });
   });

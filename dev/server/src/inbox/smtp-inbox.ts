@@ -1,6 +1,7 @@
 import type { Email } from '@garbi/api/adapters/mailer';
 import { simpleParser } from 'mailparser';
 import type { Readable } from 'node:stream';
+import { callbackify } from 'node:util';
 import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 import { waitForPort } from '../wait-for-port';
 
@@ -17,8 +18,7 @@ export class SmtpInbox {
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect: (_session, callback) => callback(this.isAvailable ? null : new Error('Service unavailable')),
-    onData: (stream, session, callback) =>
-      void this.storeEmail(stream, session).then(() => callback(), callback),
+    onData: callbackify((stream: Readable, session: SMTPServerSession) => this.storeEmail(stream, session)),
   });
 
   /** Returns the server's SMTP URL. */
