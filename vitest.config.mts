@@ -1,12 +1,11 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-/** Each worker has its own pools, and PostgreSQL allows 100 connections by default. */
-const MAX_WORKER_COUNT = 4;
+/** Workers often wait for I/O, so four suit two cores too. More could exceed PostgreSQL's default of 100 connections. */
+const WORKER_COUNT = 4;
 
 export default defineConfig({
   test: {
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    maxWorkers: WORKER_COUNT,
     projects: [
       { test: { name: 'shared', include: ['packages/shared/**/*.test.ts'] } },
       {

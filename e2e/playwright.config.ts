@@ -35,7 +35,8 @@ export default defineConfig<{ fontScale: number }>({
     { name: 'app', testDir: 'app/states', use: PHONE },
     { name: 'app-dark-es', testDir: 'app/states', use: { ...PHONE, colorScheme: 'dark', locale: 'es-ES' } },
     { name: 'app-small-ca', testDir: 'app/states', use: { ...SMALL_PHONE, locale: 'ca-ES', fontScale: 1.3 } },
-    { name: 'admin', testDir: 'admin', use: DESKTOP },
+    { name: 'admin-flows', testDir: 'admin', testIgnore: 'page-states.spec.ts', use: DESKTOP },
+    { name: 'admin', testDir: 'admin', testMatch: 'page-states.spec.ts', use: DESKTOP },
     { name: 'admin-small-dark', testDir: 'admin', use: { ...SMALL_DESKTOP, colorScheme: 'dark' } },
   ],
   webServer: [
