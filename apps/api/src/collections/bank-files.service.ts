@@ -8,9 +8,9 @@ import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subMonths } from 'date-fns/subMonths';
 import { and, eq, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
-import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../admin/pagination';
 import { selectInstant } from '../admin/select-instant';
 import { Database } from '../database/database';
+import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../database/pagination';
 import { bankFileEntries, bankFiles, collectionBatches } from '../database/schema';
 import { createNotFoundError } from '../http/api-error';
 import { JobScheduler } from '../jobs/job-scheduler';

@@ -10,11 +10,11 @@ import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin
 import { Injectable, StreamableFile } from '@nestjs/common';
 import { and, count, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../adapters/clock';
-import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../admin/pagination';
 import { selectInstant, selectNullableInstant } from '../admin/select-instant';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import { Cipher } from '../crypto/cipher';
 import { Database } from '../database/database';
+import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../database/pagination';
 import { getSingleRow } from '../database/query-results';
 import { collectionBatches, mandates, payments, trips, users } from '../database/schema';
 import { createNotFoundError } from '../http/api-error';

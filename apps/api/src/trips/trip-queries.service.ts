@@ -10,6 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { and, count, desc, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
 import { Clock } from '../adapters/clock';
 import { Database } from '../database/database';
+import { buildPage } from '../database/pagination';
 import { trips } from '../database/schema';
 import { createNotFoundError } from '../http/api-error';
 import { selectTripRecords } from './select-trip-records';
@@ -56,13 +57,8 @@ export class TripQueriesService {
     const isAfterCursor = cursor ? this.buildCursorCondition(userId, cursor) : undefined;
     const loadedTrips = await this.selectTrips(and(isInHistory, isAfterCursor), HISTORY_PAGE_SIZE + 1);
 
-    const items = loadedTrips.slice(0, HISTORY_PAGE_SIZE);
-    const lastItem = items.at(-1);
-    return {
-      items,
-      months: await this.selectMonthTotals(isInHistory, items),
-      nextCursor: lastItem && loadedTrips.length > HISTORY_PAGE_SIZE ? lastItem.id : null,
-    };
+    const page = buildPage(loadedTrips, ({ id }) => id, HISTORY_PAGE_SIZE);
+    return { ...page, months: await this.selectMonthTotals(isInHistory, page.items) };
   }
 
   private buildCursorCondition(userId: string, cursor: string): SQL {

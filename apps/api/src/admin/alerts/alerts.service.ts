@@ -5,8 +5,8 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { Database } from '../../database/database';
+import { buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { carParks, trips, vehicles } from '../../database/schema';
-import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { selectNullableInstant } from '../select-instant';
 import { buildAlertConditions } from './alert-conditions';
 

@@ -4,8 +4,8 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../../database/database';
+import { buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { auditEntries, carParks, staffMembers, users, vehicles } from '../../database/schema';
-import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { selectInstant } from '../select-instant';
 
 const targetStaff = alias(staffMembers, 'target_staff');

@@ -8,10 +8,10 @@ import { randomUUID } from 'node:crypto';
 import { CarParksService } from '../../car-parks/car-parks.service';
 import { loadCarParkFinder } from '../../csv-imports/load-car-park-finder';
 import { Database, type Transaction } from '../../database/database';
+import { buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { carParks } from '../../database/schema';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/api-error';
 import { isInsideRidingZone } from '../../riding-zone/riding-zone';
-import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { matchSubstring } from '../search-conditions';
 import { FleetChangesService } from './fleet-changes.service';
 

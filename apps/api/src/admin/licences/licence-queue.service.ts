@@ -3,10 +3,10 @@ import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import { Database } from '../../database/database';
+import { buildOldestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { licenceApprovals, licences, users } from '../../database/schema';
 import { createNotFoundError } from '../../http/api-error';
 import { SettingsService } from '../../settings/settings.service';
-import { buildOldestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { riderReferenceColumns } from '../riders/rider-reference-columns';
 import { selectInstant } from '../select-instant';
 

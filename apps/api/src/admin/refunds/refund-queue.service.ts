@@ -5,11 +5,11 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { recordAuditEntry } from '../../audit/record-audit-entry';
 import { Database } from '../../database/database';
+import { buildOldestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { refunds, trips, users } from '../../database/schema';
 import { createNotFoundError } from '../../http/api-error';
 import { MandateRecordsService } from '../../mandates/mandate-records.service';
 import { RestrictedRecordsService } from '../../users/restricted-records.service';
-import { buildOldestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { riderReferenceColumns } from '../riders/rider-reference-columns';
 import { selectInstant } from '../select-instant';
 

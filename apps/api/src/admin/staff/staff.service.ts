@@ -9,9 +9,9 @@ import { and, eq, gt } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { recordAuditEntry } from '../../audit/record-audit-entry';
 import { Database, type Transaction } from '../../database/database';
+import { buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { staffMembers, staffSessions } from '../../database/schema';
 import { ApiError, createNotFoundError } from '../../http/api-error';
-import { buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { toStaffMember } from './to-staff-member';
 
 const IS_ACTIVE_ADMIN = and(eq(staffMembers.role, 'admin'), eq(staffMembers.isActive, true));

@@ -3,9 +3,14 @@ import type { InboxMessage, MessageQuery } from '@garbi/shared/admin/support';
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { Database } from '../../database/database';
+import {
+  buildNewestFirstKeyset,
+  buildOldestFirstKeyset,
+  buildPage,
+  PAGE_QUERY_LIMIT,
+} from '../../database/pagination';
 import { supportMessages, users } from '../../database/schema';
 import { createNotFoundError } from '../../http/api-error';
-import { buildNewestFirstKeyset, buildOldestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../pagination';
 import { riderReferenceColumns } from '../riders/rider-reference-columns';
 import { selectInstant, selectNullableInstant } from '../select-instant';
 

@@ -2,8 +2,8 @@ import type { TripSummary } from '@garbi/shared/admin/trips';
 import { eq, type SQL } from 'drizzle-orm';
 import { endCarParks } from '../../car-parks/trip-car-parks';
 import type { Database } from '../../database/database';
+import { PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { carParks, trips, users, vehicles } from '../../database/schema';
-import { PAGE_QUERY_LIMIT } from '../pagination';
 import { riderReferenceColumns } from '../riders/rider-reference-columns';
 import { selectInstant, selectNullableInstant } from '../select-instant';
 

@@ -24,9 +24,13 @@ export function buildOldestFirstKeyset(time: Column, id: Column, cursor: TimeCur
   };
 }
 
-/** `rows` is the result of a query that is limited to `PAGE_QUERY_LIMIT`. */
-export function buildPage<Item>(rows: Item[], getCursor: (item: Item) => string): Page<Item> {
-  const items = rows.slice(0, PAGE_SIZE);
+/** `rows` is the result of a query that is limited to `pageSize + 1`. */
+export function buildPage<Item>(
+  rows: Item[],
+  getCursor: (item: Item) => string,
+  pageSize: number = PAGE_SIZE,
+): Page<Item> {
+  const items = rows.slice(0, pageSize);
   const lastItem = items.at(-1);
-  return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? getCursor(lastItem) : null };
+  return { items, nextCursor: lastItem && rows.length > pageSize ? getCursor(lastItem) : null };
 }
