@@ -1,11 +1,12 @@
 import type { StaffSession } from '@garbi/dev-server/staff/staff.controller';
 import type { RemoteTestServer } from '@garbi/dev-server/testing/remote-test-server';
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import type { StaffRole } from '@garbi/shared/admin/staff';
 import { expect, type Page } from '@playwright/test';
 import { checkState } from './check-state';
 import { BACK_OFFICE_URL } from './urls';
 
-const SESSION_COOKIE = { name: 'garbi_staff_session', domain: 'localhost', path: '/admin' };
+const SESSION_COOKIE = { name: STAFF_SESSION_COOKIE, domain: 'localhost', path: '/admin' };
 
 /** The back office in a browser page. */
 export class AdminPage {

@@ -1,8 +1,8 @@
-import { staffSessionSchema, type StaffSession } from '@garbi/shared/admin/session';
+import { STAFF_SESSION_COOKIE, staffSessionSchema, type StaffSession } from '@garbi/shared/admin/session';
 import { Controller, Delete, Get, HttpCode, HttpStatus, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { CurrentSessionToken, CurrentStaffMember, StaffOnly } from '../../access/access.decorators';
-import { STAFF_SESSION_COOKIE, StaffSessionsService } from '../../access/staff-sessions.service';
+import { StaffSessionsService } from '../../access/staff-sessions.service';
 import { Clock } from '../../adapters/clock';
 import { AppConfig } from '../../config/app-config';
 import type { StaffMemberRow } from '../../database/schema';

@@ -1,9 +1,12 @@
 import { verifyLinkRequestSchema, type VerifyLinkRequest } from '@garbi/shared';
-import { staffLinkRequestSchema, type StaffLinkRequest } from '@garbi/shared/admin/session';
+import {
+  STAFF_SESSION_COOKIE,
+  staffLinkRequestSchema,
+  type StaffLinkRequest,
+} from '@garbi/shared/admin/session';
 import { Body, Controller, HttpCode, HttpStatus, Post, Res, UseGuards } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Public } from '../../access/access.decorators';
-import { STAFF_SESSION_COOKIE } from '../../access/staff-sessions.service';
 import { ClientLimitGuard } from '../../auth/client-limit.guard';
 import { AppConfig } from '../../config/app-config';
 import { getSessionCookieOptions } from './session-cookie';
