@@ -4,22 +4,20 @@ import type {
   BatchPayment,
   BatchPaymentsQuery,
   CollectionsSummary,
-  PaymentTotals,
 } from '@garbi/shared/admin/collections';
 import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
 import { Injectable, StreamableFile } from '@nestjs/common';
-import { and, count, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../adapters/clock';
 import { selectInstant, selectNullableInstant } from '../admin/select-instant';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import { Cipher } from '../crypto/cipher';
 import { Database } from '../database/database';
 import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../database/pagination';
-import { getSingleRow } from '../database/query-results';
 import { collectionBatches, mandates, payments, trips, users } from '../database/schema';
 import { createNotFoundError } from '../http/api-error';
-import { IS_SUBMITTABLE } from '../payments/payment-transitions';
 import { formatEndToEndId } from './iso20022/sepa-formats';
+import { sumUnsettledPayments } from './sum-unsettled-payments';
 
 @Injectable()
 export class BatchesService {
@@ -29,12 +27,8 @@ export class BatchesService {
     private readonly cipher: Cipher,
   ) {}
 
-  async getSummary(): Promise<CollectionsSummary> {
-    return {
-      ready: await this.sumPayments(IS_SUBMITTABLE),
-      disputed: await this.sumPayments(and(eq(payments.state, 'pending'), eq(trips.state, 'disputed'))),
-      submitted: await this.sumPayments(eq(payments.state, 'submitted')),
-    };
+  getSummary(): Promise<CollectionsSummary> {
+    return sumUnsettledPayments(this.database);
   }
 
   async listBatches({ cursor }: PageQuery): Promise<Page<Batch>> {
@@ -122,20 +116,6 @@ export class BatchesService {
       });
     });
     return this.getBatch(batchId);
-  }
-
-  private async sumPayments(condition: SQL | undefined): Promise<PaymentTotals> {
-    return getSingleRow(
-      await this.database
-        .select({
-          paymentCount: count(),
-          totalCents: sql`coalesce(sum(${payments.amountCents}), 0)`.mapWith(Number),
-        })
-        .from(payments)
-        // PostgreSQL omits a left join that `condition` does not use.
-        .leftJoin(trips, eq(trips.id, payments.tripId))
-        .where(condition),
-    );
   }
 
   private selectBatches(condition: SQL | undefined, order: SQL[] = []): Promise<Batch[]> {
