@@ -23,6 +23,7 @@ export const AUDIT_ACTIONS = [
   'car_parks_imported',
   'vehicles_imported',
   'places_imported',
+  'places_deleted',
   'trips_exported',
   'payments_exported',
   'batch_created',

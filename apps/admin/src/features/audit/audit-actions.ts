@@ -38,6 +38,7 @@ export const AUDIT_ACTION_DESCRIPTIONS: Record<AuditAction, ActionDescription> =
   car_parks_imported: { label: 'Imported car parks' },
   vehicles_imported: { label: 'Imported motorbikes' },
   places_imported: { label: 'Imported places' },
+  places_deleted: { label: 'Removed the imported places' },
   trips_exported: { label: 'Exported trips' },
   payments_exported: { label: 'Exported payments' },
   batch_created: { label: 'Created a collection batch', target: BATCH },
