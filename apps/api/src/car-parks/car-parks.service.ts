@@ -43,12 +43,19 @@ export class CarParksService {
     return body;
   }
 
+  /** Bypasses the cache. */
+  listCarParksByIds(carParkIds: string[]): Promise<CarPark[]> {
+    return this.statements.carParksByIds.execute({ carParkIds, now: this.clock.getNow() });
+  }
+
   async getCarPark(carParkId: string): Promise<CarParkDetail> {
-    const values = { carParkId, now: this.clock.getNow() };
-    const [carPark] = await this.statements.carParkById.execute(values);
+    const [carPark] = await this.listCarParksByIds([carParkId]);
     if (!carPark) throw createNotFoundError('Car park', carParkId);
 
-    const vehicleRows = await this.statements.reservableVehicles.execute(values);
+    const vehicleRows = await this.statements.reservableVehicles.execute({
+      carParkId,
+      now: this.clock.getNow(),
+    });
     return { ...carPark, availableCount: vehicleRows.length, vehicles: vehicleRows.map(toVehicle) };
   }
 

@@ -50,7 +50,8 @@ export class FleetCarParksService {
       .orderBy(carParks.name)
       .limit(PAGE_QUERY_LIMIT);
 
-    const countsById = new Map((await this.carParks.listCarParks()).map((carPark) => [carPark.id, carPark]));
+    const counts = await this.carParks.listCarParksByIds(rows.map(({ id }) => id));
+    const countsById = new Map(counts.map((carPark) => [carPark.id, carPark]));
     const items = rows.map((row) => {
       const { availableCount = 0, freeChargerCount = row.chargerCount } = countsById.get(row.id) ?? {};
       return { ...row, availableCount, freeChargerCount };
