@@ -16,7 +16,7 @@ async function listDailyTotals(server: TestServer) {
   return dailyTotalListSchema.parse(response.body);
 }
 
-it('counts active trips and the availability of each car park', async ({ server }) => {
+it('counts the active trips and the fleet', async ({ server }) => {
   const admin = await createStaffClient(server);
   const { carPark } = await createActiveTrip(server);
   await createVehicle(server, carPark);
@@ -26,8 +26,22 @@ it('counts active trips and the availability of each car park', async ({ server 
   expect(overviewSchema.parse(response.body)).toMatchObject({
     activeTripCount: 1,
     vehicleCount: 2,
-    carParks: [{ id: carPark.id, availableCount: 1 }],
+    availableVehicleCount: 1,
+    carParkCount: 1,
   });
+});
+
+it('lists the emptiest car park first', async ({ server }) => {
+  const admin = await createStaffClient(server);
+  await createVehicle(server, await createCarPark(server, { name: 'Arenes' }));
+  await createCarPark(server, { name: 'Born' });
+
+  const response = await admin.get('/admin/overview');
+
+  expect(overviewSchema.parse(response.body).emptiestCarParks).toMatchObject([
+    { name: 'Born', availableCount: 0 },
+    { name: 'Arenes', availableCount: 1 },
+  ]);
 });
 
 it('counts the work in each queue', async ({ server }) => {

@@ -1,4 +1,4 @@
-import type { CarPark } from '@garbi/shared';
+import type { CarParkAvailability } from '@garbi/shared/admin/overview';
 import { SquareParking } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ButtonLink } from '../../ui/ButtonLink';
@@ -7,13 +7,8 @@ import { Meter } from '../../ui/Meter';
 import { StatusMessage } from '../../ui/StatusMessage';
 import styles from './AvailabilityCard.module.css';
 
-const MAX_SHOWN_CAR_PARKS = 30;
-
-export function AvailabilityCard({ carParks }: { carParks: CarPark[] }): ReactNode {
+export function AvailabilityCard({ carParks }: { carParks: CarParkAvailability[] }): ReactNode {
   const highestCount = Math.max(1, ...carParks.map(({ availableCount }) => availableCount));
-  const shownCarParks = carParks
-    .toSorted((first, second) => first.availableCount - second.availableCount)
-    .slice(0, MAX_SHOWN_CAR_PARKS);
 
   return (
     <Card
@@ -34,7 +29,7 @@ export function AvailabilityCard({ carParks }: { carParks: CarPark[] }): ReactNo
         />
       ) : (
         <ul className={styles.list}>
-          {shownCarParks.map(({ id, name, availableCount }) => (
+          {carParks.map(({ id, name, availableCount }) => (
             <li key={id}>
               {name}
               <Meter

@@ -7,19 +7,17 @@ import { formatCount } from '../../formatting';
 import styles from './FleetSummary.module.css';
 
 export function FleetSummary({ overview }: { overview: Overview }): ReactNode {
-  const { activeTripCount, vehicleCount, carParks } = overview;
-  const availableCount = carParks.reduce((sum, carPark) => sum + carPark.availableCount, 0);
+  const { activeTripCount, vehicleCount, availableVehicleCount, carParkCount } = overview;
 
   return (
     <section className={styles.panel}>
       <div>
         <h2>
           {formatCount(activeTripCount, 'trip')} in progress,{' '}
-          <span>{formatCount(availableCount, 'motorbike')} ready to ride.</span>
+          <span>{formatCount(availableVehicleCount, 'motorbike')} ready to ride.</span>
         </h2>
         <p>
-          The fleet has {formatCount(vehicleCount, 'motorbike')} and{' '}
-          {formatCount(carParks.length, 'car park')}.{' '}
+          The fleet has {formatCount(vehicleCount, 'motorbike')} and {formatCount(carParkCount, 'car park')}.{' '}
           <Link href="/trips?filter=unfinished">See trips in progress</Link>
         </p>
       </div>

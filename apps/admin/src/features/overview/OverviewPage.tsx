@@ -28,7 +28,7 @@ export function OverviewPage(): ReactNode {
       <QueueCards />
       <AlertsCard />
       <DailyCharts />
-      <AvailabilityCard carParks={overview.carParks} />
+      <AvailabilityCard carParks={overview.emptiestCarParks} />
     </Page>
   );
 }

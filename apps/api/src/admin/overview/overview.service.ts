@@ -1,5 +1,9 @@
-import { UNFINISHED_TRIP_STATES } from '@garbi/shared';
-import type { Overview } from '@garbi/shared/admin/overview';
+import { UNFINISHED_TRIP_STATES, type CarPark } from '@garbi/shared';
+import {
+  EMPTIEST_CAR_PARK_COUNT,
+  type CarParkAvailability,
+  type Overview,
+} from '@garbi/shared/admin/overview';
 import { REQUIRED_SETTINGS } from '@garbi/shared/admin/settings';
 import { Injectable } from '@nestjs/common';
 import { inArray } from 'drizzle-orm';
@@ -7,6 +11,13 @@ import { CarParksService } from '../../car-parks/car-parks.service';
 import { Database } from '../../database/database';
 import { trips, vehicles } from '../../database/schema';
 import { SettingsService } from '../../settings/settings.service';
+
+function selectEmptiestCarParks(carParks: readonly CarPark[]): CarParkAvailability[] {
+  return carParks
+    .toSorted((first, second) => first.availableCount - second.availableCount)
+    .slice(0, EMPTIEST_CAR_PARK_COUNT)
+    .map(({ id, name, availableCount }) => ({ id, name, availableCount }));
+}
 
 @Injectable()
 export class OverviewService {
@@ -18,10 +29,13 @@ export class OverviewService {
 
   async getOverview(): Promise<Overview> {
     const settings = await this.settings.getSettings();
+    const carParks = await this.carParks.listCarParks();
     return {
       activeTripCount: await this.database.$count(trips, inArray(trips.state, UNFINISHED_TRIP_STATES)),
       vehicleCount: await this.database.$count(vehicles),
-      carParks: await this.carParks.listCarParks(),
+      availableVehicleCount: carParks.reduce((sum, { availableCount }) => sum + availableCount, 0),
+      carParkCount: carParks.length,
+      emptiestCarParks: selectEmptiestCarParks(carParks),
       emptySettings: REQUIRED_SETTINGS.filter((name) => settings[name] === ''),
     };
   }
