@@ -21,6 +21,7 @@ it.for<[string, AlertType[], Partial<VehicleRow>]>([
   ['charging', [], {}],
   ['new, with no report', ['silent'], { reportedAt: null, isPluggedIn: false }],
   ['unlocked', ['unlocked_without_trip'], { isLocked: false }],
+  ['taken out of the zone', ['outside_zone'], GIRONA],
   ['unplugged', ['parked_unplugged'], { isPluggedIn: false }],
   ['unplugged in maintenance', ['in_maintenance'], { state: 'maintenance', isPluggedIn: false }],
 ])('gives a parked vehicle that is %s the alerts %j', async ([, expectedTypes, overrides], { server }) => {

@@ -2,9 +2,11 @@ import { LONG_TRIP_HOURS, type AlertType } from '@garbi/shared/admin/alerts';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { eq, lt, sql, type SQL } from 'drizzle-orm';
-import { tripEvents, trips, vehicles } from '../../database/schema';
+import { carParks, tripEvents, trips, vehicles } from '../../database/schema';
 import { RIDING_ZONE } from '../../riding-zone/riding-zone';
 import { MAX_TELEMETRY_AGE_MINUTES } from '../../vehicles/availability';
+
+const MAX_METERS_PER_DEGREE = 112_000;
 
 function matchInsideRing(ring: readonly number[][]): SQL {
   return sql`point(${vehicles.lon}, ${vehicles.lat}) <@ ${ring.flat().join(',')}::polygon`;
@@ -21,18 +23,23 @@ const IS_OUTSIDE_ZONE = sql.join(
   sql` or `,
 );
 
+/** Holds for most of the fleet, and costs a small fraction of `IS_OUTSIDE_ZONE`. */
+const IS_IN_ITS_CAR_PARK = sql`
+  (point(${vehicles.lon}, ${vehicles.lat}) <-> point(${carParks.lon}, ${carParks.lat})) * ${MAX_METERS_PER_DEGREE}
+    <= ${carParks.geofenceRadiusMeters}`;
+
 const HAS_REFUSED_FINISH = sql`(
   select count(*) > 0 from ${tripEvents}
   where ${tripEvents.tripId} = ${trips.id} and ${tripEvents.type} in ('finish_refused', 'lock_refused')
 )`;
 
-/** Returns the condition of each alert, for `vehicles` left-joined to their unfinished `trips`. */
+/** Returns the condition of each alert, for `vehicles` left-joined to their `carParks` and unfinished `trips`. */
 export function buildAlertConditions(now: Date): Record<AlertType, SQL> {
   const { state, reportedAt, isLocked, isPluggedIn } = vehicles;
   return {
     unable_to_finish: sql`${trips.id} is not null and ${trips.state} = 'active' and ${HAS_REFUSED_FINISH}`,
     unlocked_without_trip: sql`${trips.id} is null and not ${isLocked}`,
-    outside_zone: IS_OUTSIDE_ZONE,
+    outside_zone: sql`case when ${IS_IN_ITS_CAR_PARK} then false else ${IS_OUTSIDE_ZONE} end`,
     long_trip: lt(trips.startAt, subHours(now, LONG_TRIP_HOURS)),
     silent: sql`${reportedAt} is null or ${reportedAt} <= ${subMinutes(now, MAX_TELEMETRY_AGE_MINUTES)}`,
     parked_unplugged: sql`
