@@ -7,7 +7,7 @@ import { Clock } from '../adapters/clock';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import { Database, type Transaction } from '../database/database';
 import { getSingleRow } from '../database/query-results';
-import { supportMessages, trips } from '../database/schema';
+import { supportMessages, trips, type SupportMessageRow } from '../database/schema';
 import { EmailOutbox } from '../emails/email-outbox';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { matchUnreadReplies } from './match-unread-replies';
@@ -82,27 +82,31 @@ export class SupportService {
 
   /** A message has one reply: a second one is refused with `invalid_state`. */
   replyToMessage(staffId: string, messageId: string, reply: string): Promise<void> {
-    const now = this.clock.getNow();
     const isMessage = eq(supportMessages.id, messageId);
-
     return this.database.transaction(async (transaction) => {
       const [message] = await transaction.select().from(supportMessages).where(isMessage).for('update');
       if (!message) throw createNotFoundError('Support message', messageId);
       if (message.repliedAt)
         throw new ApiError('invalid_state', `Support message ${messageId} already has a reply`);
 
-      await transaction.update(supportMessages).set({ reply, repliedAt: now }).where(isMessage);
-      await this.emailOutbox.enqueueEmail(transaction, message.userId, {
-        kind: 'support_reply',
-        body: message.body,
-        reply,
-      });
-      await recordAuditEntry(transaction, {
-        staffId,
-        action: 'message_replied',
-        targetId: messageId,
-        createdAt: now,
-      });
+      await this.saveReply(transaction, staffId, message, reply);
     });
+  }
+
+  /** The caller has locked `message`. Only a dispute's decision can follow an earlier reply, and is appended to it. */
+  async saveReply(
+    transaction: Transaction,
+    staffId: string,
+    message: SupportMessageRow,
+    reply: string,
+  ): Promise<void> {
+    const { id, userId, body, reply: earlierReply } = message;
+    const now = this.clock.getNow();
+    await transaction
+      .update(supportMessages)
+      .set({ reply: earlierReply ? `${earlierReply}\n\n${reply}` : reply, repliedAt: now, replyReadAt: null })
+      .where(eq(supportMessages.id, id));
+    await this.emailOutbox.enqueueEmail(transaction, userId, { kind: 'support_reply', body, reply });
+    await recordAuditEntry(transaction, { staffId, action: 'message_replied', targetId: id, createdAt: now });
   }
 }

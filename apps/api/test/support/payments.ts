@@ -67,7 +67,9 @@ export async function disputeTrip(rider: Rider, tripId: string) {
 export async function resolveDispute(server: TestServer, trip: Trip, correctedMinutes: number | null) {
   const { staffMember } = await createStaffClient(server);
   const correctedEndAt = correctedMinutes === null ? null : addMinutes(trip.startAt!, correctedMinutes);
-  await server.app.get(StaffTripsService).resolveDispute(staffMember.id, trip.id, { correctedEndAt });
+  await server.app
+    .get(StaffTripsService)
+    .resolveDispute(staffMember.id, trip.id, { correctedEndAt, reply: 'We have checked the trip.' });
 }
 
 export function listRefunds(server: TestServer) {

@@ -16,7 +16,9 @@ async function createDisputedTrip(server: TestServer) {
 
 async function resolveDispute(server: TestServer, tripId: string, correctedEndAt: Date | null) {
   const { staffMember } = await createStaffClient(server);
-  await server.app.get(StaffTripsService).resolveDispute(staffMember.id, tripId, { correctedEndAt });
+  await server.app
+    .get(StaffTripsService)
+    .resolveDispute(staffMember.id, tripId, { correctedEndAt, reply: 'We have checked the trip.' });
 }
 
 describe('disputing a trip', () => {
