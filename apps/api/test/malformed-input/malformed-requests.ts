@@ -1,4 +1,5 @@
 import { buildCamt054, buildPain002 } from '@garbi/dev-server/bank/sample-bank-files';
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import fc from 'fast-check';
 import type { InjectOptions } from 'fastify';
 import { createCorruptedTextArbitrary } from './malformed-values';
@@ -43,7 +44,15 @@ const HEADER_NAMES = [
 const DECISIVE_HEADER_NAMES = ['authorization', 'content-length', 'content-type', 'cookie', 'origin'];
 
 const headerValueArbitrary = fc.oneof(
-  fc.constantFrom('', '*;q=', '-1', '__proto__', 'Bearer %', 'garbi_staff_session=%00%', 'ÿ'.repeat(5000)),
+  fc.constantFrom(
+    '',
+    '*;q=',
+    '-1',
+    '__proto__',
+    'Bearer %',
+    `${STAFF_SESSION_COOKIE}=%00%`,
+    'ÿ'.repeat(5000),
+  ),
   fc.string(),
 );
 

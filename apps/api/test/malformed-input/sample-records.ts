@@ -1,8 +1,9 @@
 import { buildCamt054 } from '@garbi/dev-server/bank/sample-bank-files';
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { STAFF_SESSION_COOKIE, StaffSessionsService } from '../../src/access/staff-sessions.service';
+import { StaffSessionsService } from '../../src/access/staff-sessions.service';
 import { Cipher } from '../../src/crypto/cipher';
 import { licencePhotos, licences } from '../../src/database/schema';
 import { createLinkToken, getLatestLink, sendMessage } from '../support/accounts';

@@ -46,7 +46,8 @@ export async function endTrip({ admin, model, carPark }: Scenario, rental: Model
 export async function resolveDispute({ admin, model }: Scenario, rental: ModelRental, fraction: number) {
   const endAt = interpolateTime(rental.startAt!, rental.endAt!, fraction);
   const correctedEndAt = fraction === 1 ? null : toInstant(endAt);
-  expectOutcome(await admin.post(`/admin/trips/${rental.tripId}/resolve-dispute`).send({ correctedEndAt }));
+  const request = { correctedEndAt, reply: 'We have checked the trip.' };
+  expectOutcome(await admin.post(`/admin/trips/${rental.tripId}/resolve-dispute`).send(request));
 
   rental.endAt = endAt;
   setRentalState(model, rental, 'completed');

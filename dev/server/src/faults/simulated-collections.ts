@@ -1,6 +1,6 @@
-import { STAFF_SESSION_COOKIE } from '@garbi/api/access/staff-sessions.service';
 import { formatDecimalAmount } from '@garbi/api/collections/iso20022/sepa-formats';
 import { batchPageSchema, type Batch } from '@garbi/shared/admin/collections';
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import { z } from 'zod';
 import { buildCamt054 } from '../bank/sample-bank-files';
 import type { UnreliableNetwork } from './unreliable-network';

@@ -7,7 +7,6 @@ import {
   vehicles,
   type TripRow,
 } from '@garbi/api/database/schema/index';
-import { SupportService } from '@garbi/api/support/support.service';
 import { StaffTripsService } from '@garbi/api/trips/staff-trips.service';
 import { TripDisputesService } from '@garbi/api/trips/trip-disputes.service';
 import { MaintenanceService } from '@garbi/api/vehicles/maintenance.service';
@@ -43,20 +42,14 @@ async function seedDispute(server: DevServer, userIds: string[], body: string): 
 }
 
 async function seedCorrectedTrip(server: DevServer, staffId: string, userIds: string[]): Promise<void> {
-  const { app, database } = server;
   const trip = await seedDispute(
     server,
     userIds,
     'The first two chargers were broken, so I paid for extra minutes.',
   );
-  const message = getSingleRow(
-    await database.select().from(supportMessages).where(eq(supportMessages.tripId, trip.id)),
-  );
-
   const reply = 'Sorry about the chargers. We have removed those minutes and will refund the difference.';
-  await app.get(SupportService).replyToMessage(staffId, message.id, reply);
   const correctedEndAt = addMinutes(trip.createdAt, CORRECTED_TRIP_MINUTES);
-  await app.get(StaffTripsService).resolveDispute(staffId, trip.id, { correctedEndAt });
+  await server.app.get(StaffTripsService).resolveDispute(staffId, trip.id, { correctedEndAt, reply });
 }
 
 async function seedMessages({ database, clock }: DevServer, riderIds: SampleRiderIds): Promise<void> {

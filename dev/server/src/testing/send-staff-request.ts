@@ -1,3 +1,4 @@
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import type { StaffSession } from '../staff/staff.controller';
 import type { RemoteTestServer } from './remote-test-server';
 
@@ -9,5 +10,5 @@ export async function sendStaffRequest<T>(
   data?: object,
 ): Promise<T> {
   const { sessionToken } = await server.sendRequest<StaffSession>('POST', '/dev/staff');
-  return server.sendRequest(method, url, data, { Cookie: `garbi_staff_session=${sessionToken}` });
+  return server.sendRequest(method, url, data, { Cookie: `${STAFF_SESSION_COOKIE}=${sessionToken}` });
 }
