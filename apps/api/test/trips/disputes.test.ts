@@ -1,25 +1,10 @@
-import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import { describe, expect } from 'vitest';
 import { auditEntries, payments, supportMessages } from '../../src/database/schema';
-import { StaffTripsService } from '../../src/trips/staff-trips.service';
-import { createStaffClient } from '../support/clients';
 import { it } from '../support/fixtures';
+import { createDisputedTrip, resolveDispute } from '../support/payments';
 import { createActiveTrip, createCompletedTrip, getTrip } from '../support/rentals';
 
 const DISPUTE_REQUEST = { body: 'The first two chargers were broken.' };
-
-async function createDisputedTrip(server: TestServer) {
-  const rental = await createCompletedTrip(server, { minutes: 12 });
-  await rental.rider.post(`/trips/${rental.trip.id}/dispute`).send(DISPUTE_REQUEST).expect(200);
-  return rental;
-}
-
-async function resolveDispute(server: TestServer, tripId: string, correctedEndAt: Date | null) {
-  const { staffMember } = await createStaffClient(server);
-  await server.app
-    .get(StaffTripsService)
-    .resolveDispute(staffMember.id, tripId, { correctedEndAt, reply: 'We have checked the trip.' });
-}
 
 describe('disputing a trip', () => {
   it('marks the trip as disputed', async ({ server }) => {
@@ -31,11 +16,13 @@ describe('disputing a trip', () => {
   });
 
   it('sends the reason to support', async ({ server }) => {
-    const { trip } = await createDisputedTrip(server);
+    const { rider, trip } = await createCompletedTrip(server);
 
-    const messages = await server.database.select().from(supportMessages);
+    await rider.post(`/trips/${trip.id}/dispute`).send(DISPUTE_REQUEST);
 
-    expect(messages).toMatchObject([{ tripId: trip.id, ...DISPUTE_REQUEST }]);
+    expect(await server.database.select().from(supportMessages)).toMatchObject([
+      { tripId: trip.id, ...DISPUTE_REQUEST },
+    ]);
   });
 
   it('refuses an unfinished trip', async ({ server }) => {
@@ -48,7 +35,7 @@ describe('disputing a trip', () => {
 
   it('refuses a second dispute after the decision', async ({ server }) => {
     const { rider, trip } = await createDisputedTrip(server);
-    await resolveDispute(server, trip.id, null);
+    await resolveDispute(server, trip, null);
 
     const response = await rider.post(`/trips/${trip.id}/dispute`).send(DISPUTE_REQUEST);
 
@@ -60,7 +47,7 @@ describe('resolving a dispute', () => {
   it('keeps the total when the charge is upheld', async ({ server }) => {
     const { rider, trip } = await createDisputedTrip(server);
 
-    await resolveDispute(server, trip.id, null);
+    await resolveDispute(server, trip, null);
 
     expect(await getTrip(rider, trip.id)).toMatchObject({ state: 'completed', totalCents: 540 });
   });
@@ -68,7 +55,7 @@ describe('resolving a dispute', () => {
   it('charges up to a corrected end time', async ({ server }) => {
     const { rider, trip } = await createDisputedTrip(server);
 
-    await resolveDispute(server, trip.id, new Date('2027-01-08T09:08:00Z'));
+    await resolveDispute(server, trip, 8);
 
     expect(await getTrip(rider, trip.id)).toMatchObject({ state: 'completed', minutes: 8, totalCents: 360 });
     expect(await server.database.select().from(payments)).toMatchObject([{ amountCents: 360 }]);
@@ -77,19 +64,20 @@ describe('resolving a dispute', () => {
   it('is audited', async ({ server }) => {
     const { trip } = await createDisputedTrip(server);
 
-    await resolveDispute(server, trip.id, null);
+    await resolveDispute(server, trip, null);
 
     expect(await server.database.select().from(auditEntries)).toMatchObject([
+      { action: 'message_replied' },
       { action: 'dispute_upheld', targetId: trip.id },
     ]);
   });
 
-  it.for(['2027-01-08T08:59:59Z', '2027-01-08T09:12:01Z'])(
-    'refuses the end time %s, which is outside the trip',
-    async (endAt, { server }) => {
+  it.for([-1, 13])(
+    'refuses to correct a 12-minute trip to %i minutes',
+    async (correctedMinutes, { server }) => {
       const { trip } = await createDisputedTrip(server);
 
-      const resolution = resolveDispute(server, trip.id, new Date(endAt));
+      const resolution = resolveDispute(server, trip, correctedMinutes);
 
       await expect(resolution).rejects.toMatchObject({ details: { fields: [{ field: 'correctedEndAt' }] } });
     },
@@ -98,7 +86,7 @@ describe('resolving a dispute', () => {
   it('refuses a trip that is not disputed', async ({ server }) => {
     const { trip } = await createCompletedTrip(server);
 
-    const resolution = resolveDispute(server, trip.id, null);
+    const resolution = resolveDispute(server, trip, null);
 
     await expect(resolution).rejects.toMatchObject({ code: 'invalid_trip_state' });
   });

@@ -3,6 +3,7 @@ import { idSchema, instantSchema } from '../contracts/fields';
 import { tripSchema } from '../contracts/trips';
 import { createPageSchema, pageQuerySchema, searchTextSchema } from './pagination';
 import { riderReferenceSchema } from './references';
+import { inboxMessageSchema, replyRequestSchema } from './support';
 import { instantInputSchema } from './time';
 import { TRIP_EVENT_TYPES } from './trip-events';
 
@@ -51,6 +52,8 @@ export type TripEvent = z.infer<typeof tripEventSchema>;
 
 export const tripDetailSchema = tripSchema.extend({
   events: z.array(tripEventSchema),
+  /** The message that a decision answers; `null` without an open dispute, or once the account is deleted. */
+  disputeMessage: inboxMessageSchema.nullable(),
   serverTime: instantSchema,
 });
 export type TripDetail = z.infer<typeof tripDetailSchema>;
@@ -58,6 +61,10 @@ export type TripDetail = z.infer<typeof tripDetailSchema>;
 export const endTripRequestSchema = z.object({ endAt: instantInputSchema, carParkId: idSchema });
 export type EndTripRequest = z.infer<typeof endTripRequestSchema>;
 
-/** A `correctedEndAt` of `null` upholds the charge. */
-export const resolveDisputeRequestSchema = z.object({ correctedEndAt: instantInputSchema.nullable() });
+export const resolveDisputeRequestSchema = z.object({
+  /** `null` upholds the charge. */
+  correctedEndAt: instantInputSchema.nullable(),
+  /** Required when the trip has a `disputeMessage`. */
+  reply: replyRequestSchema.shape.reply.optional(),
+});
 export type ResolveDisputeRequest = z.infer<typeof resolveDisputeRequestSchema>;

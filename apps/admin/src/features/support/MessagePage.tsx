@@ -11,7 +11,7 @@ import { PageFallback } from '../../ui/PageFallback';
 import { getRiderName } from '../riders/rider-labels';
 import { RiderCard } from '../riders/RiderCard';
 import { TripCard } from '../trips/TripCard';
-import { MessageBubble } from './MessageBubble';
+import { Conversation } from './Conversation';
 import { MessageStatusBadge } from './MessageStatusBadge';
 import { ReplyForm } from './ReplyForm';
 
@@ -23,7 +23,7 @@ export function MessagePage(): ReactNode {
   const message = query.data;
   if (!message) return <PageFallback title="Message" parent={PARENT} query={query} />;
 
-  const { rider, tripId, body, createdAt, reply, repliedAt } = message;
+  const { rider, tripId, repliedAt } = message;
   return (
     <Page
       title={`Message from ${getRiderName(rider)}`}
@@ -39,12 +39,8 @@ export function MessagePage(): ReactNode {
         }
       >
         <Card title="Conversation">
-          <MessageBubble author={getRiderName(rider)} text={body} sentAt={createdAt} />
-          {reply && repliedAt ? (
-            <MessageBubble author="Garbí support" text={reply} sentAt={repliedAt} isReply />
-          ) : (
-            <ReplyForm message={message} />
-          )}
+          <Conversation message={message} />
+          {!repliedAt && <ReplyForm message={message} />}
         </Card>
       </DetailLayout>
     </Page>

@@ -1,13 +1,13 @@
-import type { InboxMessage } from '@garbi/shared/admin/support';
+import { messagePageSchema, type InboxMessage, type MessageQuery } from '@garbi/shared/admin/support';
 import { MessagesSquare } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { usePagedQuery } from '../../api/use-paged-query';
 import { Card } from '../../ui/Card';
 import { PagedTable } from '../../ui/PagedTable';
 import type { StatusMessageProps } from '../../ui/StatusMessage';
 import type { Column } from '../../ui/Table';
 import { MessageLink } from './MessageLink';
 import { MessageStatusBadge } from './MessageStatusBadge';
-import { useMessages, type MessageFilter } from './use-messages';
 
 const COLUMNS: Column<InboxMessage>[] = [
   { header: 'Message', renderCell: (message) => <MessageLink message={message} /> },
@@ -21,8 +21,9 @@ const EMPTY_STATE: StatusMessageProps = {
   message: 'Riders write to support from the app.',
 };
 
-export function MessagesCard({ params }: { params: MessageFilter }): ReactNode {
-  const query = useMessages(params);
+/** The messages of one rider or one trip, newest first. */
+export function MessagesCard({ params }: { params: Pick<MessageQuery, 'riderId' | 'tripId'> }): ReactNode {
+  const query = usePagedQuery(messagePageSchema, '/admin/support-messages', { params });
 
   return (
     <Card title="Messages" isFlush>

@@ -1,7 +1,5 @@
-import type { Trip } from '@garbi/shared';
-import type { InboxMessage } from '@garbi/shared/admin/support';
 import { toLocalTime } from '@garbi/shared/admin/time';
-import type { ResolveDisputeRequest } from '@garbi/shared/admin/trips';
+import type { ResolveDisputeRequest, TripDetail } from '@garbi/shared/admin/trips';
 import type { ReactNode } from 'react';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
 import { formatEuros, formatMinutes } from '../../formatting';
@@ -10,30 +8,22 @@ import { Choice } from '../../ui/Choice';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { FormDialog, type DialogProps } from '../../ui/FormDialog';
 import { useSchemaForm } from '../../ui/use-schema-form';
+import { Conversation } from '../support/Conversation';
 import { ReplyField } from '../support/ReplyField';
-import { REPLY_ERROR_MESSAGES, useSendReply } from '../support/use-send-reply';
-import { createDecisionFormSchema, type Decision } from './decision-form-schema';
+import { createDecisionFormSchema } from './decision-form-schema';
 import { EndTimeField } from './EndTimeField';
 
-const ERROR_MESSAGES = {
-  ...REPLY_ERROR_MESSAGES,
-  invalid_trip_state: 'A colleague has already resolved this dispute.',
-};
+const ERROR_MESSAGES = { invalid_trip_state: 'This dispute has already been resolved.' };
 
-interface ResolveDisputeDialogProps extends DialogProps {
-  trip: Trip;
-  /** The rider's message that the decision answers. */
-  openMessage: InboxMessage | undefined;
-}
-
-export function ResolveDisputeDialog({ trip, openMessage, onClose }: ResolveDisputeDialogProps): ReactNode {
+export function ResolveDisputeDialog({ trip, onClose }: DialogProps & { trip: TripDetail }): ReactNode {
+  const { disputeMessage } = trip;
   const range = {
     startAt: new Date(trip.startAt ?? trip.createdAt),
     latestEndAt: new Date(trip.endAt ?? trip.createdAt),
   };
-  const formSchema = createDecisionFormSchema(range, { isReplyRequired: openMessage !== undefined });
-  const form = useSchemaForm(formSchema, { correctedEndAt: toLocalTime(range.latestEndAt), reply: '' });
-  const sendReply = useSendReply();
+  const form = useSchemaForm(createDecisionFormSchema(range), {
+    correctedEndAt: toLocalTime(range.latestEndAt),
+  });
   const resolveDispute = useApiMutation({
     responseSchema: emptyResponseSchema,
     buildRequest: (data: ResolveDisputeRequest) => ({
@@ -45,26 +35,17 @@ export function ResolveDisputeDialog({ trip, openMessage, onClose }: ResolveDisp
     onSuccess: onClose,
   });
 
-  /** Sends the reply first, so that the dispute stays in its queue if either request fails. */
-  function saveDecision({ correctedEndAt, reply }: Decision): void {
-    const sendDecision = (): void => resolveDispute.mutate({ correctedEndAt });
-    if (openMessage) sendReply.mutate({ messageId: openMessage.id, reply }, { onSuccess: sendDecision });
-    else sendDecision();
-  }
-
   return (
     <FormDialog
       title="Resolve this dispute"
       description="The decision is final."
       submitLabel="Save decision"
-      mutation={{
-        isPending: sendReply.isPending || resolveDispute.isPending,
-        error: resolveDispute.error ?? sendReply.error,
-      }}
+      mutation={resolveDispute}
       errorMessages={ERROR_MESSAGES}
-      onSubmit={form.handleSubmit(saveDecision)}
+      onSubmit={form.handleSubmit((request) => resolveDispute.mutate(request))}
       onClose={onClose}
     >
+      {disputeMessage && <Conversation message={disputeMessage} />}
       <ChoiceGroup label="Decision" error={form.formState.errors.decision?.message}>
         <Choice
           type="radio"
@@ -90,12 +71,10 @@ export function ResolveDisputeDialog({ trip, openMessage, onClose }: ResolveDisp
           {...form.registerField('correctedEndAt')}
         />
       )}
-      {openMessage ? (
-        <ReplyField message={openMessage} rows={3} {...form.registerField('reply')} />
+      {disputeMessage ? (
+        <ReplyField message={disputeMessage} rows={3} {...form.registerField('reply')} />
       ) : (
-        <Alert tone="neutral">
-          No message is waiting for a reply. The rider sees the final total in the app.
-        </Alert>
+        <Alert tone="neutral">The rider has deleted their account, so there is nobody to reply to.</Alert>
       )}
     </FormDialog>
   );

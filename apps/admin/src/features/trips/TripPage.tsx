@@ -1,18 +1,20 @@
 'use client';
 
-import { Flag } from 'lucide-react';
+import { Flag, Scale } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useIdParam } from '../../shell/use-id-param';
 import { Alert } from '../../ui/Alert';
 import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
 import { DetailLayout } from '../../ui/DetailLayout';
 import { DialogButton } from '../../ui/DialogButton';
 import { Page } from '../../ui/Page';
 import { PageFallback } from '../../ui/PageFallback';
 import { RiderCard } from '../riders/RiderCard';
+import { Conversation } from '../support/Conversation';
 import { MessagesCard } from '../support/MessagesCard';
 import { EndTripDialog } from './EndTripDialog';
-import { ResolveDisputeButton } from './ResolveDisputeButton';
+import { ResolveDisputeDialog } from './ResolveDisputeDialog';
 import { formatRoute, TRIP_STATE_BADGES } from './trip-labels';
 import { TripDetailsCard } from './TripDetailsCard';
 import { TripTimeline } from './TripTimeline';
@@ -36,7 +38,15 @@ export function TripPage(): ReactNode {
           End trip
         </DialogButton>
       )}
-      {trip.state === 'disputed' && <ResolveDisputeButton trip={trip} />}
+      {trip.state === 'disputed' && (
+        <DialogButton
+          variant="primary"
+          icon={Scale}
+          renderDialog={(onClose) => <ResolveDisputeDialog trip={trip} onClose={onClose} />}
+        >
+          Resolve dispute
+        </DialogButton>
+      )}
     </>
   );
   return (
@@ -56,6 +66,11 @@ export function TripPage(): ReactNode {
           </>
         }
       >
+        {trip.disputeMessage && (
+          <Card title="Dispute">
+            <Conversation message={trip.disputeMessage} />
+          </Card>
+        )}
         <TripTimeline events={trip.events} />
         <MessagesCard params={{ tripId: trip.id }} />
       </DetailLayout>

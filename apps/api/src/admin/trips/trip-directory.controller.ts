@@ -60,10 +60,11 @@ export class TripDirectoryController {
   resolveDispute(
     @CurrentStaffMember() staffMember: StaffMemberRow,
     @IdParam() tripId: string,
-    @Body({ schema: resolveDisputeRequestSchema }) { correctedEndAt }: ResolveDisputeRequest,
+    @Body({ schema: resolveDisputeRequestSchema }) { correctedEndAt, reply }: ResolveDisputeRequest,
   ): Promise<void> {
     return this.staffTrips.resolveDispute(staffMember.id, tripId, {
       correctedEndAt: correctedEndAt ? new Date(correctedEndAt) : null,
+      reply,
     });
   }
 }

@@ -1,5 +1,6 @@
 import { idSchema, UNFINISHED_TRIP_STATES } from '@garbi/shared';
 import { formatTimeCursor, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
+import type { InboxMessage } from '@garbi/shared/admin/support';
 import type { TripDetail, TripFilter, TripQuery, TripSummary } from '@garbi/shared/admin/trips';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
@@ -7,9 +8,11 @@ import { Clock } from '../../adapters/clock';
 import { Database } from '../../database/database';
 import { buildNewestFirstKeyset, buildOldestFirstKeyset, buildPage } from '../../database/pagination';
 import { tripEvents, trips, users, vehicles } from '../../database/schema';
+import { findDisputeMessageId } from '../../trips/find-dispute-message-id';
 import { TripQueriesService } from '../../trips/trip-queries.service';
 import { matchAnyId, matchPlates, matchRiders } from '../search-conditions';
 import { selectInstant } from '../select-instant';
+import { SupportInboxService } from '../support/support-inbox.service';
 import { selectTripSummaries } from './select-trip-summaries';
 
 const FILTER_CONDITIONS: Record<TripFilter, SQL> = {
@@ -25,6 +28,7 @@ export class TripDirectoryService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly tripQueries: TripQueriesService,
+    private readonly inbox: SupportInboxService,
   ) {}
 
   async listTrips({ q, filter, riderId, vehicleId, cursor }: TripQuery): Promise<Page<TripSummary>> {
@@ -58,7 +62,13 @@ export class TripDirectoryService {
       .from(tripEvents)
       .where(eq(tripEvents.tripId, tripId))
       .orderBy(id);
-    return { ...trip, events, serverTime: this.clock.getNow().toISOString() };
+    const disputeMessage = trip.state === 'disputed' ? await this.findDisputeMessage(tripId) : null;
+    return { ...trip, events, disputeMessage, serverTime: this.clock.getNow().toISOString() };
+  }
+
+  private async findDisputeMessage(tripId: string): Promise<InboxMessage | null> {
+    const messageId = await findDisputeMessageId(this.database, tripId);
+    return messageId ? this.inbox.getMessage(messageId) : null;
   }
 
   /** Resolves the riders and vehicles first, so that the planner knows their number when it chooses an index. */
