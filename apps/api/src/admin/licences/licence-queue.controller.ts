@@ -14,7 +14,6 @@ import {
   Body,
   Controller,
   Get,
-  Header,
   HttpCode,
   HttpStatus,
   Param,
@@ -53,7 +52,6 @@ export class LicenceQueueController {
   }
 
   @Get(':id/photos/:side')
-  @Header('Cache-Control', 'no-store')
   @ApiProduces('image/jpeg')
   async viewPhoto(
     @CurrentStaffMember() staffMember: StaffMemberRow,

@@ -5,7 +5,7 @@ import {
   type BankAccount,
   type DueRefund,
 } from '@garbi/shared/admin/refunds';
-import { Controller, Get, Header, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
+import { Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { CurrentStaffMember, StaffOnly } from '../../access/access.decorators';
 import type { StaffMemberRow } from '../../database/schema';
 import { ResponseSchema } from '../../http/route-decorators';
@@ -29,7 +29,6 @@ export class RefundQueueController {
   }
 
   @Get(':id/bank-account')
-  @Header('Cache-Control', 'no-store')
   @ResponseSchema(bankAccountSchema)
   viewBankAccount(
     @CurrentStaffMember() staffMember: StaffMemberRow,
