@@ -1,6 +1,10 @@
 import { personNameSchema } from '@garbi/shared';
-import { isSEPACountry, isValidIBAN } from 'ibantools';
+import { isValidIBAN } from 'ibantools';
 import { z } from 'zod';
+
+/** In the other SEPA countries a debit needs the account holder's postal address, which the form does not take. */
+const EEA_COUNTRY_CODES =
+  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK'.split(' ');
 
 /** The mandate form as typed. A missing field reads as empty, so that its error appears on the page. */
 export const bankAccountFormSchema = z
@@ -8,7 +12,7 @@ export const bankAccountFormSchema = z
   .prefault({ accountHolder: '', iban: '' });
 export type BankAccount = z.infer<typeof bankAccountFormSchema>;
 
-type BankAccountError = 'nameInvalid' | 'ibanMissing' | 'ibanInvalid' | 'ibanOutsideSepa';
+type BankAccountError = 'nameInvalid' | 'ibanMissing' | 'ibanInvalid' | 'ibanOutsideEea';
 export type BankAccountErrors = Partial<Record<keyof BankAccount, BankAccountError>>;
 
 type BankAccountResult =
@@ -26,7 +30,7 @@ function normalizeIban(text: string): string {
 function findIbanError(iban: string): BankAccountError | undefined {
   if (iban === '') return 'ibanMissing';
   if (!isValidIBAN(iban)) return 'ibanInvalid';
-  if (!isSEPACountry(iban.slice(0, 2))) return 'ibanOutsideSepa';
+  if (!EEA_COUNTRY_CODES.includes(iban.slice(0, 2))) return 'ibanOutsideEea';
   return undefined;
 }
 

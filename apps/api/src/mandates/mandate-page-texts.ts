@@ -16,7 +16,8 @@ const en = {
     nameInvalid: 'Enter the name as it appears on the account.',
     ibanMissing: 'Enter your IBAN. You’ll find it in your bank’s app.',
     ibanInvalid: 'This IBAN isn’t valid. Check it for a missing or mistyped character.',
-    ibanOutsideSepa: 'We can’t collect from this country. Use an account in the SEPA area.',
+    ibanOutsideEea:
+      'We can’t collect from this country. Use an account in the European Union, Iceland, Liechtenstein or Norway.',
   },
   signed: { title: 'Mandate signed', lead: 'We’re emailing you a copy. You can go back to Garbí.' },
   expired: {
@@ -41,7 +42,8 @@ const es: typeof en = {
     nameInvalid: 'Escribe el nombre tal como figura en la cuenta.',
     ibanMissing: 'Escribe tu IBAN. Lo encontrarás en la app de tu banco.',
     ibanInvalid: 'Este IBAN no es válido. Revisa si falta algún carácter o hay alguno mal escrito.',
-    ibanOutsideSepa: 'No podemos cobrar en este país. Usa una cuenta de la zona SEPA.',
+    ibanOutsideEea:
+      'No podemos cobrar en este país. Usa una cuenta de la Unión Europea, Islandia, Liechtenstein o Noruega.',
   },
   signed: { title: 'Orden firmada', lead: 'Te enviamos una copia por correo. Ya puedes volver a Garbí.' },
   expired: {
@@ -66,7 +68,8 @@ const ca: typeof en = {
     nameInvalid: 'Escriu el nom tal com consta al compte.',
     ibanMissing: 'Escriu el teu IBAN. El trobaràs a l’app del teu banc.',
     ibanInvalid: 'Aquest IBAN no és vàlid. Revisa si hi falta algun caràcter o n’hi ha algun de mal escrit.',
-    ibanOutsideSepa: 'No podem cobrar en aquest país. Fes servir un compte de la zona SEPA.',
+    ibanOutsideEea:
+      'No podem cobrar en aquest país. Fes servir un compte de la Unió Europea, Islàndia, Liechtenstein o Noruega.',
   },
   signed: { title: 'Ordre signada', lead: 'T’enviem una còpia per correu. Ja pots tornar a Garbí.' },
   expired: {

@@ -12,11 +12,21 @@ it.each([
   expect(parseBankAccount({ ...ACCOUNT, iban })).toEqual({ isValid: true, account: ACCOUNT });
 });
 
+it.each(['IS140159260076545510730339', 'LI21088100002324013AA', 'NO9386011117947'])(
+  'accepts the IBAN %s, from the EEA outside the EU',
+  (iban) => {
+    expect(parseBankAccount({ ...ACCOUNT, iban }).isValid).toBe(true);
+  },
+);
+
 it.each([
   ['  ', 'ibanMissing'],
   ['ES9121000418450200051333', 'ibanInvalid'],
   ['21000418450200051332', 'ibanInvalid'],
-  ['BR1800360305000010009795493C1', 'ibanOutsideSepa'],
+  ['BR1800360305000010009795493C1', 'ibanOutsideEea'],
+  ['GB29NWBK60161331926819', 'ibanOutsideEea'],
+  ['CH9300762011623852957', 'ibanOutsideEea'],
+  ['AD1200012030200359100100', 'ibanOutsideEea'],
 ])('refuses the IBAN %j with %s', (iban, expectedError) => {
   expect(parseBankAccount({ ...ACCOUNT, iban })).toEqual({ isValid: false, errors: { iban: expectedError } });
 });
