@@ -55,8 +55,9 @@ export class TripChargesService {
   }
 
   /**
-   * Applies a dispute's decision, which keeps or lowers the total. A submitted debit cannot change, so its refund
-   * is recorded when the bank confirms it. A failed one is retried at the new total by the next mandate.
+   * Applies a dispute's decision, which keeps or lowers the total. A pending debit is announced again, because its date
+   * may have passed. A submitted one cannot change, so its refund is recorded when the bank confirms it. A failed one
+   * is retried at the new total by the next mandate.
    */
   async adjustCharge(transaction: Transaction, tripId: string): Promise<void> {
     const { trip, payment, mandate } = getSingleRow(
@@ -74,9 +75,7 @@ export class TripChargesService {
       await withdrawPendingPayment(transaction, tripId);
       return this.confirmWithoutDebit(transaction, tripId);
     }
-    if (payment && payment.amountCents !== trip.totalCents) {
-      await this.paymentScheduling.reschedulePayment(transaction, trip, trip.totalCents, mandate);
-    }
+    if (payment) await this.paymentScheduling.reschedulePayment(transaction, trip, trip.totalCents, mandate);
   }
 
   private async insertFirstPayment(

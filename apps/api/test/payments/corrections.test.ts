@@ -1,12 +1,11 @@
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
-import type { PaymentEvent } from '../../src/adapters/mandate-provider';
 import { auditEntries } from '../../src/database/schema';
 import { advanceClock } from '../support/clock';
 import { it } from '../support/fixtures';
 import {
-  disputeTrip,
+  createDisputedTrip,
   getMandate,
   listPayments,
   listRefunds,
@@ -16,15 +15,7 @@ import {
   sendBankEvents,
   signMandate,
 } from '../support/payments';
-import { createCompletedTrip, getTrip } from '../support/rentals';
-
-/** Disputes a trip of 12 minutes at 45 cents, after `bankEvents` have reached its payment. */
-async function createDisputedTrip(server: TestServer, bankEvents: PaymentEvent['state'][] = []) {
-  const { rider, trip } = await createCompletedTrip(server, { minutes: 12 });
-  await sendBankEvents(server, trip.id, bankEvents);
-  await disputeTrip(rider, trip.id);
-  return { rider, trip };
-}
+import { getTrip } from '../support/rentals';
 
 /** Collects 540 cents, then corrects the trip to 450. */
 async function createOverpaidTrip(server: TestServer) {
@@ -64,6 +55,17 @@ describe('an unsubmitted payment', () => {
     await resolveDispute(server, trip, 10);
 
     expect(await readEmailTexts(server, rider)).toContainEqual(expect.stringContaining('€4.50'));
+  });
+
+  it('is announced for a new date when the charge is upheld weeks later', async ({ server }) => {
+    const { rider, trip } = await createDisputedTrip(server);
+    await advanceClock(server, { days: 17 });
+
+    await resolveDispute(server, trip, null);
+
+    expect(await readEmailTexts(server, rider)).toContainEqual(
+      expect.stringContaining('€5.40 by direct debit on or shortly after 27 January 2027'),
+    );
   });
 
   it('is withdrawn by a correction to zero', async ({ server }) => {

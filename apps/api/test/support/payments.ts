@@ -11,6 +11,7 @@ import { RefundsService } from '../../src/payments/refunds.service';
 import { StaffTripsService } from '../../src/trips/staff-trips.service';
 import { createAnonymousClient, createStaffClient, type Rider } from './clients';
 import { runJobs } from './clock';
+import { createCompletedTrip } from './rentals';
 
 export const GERMAN_ACCOUNT = { accountHolder: 'Laia Serra', iban: 'DE89370400440532013000' };
 
@@ -61,6 +62,14 @@ export async function sendBankEvents(server: TestServer, tripId: string, states:
 
 export async function disputeTrip(rider: Rider, tripId: string) {
   await rider.post(`/trips/${tripId}/dispute`).send({ body: 'The charger was broken.' }).expect(200);
+}
+
+/** Disputes a trip of 12 minutes at 45 cents, after `bankEvents` have reached its payment. */
+export async function createDisputedTrip(server: TestServer, bankEvents: PaymentEvent['state'][] = []) {
+  const { rider, trip } = await createCompletedTrip(server, { minutes: 12 });
+  await sendBankEvents(server, trip.id, bankEvents);
+  await disputeTrip(rider, trip.id);
+  return { rider, trip };
 }
 
 /** Upholds the charge when `correctedMinutes` is `null`. */
