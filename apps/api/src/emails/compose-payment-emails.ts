@@ -28,7 +28,7 @@ export function listMandateRows(
 export function composePaymentFailed(email: PaymentFailedEmail, language: Language): EmailContent {
   const { labels, describeFailedPayment } = EMAIL_TEXTS[language];
   const amount = formatCents(email.amountCents, language);
-  const rows: EmailRow[] = [{ label: labels.outstanding, value: amount, isTotal: true }];
+  const rows: EmailRow[] = [{ label: labels.amount, value: amount, isTotal: true }];
   if (email.maskedIban) rows.push({ label: labels.account, value: email.maskedIban });
   return {
     ...describeFailedPayment(amount, formatDate(email.tripStartAt, 'long', language)),

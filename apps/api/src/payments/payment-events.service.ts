@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { Clock } from '../adapters/clock';
 import { MandateProvider, type PaymentEvent } from '../adapters/mandate-provider';
 import { Database } from '../database/database';
-import { mandates, payments, trips } from '../database/schema';
+import { mandates, payments, trips, type MandateRow, type TripRow } from '../database/schema';
 import { EmailOutbox } from '../emails/email-outbox';
 import { getTripPeriod } from './get-trip-period';
 import { listOutstandingTrips } from './payment-attempts';
@@ -73,18 +73,26 @@ export class PaymentEventsService implements OnModuleInit {
       await updateMandateStatus(transaction, trip.userId);
       await this.paymentScheduling.reconcilePayments(transaction, trip.userId);
 
-      // A rider who still has an active mandate has nothing to fix: the trip was just rescheduled.
-      const outstandingTrips = await listOutstandingTrips(transaction, trip.userId);
-      const outstandingTrip = outstandingTrips.find((candidate) => candidate.trip.id === trip.id);
-      if (outstandingTrip) {
-        await this.emailOutbox.enqueueEmail(transaction, trip.userId, {
-          kind: 'payment_failed',
-          tripStartAt: getTripPeriod(trip).startAt,
-          amountCents: outstandingTrip.amountCents,
-          maskedIban: mandate?.maskedIban ?? null,
-        });
-      }
+      await this.enqueueFailureEmail(transaction, trip, mandate);
       return true;
+    });
+  }
+
+  private async enqueueFailureEmail(
+    transaction: Transaction,
+    trip: TripRow,
+    mandate: MandateRow | null,
+  ): Promise<void> {
+    const outstandingTrips = await listOutstandingTrips(transaction, trip.userId);
+    const outstandingTrip = outstandingTrips.find((candidate) => candidate.trip.id === trip.id);
+    // A rider who still has an active mandate has nothing to fix: the trip was just rescheduled.
+    if (!outstandingTrip) return;
+
+    await this.emailOutbox.enqueueEmail(transaction, trip.userId, {
+      kind: 'payment_failed',
+      tripStartAt: getTripPeriod(trip).startAt,
+      amountCents: outstandingTrip.amountCents,
+      maskedIban: mandate?.maskedIban ?? null,
     });
   }
 }

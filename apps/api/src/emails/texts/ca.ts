@@ -18,7 +18,6 @@ export const ca: EmailTexts = {
     total: 'Total',
     vat: `IVA inclòs (${VAT_PERCENT}\u00A0%)`,
     amount: 'Import',
-    outstanding: 'Pendent',
     account: 'Compte',
     accountHolder: 'Titular',
     authorisation: 'La teva autorització',

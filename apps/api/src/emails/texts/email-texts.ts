@@ -16,7 +16,6 @@ type LabelName =
   | 'total'
   | 'vat'
   | 'amount'
-  | 'outstanding'
   | 'account'
   | 'accountHolder'
   | 'authorisation'

@@ -17,7 +17,6 @@ export const en: EmailTexts = {
     total: 'Total',
     vat: `VAT included (${VAT_PERCENT}%)`,
     amount: 'Amount',
-    outstanding: 'Outstanding',
     account: 'Account',
     accountHolder: 'Account holder',
     authorisation: 'Your authorisation',

@@ -17,7 +17,6 @@ export const es: EmailTexts = {
     total: 'Total',
     vat: `IVA incluido (${VAT_PERCENT}\u00A0%)`,
     amount: 'Importe',
-    outstanding: 'Pendiente',
     account: 'Cuenta',
     accountHolder: 'Titular',
     authorisation: 'Tu autorización',
