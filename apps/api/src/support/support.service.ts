@@ -1,7 +1,6 @@
 import type { CreateSupportMessageRequest, SupportMessage } from '@garbi/shared';
 import { Injectable } from '@nestjs/common';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { lockUser } from '../access/lock-user';
 import { Clock } from '../adapters/clock';
 import { recordAuditEntry } from '../audit/record-audit-entry';
@@ -11,10 +10,8 @@ import { supportMessages, trips, type SupportMessageRow } from '../database/sche
 import { EmailOutbox } from '../emails/email-outbox';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { matchUnreadReplies } from './match-unread-replies';
+import { assertBelowMessageLimit } from './message-limit';
 import { toSupportMessage } from './to-support-message';
-
-const MAX_RECENT_MESSAGE_COUNT = 10;
-const MESSAGE_LIMIT_MINUTES = 10;
 
 interface NewSupportMessage extends CreateSupportMessageRequest {
   userId: string;
@@ -23,19 +20,6 @@ interface NewSupportMessage extends CreateSupportMessageRequest {
 async function assertOwnTrip(transaction: Transaction, userId: string, tripId: string): Promise<void> {
   const tripCount = await transaction.$count(trips, and(eq(trips.id, tripId), eq(trips.userId, userId)));
   if (tripCount === 0) throw createNotFoundError('Trip', tripId);
-}
-
-async function assertBelowMessageLimit(transaction: Transaction, userId: string, now: Date): Promise<void> {
-  const isRecent = gt(supportMessages.createdAt, subMinutes(now, MESSAGE_LIMIT_MINUTES));
-  const messageCount = await transaction.$count(
-    supportMessages,
-    and(eq(supportMessages.userId, userId), isRecent),
-  );
-  if (messageCount < MAX_RECENT_MESSAGE_COUNT) return;
-  throw new ApiError(
-    'rate_limited',
-    `User ${userId} sent ${messageCount} messages in ${MESSAGE_LIMIT_MINUTES} minutes`,
-  );
 }
 
 @Injectable()

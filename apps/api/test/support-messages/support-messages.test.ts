@@ -23,13 +23,15 @@ async function createAnsweredMessage(server: TestServer) {
 }
 
 describe('messages', () => {
-  it('refuses an eleventh message in ten minutes', async ({ server }) => {
+  it('refuses an eleventh message in ten minutes and says when to retry', async ({ server }) => {
     const rider = await createRider(server);
-    await Promise.all(Array.from({ length: 10 }, () => sendMessage(rider)));
+    await sendMessage(rider);
+    await advanceClock(server, { minutes: 4 });
+    await Promise.all(Array.from({ length: 9 }, () => sendMessage(rider)));
 
     const response = await rider.post('/support-messages').send({ body: 'Hello?' });
 
-    expect(response.body.code).toBe('rate_limited');
+    expect(response.body).toMatchObject({ code: 'rate_limited', retryAfterSeconds: 360 });
   });
 
   it('lists a rider’s messages, newest first', async ({ server }) => {
