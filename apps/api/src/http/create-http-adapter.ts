@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { secondsInHour } from 'date-fns/constants';
 import {
   LogController,
   type FastifyError,
@@ -52,6 +53,14 @@ function addSecurityHeaders(fastify: FastifyInstance): void {
   fastify.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
+/** Keeps personal data and tokens out of the disk caches of phones and browsers. A route can replace the header. */
+function disableCachingByDefault(fastify: FastifyInstance): void {
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    reply.header('Cache-Control', 'no-store');
+    done();
+  });
+}
+
 /** HTTP clients commonly send a JSON content type on a request with no body, which Fastify would refuse. */
 function acceptEmptyJsonBodies(adapter: FastifyAdapter): void {
   const parseJson = adapter.getInstance<FastifyInstance>().getDefaultJsonParser('error', 'error');
@@ -77,13 +86,14 @@ export async function createHttpAdapter(config: AppConfig, logger: Logger): Prom
   });
   addRequestLog(fastify);
   addSecurityHeaders(fastify);
+  disableCachingByDefault(fastify);
   acceptEmptyJsonBodies(adapter);
 
   await fastify.register(cors, {
     origin: [...config.corsOrigins],
     credentials: true,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    maxAge: 3600,
+    maxAge: secondsInHour,
   });
   await fastify.register(cookie, { hook: false });
   await fastify.register(compress, { encodings: ['gzip'], globalDecompression: false });

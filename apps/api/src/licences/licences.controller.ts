@@ -7,7 +7,7 @@ import {
   type SubmitLicenceRequest,
   type User,
 } from '@garbi/shared';
-import { Body, Controller, Get, Header, Param, Put, StreamableFile } from '@nestjs/common';
+import { Body, Controller, Get, Param, Put, StreamableFile } from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import { CurrentUserId } from '../access/access.decorators';
 import { BodyLimit, ResponseSchema } from '../http/route-decorators';
@@ -35,7 +35,6 @@ export class LicencesController {
   }
 
   @Get('licences/:id/photos/:side')
-  @Header('Cache-Control', 'no-store')
   @ApiProduces('image/jpeg')
   async getPhoto(
     @CurrentUserId() userId: string,

@@ -6,7 +6,7 @@ import {
   type UpdateUserRequest,
   type User,
 } from '@garbi/shared';
-import { Body, Controller, Delete, Get, Header, HttpCode, HttpStatus, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Patch } from '@nestjs/common';
 import { CurrentUserId } from '../access/access.decorators';
 import { ResponseSchema } from '../http/route-decorators';
 import { AccountDeletionService } from './account-deletion.service';
@@ -22,7 +22,6 @@ export class UsersController {
   ) {}
 
   @Get()
-  @Header('Cache-Control', 'no-store')
   @ResponseSchema(meSchema)
   getMe(@CurrentUserId() userId: string): Promise<Me> {
     return this.users.getMe(userId);
@@ -38,7 +37,6 @@ export class UsersController {
   }
 
   @Get('export')
-  @Header('Cache-Control', 'no-store')
   exportData(@CurrentUserId() userId: string): Promise<DataExport> {
     return this.dataExport.exportData(userId);
   }
