@@ -1,6 +1,6 @@
 import type { StaffRole } from '@garbi/shared/admin/staff';
 import { applyDecorators, createParamDecorator, SetMetadata, type ExecutionContext } from '@nestjs/common';
-import { ApiSecurity } from '@nestjs/swagger';
+import { ApiCookieAuth, ApiSecurity } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import type { StaffMemberRow } from '../database/schema';
 
@@ -22,7 +22,7 @@ export function Public(): ClassDecorator & MethodDecorator {
 
 /** Admits staff with `minimumRole`. The `admin` role includes `support`. */
 export function StaffOnly(minimumRole: StaffRole): ClassDecorator & MethodDecorator {
-  return SetMetadata<string, AccessRule>(ACCESS_RULE_KEY, minimumRole);
+  return applyDecorators(SetMetadata<string, AccessRule>(ACCESS_RULE_KEY, minimumRole), ApiCookieAuth());
 }
 
 function getAuthenticatedValue(

@@ -1,3 +1,4 @@
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import type { StaffRole } from '@garbi/shared/admin/staff';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
@@ -5,7 +6,7 @@ import { AppConfig } from '../config/app-config';
 import { ApiError } from '../http/api-error';
 import { ACCESS_RULE_KEY, type AccessRule, type AuthenticatedRequest } from './access.decorators';
 import { RiderSessionsService } from './rider-sessions.service';
-import { STAFF_SESSION_COOKIE, StaffSessionsService } from './staff-sessions.service';
+import { StaffSessionsService } from './staff-sessions.service';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 

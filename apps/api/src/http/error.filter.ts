@@ -3,6 +3,8 @@ import type { FastifyReply } from 'fastify';
 import { Logger } from '../logging/logger';
 import { ApiError, createValidationError } from './api-error';
 
+const FIRST_SERVER_ERROR_STATUS = 500;
+
 /** Converts the client errors that Nest and Fastify raise before a handler runs. */
 function convertFrameworkError(exception: HttpException): ApiError {
   const status: HttpStatus = exception.getStatus();
@@ -30,7 +32,7 @@ export class ErrorFilter implements ExceptionFilter {
 
   private toApiError(exception: unknown): ApiError {
     if (exception instanceof ApiError) return exception;
-    if (exception instanceof HttpException && exception.getStatus() < 500)
+    if (exception instanceof HttpException && exception.getStatus() < FIRST_SERVER_ERROR_STATUS)
       return convertFrameworkError(exception);
     this.logger.error({ error: exception }, 'Request failed with an unexpected error');
     return new ApiError('internal_error', 'The request failed with an unexpected error');

@@ -1,3 +1,5 @@
+import { errorBodySchema } from '@garbi/shared';
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 
@@ -6,7 +8,12 @@ export function serveOpenApiDocument(app: NestFastifyApplication): void {
     .setTitle('Garbí API')
     .setVersion('1')
     .addBearerAuth({ type: 'http', scheme: 'bearer', bearerFormat: 'opaque' })
+    .addCookieAuth(STAFF_SESSION_COOKIE)
     .addSecurityRequirements('bearer')
+    .addGlobalResponse({
+      description: 'An error, identified by `code`',
+      standardSchema: errorBodySchema.meta({ id: 'Error' }),
+    })
     .build();
 
   SwaggerModule.setup('openapi', app, () => SwaggerModule.createDocument(app, description), {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import { expect, vi } from 'vitest';
 import { RiderSessionsService } from '../../src/access/rider-sessions.service';
 import { createAnonymousClient, createRider } from '../support/clients';
@@ -18,7 +19,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/verify',
 ];
 
-async function advanceDays(server, days: number) {
+async function advanceDays(server: TestServer, days: number) {
   await advanceClock(server, { days });
   server.app.get(RiderSessionsService).clearCache();
 }
@@ -35,6 +36,24 @@ it('refuses an anonymous caller on every documented route that is not public', a
   }
 
   expect(openRoutes.sort()).toEqual(PUBLIC_ROUTES);
+});
+
+it('documents the cookie that a staff route needs', async ({ server }) => {
+  const { body: openApi } = await createAnonymousClient(server).get('/openapi.json');
+
+  expect(openApi.paths['/admin/riders'].get.security).toEqual([{ cookie: [] }]);
+  expect(openApi.components.securitySchemes.cookie).toMatchObject({
+    in: 'cookie',
+    name: 'garbi_staff_session',
+  });
+});
+
+it("forbids caching of a rider's data", async ({ server }) => {
+  const rider = await createRider(server);
+
+  const response = await rider.get('/trips');
+
+  expect(response.headers['cache-control']).toBe('no-store');
 });
 
 it('ends a session that was not used for 180 days', async ({ server }) => {

@@ -39,3 +39,12 @@ it('refuses a body above the size limit', async ({ server }) => {
   expect(response.status).toBe(413);
   expect(response.body.code).toBe('payload_too_large');
 });
+
+it("documents the error body as a route's default response", async ({ server }) => {
+  const { body: openApi } = await createAnonymousClient(server).get('/openapi.json');
+
+  expect(openApi.paths['/reservations'].post.responses.default.content).toEqual({
+    'application/json': { schema: { $ref: '#/components/schemas/Error' } },
+  });
+  expect(openApi.components.schemas.Error.required).toEqual(['code', 'message']);
+});

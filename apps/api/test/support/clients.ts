@@ -1,9 +1,9 @@
 import type { StaffSession } from '@garbi/dev-server/staff/staff.controller';
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import type { Session } from '@garbi/shared';
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import type { StaffRole } from '@garbi/shared/admin/staff';
 import supertest from 'supertest';
-import { STAFF_SESSION_COOKIE } from '../../src/access/staff-sessions.service';
 
 export function createAnonymousClient(server: TestServer) {
   return supertest.agent(server.url);
