@@ -2,6 +2,7 @@ import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import { describe, expect } from 'vitest';
 import { auditEntries, licenceApprovals, licences } from '../../src/database/schema';
 import { LicenceReviewService } from '../../src/licences/licence-review.service';
+import { listLicenceApprovals } from '../../src/licences/list-licence-approvals';
 import { getLatestEmail, getMe, submitLicence } from '../support/accounts';
 import { createRider, createStaffClient } from '../support/clients';
 import { advanceClock, runJobs } from '../support/clock';
@@ -31,6 +32,19 @@ describe('approval', () => {
     expect((await getMe(rider)).user.verification).toBe('approved');
     expect(await server.database.select().from(licenceApprovals)).toMatchObject([
       { fullName: 'Laia Serra', licenceNumber: '12345678Z', issueDate: '2012-06-01' },
+    ]);
+  });
+
+  it('keeps the earlier identity when a new submission is approved', async ({ server }) => {
+    const { rider, approveLicence } = await createSubmission(server);
+    await approveLicence();
+    await submitLicence(rider, { fullName: 'Laia Serra Puig' });
+
+    await rider.post(`/dev/riders/${rider.user.id}/review`).expect(204);
+
+    expect(await listLicenceApprovals(server.database, rider.user.id)).toMatchObject([
+      { fullName: 'Laia Serra' },
+      { fullName: 'Laia Serra Puig' },
     ]);
   });
 

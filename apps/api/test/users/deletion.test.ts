@@ -107,7 +107,7 @@ describe('deleting an account', () => {
     expect(await searchTables(server, PERSONAL_VALUES)).toEqual(['restricted_records']);
   });
 
-  it('keeps the trips for the accounts', async ({ server }) => {
+  it('keeps the trips for accounting', async ({ server }) => {
     const { rider, trip } = await createRiderWithHistory(server);
 
     await rider.delete('/me').expect(204);
