@@ -1,20 +1,18 @@
-import { IMPORT_KINDS } from '@garbi/shared/admin/csv-imports';
-import fc from 'fast-check';
+import { IMPORT_KINDS, type ImportKind } from '@garbi/shared/admin/csv-imports';
 import type { InjectOptions } from 'fastify';
-import { expect } from 'vitest';
-import { TEST_SEED } from '../support/test-seed';
+import { describe, expect } from 'vitest';
 import { buildRequest, replaceFieldValue, type RouteInput } from './build-request';
+import { listCorruptedBankFiles, listCorruptedCsvFiles, listValidBankFiles } from './corrupted-files';
 import { it } from './fixtures';
-import {
-  createBankFileArbitrary,
-  createCsvFileArbitrary,
-  MALFORMED_BODIES,
-  malformedHeadersArbitrary,
-} from './malformed-requests';
-import { listMalformedValues, randomValueArbitrary } from './malformed-values';
+import { MALFORMED_BODIES, malformedHeadersArbitrary } from './malformed-requests';
+import { listMalformedValues, randomValueArbitrary, sampleValues } from './malformed-values';
 
-function sampleValues<T>(arbitrary: fc.Arbitrary<T>, count: number, seedOffset = 0) {
-  return fc.sample(arbitrary, { seed: TEST_SEED + seedOffset, numRuns: count, unbiased: true });
+function buildBankFileUpload(content: string): InjectOptions {
+  return { method: 'POST', url: '/admin/collections/bank-files', payload: { fileName: 'bank.xml', content } };
+}
+
+function buildCsvUpload(kind: ImportKind, payload: string | Buffer): InjectOptions {
+  return { method: 'POST', url: `/admin/imports/${kind}`, headers: { 'content-type': 'text/csv' }, payload };
 }
 
 function isCsvUpload({ method, url }: RouteInput) {
@@ -65,25 +63,35 @@ it('has no server error for invalid percent-encoding in a URL', async ({ api }) 
   expect(await api.findFailures(requests)).toEqual([]);
 });
 
-it('has no server error for a corrupted bank file', async ({ api }) => {
-  const requests = sampleValues(createBankFileArbitrary(api.records), 80).map((content): InjectOptions => ({
-    method: 'POST',
-    url: '/admin/collections/bank-files',
-    payload: { fileName: 'bank.xml', content },
-  }));
+describe('a bank file', () => {
+  it('is accepted before its corruption', async ({ api }) => {
+    const requests = listValidBankFiles(api.records).map(buildBankFileUpload);
 
-  expect(await api.findFailures(requests)).toEqual([]);
+    expect(await api.findFailures(requests, (status) => status >= 400)).toEqual([]);
+  });
+
+  it('causes no server error when it is corrupted', async ({ api }) => {
+    const requests = listValidBankFiles(api.records).flatMap(listCorruptedBankFiles).map(buildBankFileUpload);
+
+    expect(await api.findFailures(requests)).toEqual([]);
+  });
 });
 
-it.for(IMPORT_KINDS)('has no server error for a corrupted CSV file of %s', async (kind, { api }) => {
-  const url = `/admin/imports/${kind}`;
-  const template = await api.sendRequest({ method: 'GET', url: `${url}/template` });
-  const requests = sampleValues(createCsvFileArbitrary(template.body), 60).map((payload): InjectOptions => ({
-    method: 'POST',
-    url,
-    headers: { 'content-type': 'text/csv' },
-    payload,
-  }));
+describe.for(IMPORT_KINDS)('a CSV file of %s', (kind) => {
+  const templateRequest: InjectOptions = { method: 'GET', url: `/admin/imports/${kind}/template` };
 
-  expect(await api.findFailures(requests)).toEqual([]);
+  it('is accepted before its corruption', async ({ api }) => {
+    const template = await api.sendRequest(templateRequest);
+
+    const response = await api.sendRequest(buildCsvUpload(kind, template.body));
+
+    expect(response.statusCode).toBe(200);
+  });
+
+  it('causes no server error when it is corrupted', async ({ api }) => {
+    const template = await api.sendRequest(templateRequest);
+    const requests = listCorruptedCsvFiles(template.body).map((file) => buildCsvUpload(kind, file));
+
+    expect(await api.findFailures(requests)).toEqual([]);
+  });
 });

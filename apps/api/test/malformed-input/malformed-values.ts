@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { TEST_SEED } from '../support/test-seed';
 
 /** Characters that PostgreSQL cannot store, or that have a meaning in SQL, search patterns, URLs or headers. */
-const SPECIAL_TEXTS = ['\0', '\uD800', `'"\\%_:*&|!(<`, '\r\nX: 1', '\u202E🛵'];
+export const SPECIAL_TEXTS = ['\0', '\uD800', `'"\\%_:*&|!(<`, '\r\nX: 1', '\u202E🛵'];
 
 const WRONG_TYPES = [undefined, null, -1, '', [], { toString: 1 }];
 const EXTREME_NUMBERS = [0, 0.5, Number.MIN_VALUE, 2 ** 31, 2 ** 53, -Number.MAX_VALUE];
@@ -40,24 +41,6 @@ export function listMalformedValues(validValue: unknown): unknown[] {
 
 export const randomValueArbitrary = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.string({ unit: 'binary' }));
 
-/** Generates copies of `validText` in which up to three matches of `tokenPattern` are replaced. */
-export function createCorruptedTextArbitrary(
-  validText: string,
-  tokenPattern: RegExp,
-  replacements: string[],
-) {
-  const tokens = validText.match(tokenPattern)!;
-  const replacementArbitrary = fc.oneof(
-    fc.constantFrom('', '9'.repeat(400), '__proto__', ...SPECIAL_TEXTS),
-    fc.constantFrom(...replacements),
-    fc.constantFrom(...tokens),
-    fc.string({ unit: 'binary' }),
-  );
-  const editArbitrary = fc.tuple(fc.nat(tokens.length - 1), replacementArbitrary);
-
-  return fc.array(editArbitrary, { minLength: 1, maxLength: 3 }).map((edits) => {
-    const replacementsByIndex = new Map(edits);
-    let tokenIndex = 0;
-    return validText.replace(tokenPattern, (token) => replacementsByIndex.get(tokenIndex++) ?? token);
-  });
+export function sampleValues<T>(arbitrary: fc.Arbitrary<T>, count: number, seedOffset = 0) {
+  return fc.sample(arbitrary, { seed: TEST_SEED + seedOffset, numRuns: count, unbiased: true });
 }
