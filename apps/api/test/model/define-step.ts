@@ -25,6 +25,7 @@ export function defineStep<Target, Option>(
         const option = options[optionIndex % options.length]!;
         const argumentText = inspect([target, option], { depth: 1, breakLength: Infinity, compact: true });
         scenario.stepLog.push(`${model.now} s: ${action.name} ${argumentText}`);
+        scenario.reachedSteps.push(action.name, `${action.name}:${listTargets.name}`);
         await action(scenario, target, option);
         await expectGuarantees(scenario);
       },

@@ -16,7 +16,7 @@ const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 2);
 const SEQUENCE_LENGTH = 500;
 const TIMEOUT_MS = SEQUENCE_COUNT * 60_000;
 
-/** The sequences are a weak test unless they produce each of these trip events. */
+/** The sequences are a weak test unless they reach each of these trip events and steps. */
 const REQUIRED_EVENTS = [
   'unlock_failed',
   'cancelled',
@@ -31,9 +31,11 @@ const REQUIRED_EVENTS = [
   'payment_changed:confirmed',
   'payment_changed:failed',
   'payment_changed:refund_paid',
+  'competeAtExpiry',
+  'returnDebit:listRefundedDebits',
 ];
 
-/** Returns the trip events that `steps` produced, each with and without its detail. */
+/** Returns the steps that ran, and the trip events that they produced, each with and without its detail. */
 async function runSequence(temporaryDatabase: TemporaryDatabase, steps: Step[]) {
   const server = await startTestServer(temporaryDatabase.database, { frozenAt: TEST_START_TIME });
   const scenario = await createScenario(server);
@@ -41,7 +43,7 @@ async function runSequence(temporaryDatabase: TemporaryDatabase, steps: Step[]) 
     await fc.asyncModelRun(() => ({ model: scenario.model, real: scenario }), steps);
     const events = await server.database.select().from(tripEvents);
     await settleScenario(scenario);
-    return events.flatMap(({ type, detail }) => [type, `${type}:${detail}`]);
+    return [...scenario.reachedSteps, ...events.flatMap(({ type, detail }) => [type, `${type}:${detail}`])];
   } catch (error) {
     console.error(scenario.stepLog.join('\n'));
     throw error;
@@ -69,6 +71,7 @@ it(
       { seed: TEST_SEED, numRuns: SEQUENCE_COUNT, unbiased: true, endOnFailure: true },
     );
 
-    expect(REQUIRED_EVENTS.filter((event) => !reachedEvents.includes(event))).toEqual([]);
+    const unreachedEvents = REQUIRED_EVENTS.filter((event) => !reachedEvents.includes(event));
+    expect(unreachedEvents, 'Unreached events; increase MODEL_SEQUENCE_COUNT').toEqual([]);
   },
 );

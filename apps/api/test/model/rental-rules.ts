@@ -15,7 +15,7 @@ const REACHABLE_SECONDS = 2 * 60;
 const UNLOCKING_SECONDS = 5 * 60;
 const OFFERED_SECONDS = 10 * 60;
 const AUTOMATIC_FINISH_SECONDS = 10 * 60;
-const RESERVATION_SECONDS = 15 * 60;
+export const RESERVATION_SECONDS = 15 * 60;
 const MIN_BATTERY_PCT = 20;
 
 export function findReserveRefusal(model: Model, rider: ModelRider, vehicle: ModelVehicle) {

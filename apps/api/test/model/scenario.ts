@@ -22,6 +22,8 @@ export interface Scenario {
   model: Model;
   /** The steps so far, for the report of a failure. */
   stepLog: string[];
+  /** The name of each step's action, with and without the name of its target list. */
+  reachedSteps: string[];
 }
 
 export const RETURNED = { isInCarPark: true, isPluggedIn: true, isMoving: false };
@@ -58,5 +60,5 @@ export async function createScenario(server: TestServer): Promise<Scenario> {
     Array.from({ length: VEHICLE_COUNT }, () => createModelVehicle(server, carPark)),
   );
   const model = { now: 0, perMinuteCents: 45, riders, vehicles, rentals: [] };
-  return { server, admin: await createStaffClient(server), carPark, model, stepLog: [] };
+  return { server, admin: await createStaffClient(server), carPark, model, stepLog: [], reachedSteps: [] };
 }

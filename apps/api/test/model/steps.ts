@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { confirmDebit, rejectBatch, returnDebit, submitBatch } from './bank-actions';
 import { advanceClockAndRunJobs, advanceClockOnly } from './clock-actions';
 import { defineStep } from './define-step';
+import { competeAtExpiry } from './expiry-actions';
 import { listRentals, type VehicleCondition } from './model-state';
 import {
   cancelReservation,
@@ -60,6 +61,7 @@ const RIDER_STEPS = [
   defineStep(1, reserveVehicle, targets.listPairs),
   defineStep(1, cancelReservation, targets.listLatestRentals),
   defineStep(1, createTrip, targets.listLatestRentals, INSURANCES),
+  defineStep(3, competeAtExpiry, (model) => listRentals(model, ['reserved'])),
   defineStep(1, unlockTrip, targets.listLatestTrips),
   defineStep(2, finishTrip, targets.listLatestTrips),
   defineStep(3, disputeTrip, targets.listOwnCompletedTrips),
@@ -89,6 +91,7 @@ const BANK_STEPS = [
   defineStep(10, confirmDebit, targets.listSubmittedDebits),
   defineStep(1, confirmDebit, targets.listDebits),
   defineStep(2, returnDebit, targets.listDebits),
+  defineStep(6, returnDebit, targets.listRefundedDebits),
   defineStep(1, rejectBatch, targets.listDebits),
 ];
 

@@ -74,6 +74,13 @@ export function listSubmittedDebits(model: Model) {
   return listDebits(model).filter(({ debit }) => debit.state === 'submitted');
 }
 
+export function listRefundedDebits(model: Model) {
+  const refundedRentals = model.rentals.filter(({ refundedCents }) => refundedCents > 0);
+  return listDebits(model).filter(
+    ({ debit }) => debit.state === 'confirmed' && refundedRentals.some(({ debits }) => debits[0] === debit),
+  );
+}
+
 export function listRefundableTrips({ rentals }: Model) {
   return rentals.filter((rental) => calculateRefundDueCents(rental) > 0);
 }
