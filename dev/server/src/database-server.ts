@@ -1,6 +1,7 @@
 import { closeDatabase, connectDatabase } from '@garbi/api/database/database';
 import { createLogger } from '@garbi/api/logging/logger';
-import type { SQL } from 'drizzle-orm';
+import { StartupError } from '@garbi/api/startup-error';
+import { DrizzleQueryError, sql, type SQL } from 'drizzle-orm';
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
@@ -19,5 +20,16 @@ export async function executeOnServer(databaseUrl: string, statement: SQL): Prom
     return rows;
   } finally {
     await closeDatabase(database);
+  }
+}
+
+export async function createDatabase(databaseUrl: string, databaseName: string): Promise<void> {
+  try {
+    await executeOnServer(databaseUrl, sql`create database ${sql.identifier(databaseName)}`);
+  } catch (error) {
+    if (!(error instanceof DrizzleQueryError)) throw error;
+    throw new StartupError(
+      `The user of DATABASE_URL cannot create database "${databaseName}": ${error.cause?.message}`,
+    );
   }
 }

@@ -2,9 +2,6 @@ import type { AppConfig, Creditor } from '@garbi/api/config/app-config';
 import { APP_SIGN_IN_TARGET } from '@garbi/api/config/create-app-config';
 import { DEV_PORTS } from './dev-ports';
 
-export const DEV_DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/garbi_dev';
-
 export const SAMPLE_CREDITOR: Creditor = {
   name: 'Garbí Mobilitat, S.L.',
   identifier: 'ES11000B12345674',

@@ -1,17 +1,18 @@
 import { runEntryPoint } from '@garbi/api/startup-error';
 import axios from 'axios';
 import concurrently from 'concurrently';
-import { sql } from 'drizzle-orm';
 import { setTimeout } from 'node:timers/promises';
-import { executeOnServer } from './database-server';
-import { DEV_DATABASE_URL, DEV_URLS } from './dev-config';
+import { checkPrerequisites } from './check-prerequisites';
+import { DEV_URLS } from './dev-config';
+import { readDevEnvironment } from './dev-environment';
 import { DEV_PORTS } from './dev-ports';
 import { TEST_RIDERS } from './seed/test-logins';
 
 const READY_POLL_INTERVAL_MS = 500;
 
 const COMMANDS = [
-  { name: 'api', command: 'npm run --silent dev:api', env: { PORT: DEV_PORTS.api } },
+  // `--ignore-scripts` skips `predev:api`, whose checks `main` has made.
+  { name: 'api', command: 'npm run --silent --ignore-scripts dev:api', env: { PORT: DEV_PORTS.api } },
   { name: 'phone', command: `npm start --silent --workspace dev/mobile -- --port ${DEV_PORTS.metro}` },
   { name: 'preview', command: `npm start --silent --workspace dev/preview -- --port ${DEV_PORTS.preview}` },
   {
@@ -47,8 +48,7 @@ async function printAddresses(): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  // Reports an unreachable server once, before any process starts.
-  await executeOnServer(DEV_DATABASE_URL, sql`select`);
+  await checkPrerequisites(readDevEnvironment().DATABASE_URL, Object.values(DEV_PORTS));
 
   const { result } = concurrently(COMMANDS, { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] });
   // Each command has already printed its own failure.

@@ -7,7 +7,7 @@ import { seedSampleData } from '../seed/seed-sample-data';
 import { startTestServer } from '../testing/start-test-server';
 import { TemporaryDatabase } from '../testing/temporary-database';
 import { TEST_START_TIME } from '../testing/test-start-time';
-import type { CheckResult } from './check-result';
+import type { CheckResult } from '../testing/check-results';
 
 const feedSchema = z.object({ name: z.string(), url: z.url() });
 const discoverySchema = z.object({ data: z.object({ feeds: z.array(feedSchema) }) });

@@ -7,7 +7,7 @@ import { validateXML } from 'xmllint-wasm';
 import { buildCamt054, buildPain002 } from '../bank/sample-bank-files';
 import { SAMPLE_CREDITOR } from '../dev-config';
 import { TEST_START_TIME } from '../testing/test-start-time';
-import type { CheckResult } from './check-result';
+import type { CheckResult } from '../testing/check-results';
 
 const BATCH_MESSAGE_ID = 'GARBI-20270108-0A1B2C3D';
 const END_TO_END_ID = '0F8FAD5BD9CB469FA16570867728950E';

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { reportResults } from '../testing/check-results';
 import { checkGbfs } from './check-gbfs';
 import { checkIso20022 } from './check-iso20022';
 
@@ -14,7 +15,4 @@ if (missingDirectory) {
 }
 
 const results = [...(await checkIso20022(iso20022Directory)), ...(await checkGbfs(gbfsDirectory))];
-for (const { name, errors } of results) {
-  console.log([`${errors.length === 0 ? 'PASS' : 'FAIL'} ${name}`, ...errors].join('\n     '));
-}
-if (results.some(({ errors }) => errors.length > 0)) process.exitCode = 1;
+process.exitCode = reportResults(results);

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { setTimeout } from 'node:timers/promises';
-import type { CheckResult } from '../conformance/check-result';
+import type { CheckResult } from '../testing/check-results';
 import type { TelematicsUnit } from '../testing/mqtt/telematics-unit';
 import type { ProductionStack } from '../testing/production-stack';
 import { ApiCluster } from './api-cluster';

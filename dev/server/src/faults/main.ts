@@ -1,14 +1,14 @@
 import { waitForShutdownSignal } from '@garbi/api/wait-for-shutdown-signal';
 import { z } from 'zod';
+import { reportResults } from '../testing/check-results';
 import { ProductionStack } from '../testing/production-stack';
 import { FaultTest } from './fault-test';
 
 const DEFAULT_TRIP_COUNT = 5000;
 const PROGRESS_INTERVAL_MS = 10_000;
-const MAX_PRINTED_ERRORS = 10;
 
-/** Returns whether every check passed. */
-async function runFaultTest(stack: ProductionStack, tripCount: number): Promise<boolean> {
+/** Returns the exit code. */
+async function runFaultTest(stack: ProductionStack, tripCount: number): Promise<number> {
   const test = await FaultTest.create(stack, tripCount);
   const printProgress = (): void => console.log(`${Math.round(process.uptime())} s: ${test.readProgress()}`);
   setInterval(printProgress, PROGRESS_INTERVAL_MS);
@@ -17,12 +17,7 @@ async function runFaultTest(stack: ProductionStack, tripCount: number): Promise<
   printProgress();
   console.table({ ...Object.fromEntries(test.injectionCounts), ...test.network.statistics });
 
-  const results = await test.checkOutcome();
-  for (const { name, errors } of results) {
-    const heading = errors.length === 0 ? `PASS ${name}` : `FAIL ${name} (${errors.length} violations)`;
-    console.log([heading, ...errors.slice(0, MAX_PRINTED_ERRORS)].join('\n     '));
-  }
-  return results.every(({ errors }) => errors.length === 0);
+  return reportResults(await test.checkOutcome());
 }
 
 const { data: tripCount } = z.coerce
@@ -37,9 +32,9 @@ if (tripCount === undefined) {
 }
 
 const stack = await ProductionStack.create();
-const hasPassed = await Promise.race([
+const exitCode = await Promise.race([
   runFaultTest(stack, tripCount),
-  waitForShutdownSignal().then(() => false),
+  waitForShutdownSignal().then(() => 1),
 ]).finally(() => stack.close());
 // Ends the simulated riders and units, which would otherwise keep retrying.
-process.exit(hasPassed ? 0 : 1);
+process.exit(exitCode);

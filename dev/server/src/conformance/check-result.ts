@@ -1,5 +1,0 @@
-export interface CheckResult {
-  name: string;
-  /** Empty when the check passed. */
-  errors: string[];
-}
