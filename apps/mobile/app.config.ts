@@ -4,6 +4,7 @@ import { withEntitlementsPlist } from 'expo/config-plugins';
 const APPLICATION_ID = 'cat.garbi.app';
 const ICON_BACKGROUND_COLOR = '#06342F';
 
+/** expo-location links Core Motion, so the App Store rejects a build without the motion text. It is never shown. */
 const PERMISSION_TEXTS = {
   en: {
     NSLocationWhenInUseUsageDescription:
@@ -11,18 +12,21 @@ const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Garbí uses the camera to photograph your driving licence.',
     NSPhotoLibraryUsageDescription:
       'Garbí opens your photos so you can pick the ones of your driving licence.',
+    NSMotionUsageDescription: 'Garbí doesn’t use your motion and fitness activity.',
   },
   es: {
     NSLocationWhenInUseUsageDescription:
       'Garbí usa tu ubicación para mostrarte aparcamientos cercanos y comprobar que estás junto a tu moto.',
     NSCameraUsageDescription: 'Garbí usa la cámara para fotografiar tu carné de conducir.',
     NSPhotoLibraryUsageDescription: 'Garbí abre tus fotos para que elijas las de tu carné de conducir.',
+    NSMotionUsageDescription: 'Garbí no usa tus datos de movimiento y actividad física.',
   },
   ca: {
     NSLocationWhenInUseUsageDescription:
       'Garbí fa servir la teva ubicació per mostrar-te aparcaments propers i comprovar que ets al costat de la moto.',
     NSCameraUsageDescription: 'Garbí fa servir la càmera per fotografiar el teu carnet de conduir.',
     NSPhotoLibraryUsageDescription: 'Garbí obre les teves fotos perquè triïs les del teu carnet de conduir.',
+    NSMotionUsageDescription: 'Garbí no fa servir les teves dades de moviment i activitat física.',
   },
 };
 
@@ -80,14 +84,7 @@ const config: ExpoConfig = {
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: ICON_BACKGROUND_COLOR },
     ],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
-    [
-      'expo-location',
-      {
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
-      },
-    ],
+    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#007A6B' }],
