@@ -8,5 +8,6 @@ export interface Notifier {
   requestPermission: () => Promise<PermissionStatus>;
   /** Replaces any notification with the same `id`. `at` is on the phone's clock. Does nothing without permission. */
   schedule: (id: string, at: Date, text: string) => Promise<void>;
+  /** Also removes the notification if it has been delivered. */
   cancel: (id: string) => Promise<void>;
 }

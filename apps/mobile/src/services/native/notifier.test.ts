@@ -6,6 +6,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -58,6 +59,12 @@ it('cancels a notification by its identifier', async () => {
   await createNotifier().cancel('reminder');
 
   expect(notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('reminder');
+});
+
+it('removes a delivered notification when it is cancelled', async () => {
+  await createNotifier().cancel('reminder');
+
+  expect(notifications.dismissNotificationAsync).toHaveBeenCalledWith('reminder');
 });
 
 it('creates a channel for the permission prompt only on Android', async () => {

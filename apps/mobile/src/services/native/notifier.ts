@@ -37,6 +37,11 @@ async function scheduleNotification(id: string, at: Date, text: string): Promise
   });
 }
 
+async function cancelNotification(id: string): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  await Notifications.dismissNotificationAsync(id);
+}
+
 export function createNotifier(): Notifier {
   // Without a handler, a notification that arrives while the app is open is not shown.
   Notifications.setNotificationHandler({
@@ -51,6 +56,6 @@ export function createNotifier(): Notifier {
     getPermission,
     requestPermission,
     schedule: scheduleNotification,
-    cancel: Notifications.cancelScheduledNotificationAsync,
+    cancel: cancelNotification,
   };
 }
