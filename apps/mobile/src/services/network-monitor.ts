@@ -1,4 +1,4 @@
 export interface NetworkMonitor {
-  /** Calls `listener` with the current state and with each change. Returns a function that unsubscribes. */
+  /** Calls `listener` once the state is known and on each change. Returns a function that unsubscribes. */
   addListener: (listener: (isOnline: boolean) => void) => () => void;
 }

@@ -1,29 +1,41 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createNetworkMonitor } from './network-monitor';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  addEventListener: jest.fn(),
+  configure: jest.fn(),
+}));
+
+const API_URL = 'https://api.garbi.example';
+
+function subscribeToMonitor() {
+  const listener = jest.fn();
+  createNetworkMonitor(API_URL).addListener(listener);
+  const [emitState] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  return { listener, emitState };
+}
 
 it('probes the API and no third-party host', () => {
-  createNetworkMonitor('https://api.garbi.example');
+  createNetworkMonitor(API_URL);
 
   expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: 'https://api.garbi.example/health' }),
+    expect.objectContaining({ reachabilityUrl: `${API_URL}/health` }),
   );
 });
 
-it.each([
-  { isConnected: true, isInternetReachable: true, expectedIsOnline: true },
-  { isConnected: null, isInternetReachable: null, expectedIsOnline: true },
-  { isConnected: true, isInternetReachable: false, expectedIsOnline: false },
-  { isConnected: false, isInternetReachable: null, expectedIsOnline: false },
-])(
-  'reports $expectedIsOnline for isConnected $isConnected and isInternetReachable $isInternetReachable',
-  ({ expectedIsOnline, ...state }) => {
-    jest.mocked(NetInfo.addEventListener).mockImplementation((emitState) => emitState(state));
-    const listener = jest.fn();
+it.each([true, false])('reports the probe result %s', (isInternetReachable) => {
+  const { listener, emitState } = subscribeToMonitor();
 
-    createNetworkMonitor('https://api.garbi.example').addListener(listener);
+  emitState({ isConnected: true, isInternetReachable });
 
-    expect(listener).toHaveBeenCalledWith(expectedIsOnline);
-  },
-);
+  expect(listener).toHaveBeenCalledWith(isInternetReachable);
+});
+
+it('stays offline while a new connection is being probed', () => {
+  const { listener, emitState } = subscribeToMonitor();
+  emitState({ isConnected: false, isInternetReachable: false });
+
+  emitState({ isConnected: true, isInternetReachable: null });
+
+  expect(listener).toHaveBeenLastCalledWith(false);
+});

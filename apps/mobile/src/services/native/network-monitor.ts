@@ -16,10 +16,10 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   });
 
   return {
-    // Both values are `null` while unknown, which must not delay the first requests.
     addListener: (listener) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
+      NetInfo.addEventListener(({ isInternetReachable }) => {
+        // `null` means that a probe is in progress.
+        if (isInternetReachable !== null) listener(isInternetReachable);
+      }),
   };
 }
