@@ -46,7 +46,10 @@ test('a trip that finished automatically is disputed and reviewed', async ({ app
   await app.pressButton(t('support.form.dispute.submit'));
   await app.checkState('trip-summary-disputed', t('history.summary.disputed'));
 
-  await sendStaffRequest(server, 'POST', `/admin/trips/${trip.id}/resolve-dispute`, { correctedEndAt: null });
+  await sendStaffRequest(server, 'POST', `/admin/trips/${trip.id}/resolve-dispute`, {
+    correctedEndAt: null,
+    reply: 'We have checked the trip.',
+  });
   await app.checkState('trip-summary-dispute-resolved', t('history.summary.disputeResolved'));
 });
 
