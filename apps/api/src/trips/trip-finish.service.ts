@@ -39,8 +39,10 @@ async function beginRiderFinish(context: TripContext): Promise<FinishRefusal | n
 
 /** Returns whether the trip entered the state `ending`. */
 async function beginAutomaticFinish(context: TripContext): Promise<boolean> {
-  const { transaction, trip, vehicle } = context;
+  const { transaction, trip, vehicle, now } = context;
   if (trip.state !== 'active' || !vehicle.reportedAt) return false;
+  // A vehicle that regains its signal can send old reports while its rider is already riding away.
+  if (!isReachable(vehicle, now)) return false;
 
   const { end } = await checkReturn(transaction, trip, vehicle);
   if (!end || vehicle.reportedAt < addMinutes(end.endAt, AUTOMATIC_FINISH_MINUTES)) return false;
@@ -73,13 +75,9 @@ export class TripFinishService {
     if (isRepeatedRequest) return this.queries.getTrip(tripId);
 
     if (refusal) {
-      throw new ApiError(
-        refusal,
-        `The telemetry of vehicle ${vehicle.id} does not allow trip ${tripId} to finish`,
-        {
-          nearestCarPark: await this.carParks.findNearestOpenCarPark(vehicle),
-        },
-      );
+      const nearestCarPark = await this.carParks.findNearestOpenCarPark(vehicle);
+      const message = `The telemetry of vehicle ${vehicle.id} does not allow trip ${tripId} to finish`;
+      throw new ApiError(refusal, message, { nearestCarPark });
     }
 
     await this.ending.requestLock(trip);

@@ -1,6 +1,6 @@
 import { describe, expect, vi } from 'vitest';
 import { carParks, payments } from '../../src/database/schema';
-import { advanceClock } from '../support/clock';
+import { advanceClock, runJobs } from '../support/clock';
 import { it } from '../support/fixtures';
 import { createCarPark, offsetPosition, readVehicle, sendReport, updateVehicle } from '../support/fleet';
 import {
@@ -229,6 +229,17 @@ describe('the automatic finish', () => {
     await updateVehicle(server, vehicle.id, { isConnected: false });
 
     await advanceClock(server, { hours: 3 });
+
+    expect(await getTrip(rider, trip.id)).toMatchObject({ state: 'active' });
+  });
+
+  it('does not act on a report that arrives 3 minutes late', async ({ server }) => {
+    const { rider, trip, vehicle } = await createPluggedInTrip(server, { minutes: 12 });
+    await updateVehicle(server, vehicle.id, { isConnected: false });
+    await advanceClock(server, { minutes: 13 });
+
+    await sendReport(server, vehicle.id, { reportedAt: new Date('2027-01-08T09:22:00Z') });
+    await runJobs(server);
 
     expect(await getTrip(rider, trip.id)).toMatchObject({ state: 'active' });
   });
