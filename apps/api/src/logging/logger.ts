@@ -8,6 +8,7 @@ import {
   type LogFn,
   type Logger as PinoLogger,
 } from 'pino';
+import { z } from 'zod';
 
 const BUFFER_BYTES = 8192;
 const FLUSH_INTERVAL_MS = 200;
@@ -33,6 +34,7 @@ function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) return { type: 'QueryError', query: error.query, cause, stack };
   if (error instanceof DatabaseError)
     return { type: 'DatabaseError', code: error.code, constraint: error.constraint };
+  if (error instanceof z.ZodError) return { type: 'ValidationError', message: z.prettifyError(error), stack };
   return { type: error.name, message: error.message, cause, stack };
 }
 
