@@ -50,7 +50,7 @@ function assertApprovable(submission: Submission, issueDate: string, now: Date):
   const { id, category, expiry, birthDate } = submission;
   const today = getServiceDate(now);
   if (issueDate <= birthDate || issueDate > today) {
-    const message = `Expected a date after the rider's birth date and on or before ${today}`;
+    const message = 'Enter a date after the rider’s birth and no later than today';
     throw createValidationError([{ field: 'issueDate', message }]);
   }
   if (isLicenceExpired(expiry, now))
