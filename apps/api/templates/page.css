@@ -45,6 +45,7 @@ a {
 }
 
 .brand {
+  --sunRadius: 52px;
   display: flex;
   align-items: center;
   gap: 12px;
@@ -52,9 +53,9 @@ a {
   padding: 28px 24px;
   border-radius: 28px;
   background: radial-gradient(
-      circle at calc(100% - 28px) calc(100% - 80px),
-      var(--tertiary) 52px,
-      transparent 53px
+      circle at calc(100% - var(--sunRadius) / 2) 20%,
+      var(--tertiary) var(--sunRadius),
+      transparent calc(var(--sunRadius) + 1px)
     )
     var(--primaryContainer);
   font-size: 1.5rem;
@@ -219,6 +220,7 @@ a {
   }
 
   .brand {
+    --sunRadius: 36px;
     margin-bottom: 0;
     padding: 12px 16px;
   }
