@@ -37,6 +37,18 @@ export function matchPlates(searchText: string): SQL {
   return sql`(${containsFragment} and ${between(vehicles.plate, `${digits} AAA`, `${digits} ZZZ`)})`;
 }
 
+const ID_PREFIX_PATTERN = /^[\da-f]{8}$/i;
+
+/** Matches the rows whose UUID in `column` has `searchText` as its first group. The range can use an index. */
+export function matchIdPrefix(column: Column, searchText: string): SQL {
+  if (!ID_PREFIX_PATTERN.test(searchText)) return sql`false`;
+  return between(
+    column,
+    `${searchText}-0000-0000-0000-000000000000`,
+    `${searchText}-ffff-ffff-ffff-ffffffffffff`,
+  );
+}
+
 /** Binds the IDs as one array, because `inArray` binds each one and a statement has at most 65,535 parameters. */
 export function matchAnyId(column: Column, rows: { id: string }[]): SQL {
   return rows.length > 0 ? sql`${column} = any(${sql.param(rows.map(({ id }) => id))})` : sql`false`;

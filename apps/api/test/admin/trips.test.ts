@@ -16,7 +16,7 @@ it('lists trips newest first', async ({ server }) => {
   expect(ids).toEqual([second.trip.id, first.trip.id]);
 });
 
-it.for(['name', 'plate', 'trip ID', 'rider', 'vehicle', 'state'] as const)(
+it.for(['name', 'plate', 'trip ID', 'trip ID prefix', 'rider', 'vehicle', 'state'] as const)(
   'selects trips by %s',
   async (criterion, { server }) => {
     await createCompletedTrip(server);
@@ -26,6 +26,7 @@ it.for(['name', 'plate', 'trip ID', 'rider', 'vehicle', 'state'] as const)(
       name: { q: 'oscar' },
       plate: { q: vehicle.plate.replace(' ', '').toLowerCase() },
       'trip ID': { q: trip.id },
+      'trip ID prefix': { q: trip.id.slice(0, 8).toUpperCase() },
       rider: { riderId: rider.user.id },
       vehicle: { vehicleId: vehicle.id },
       state: { filter: 'unfinished' },

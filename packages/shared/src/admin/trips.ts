@@ -11,7 +11,7 @@ const tripFilterSchema = z.enum(['unfinished', 'completed', 'cancelled', 'paymen
 export type TripFilter = z.infer<typeof tripFilterSchema>;
 
 export const tripQuerySchema = pageQuerySchema.extend({
-  /** A trip ID, part of a plate, or a rider's name, email address or phone number. */
+  /** A trip ID or its first 8 characters, part of a plate, or a rider's name, email address or phone number. */
   q: searchTextSchema,
   filter: tripFilterSchema.optional(),
   riderId: idSchema.optional(),

@@ -53,7 +53,7 @@ export function TripPage(): ReactNode {
     <Page
       title={formatRoute(trip.startCarPark.name, trip.endCarPark?.name)}
       parent={PARENT}
-      description={`Trip ${trip.id}`}
+      description={`Reference ${trip.id}`}
       badge={<Badge {...TRIP_STATE_BADGES[trip.state]} />}
       actions={actions}
     >

@@ -25,7 +25,11 @@ export function TripsPage(): ReactNode {
   return (
     <Page title="Trips" description="Every trip, newest first, in Barcelona time">
       <Row justify="space-between">
-        <SearchField label="Search by rider, plate or trip ID" value={searchText} onSearch={setSearchText} />
+        <SearchField
+          label="Search by rider, plate or reference"
+          value={searchText}
+          onSearch={setSearchText}
+        />
         <FilterTabs label="Status" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
       </Row>
       <Card isFlush>

@@ -10,7 +10,7 @@ import { buildNewestFirstKeyset, buildOldestFirstKeyset, buildPage } from '../..
 import { tripEvents, trips, users, vehicles } from '../../database/schema';
 import { findDisputeMessageId } from '../../trips/find-dispute-message-id';
 import { TripQueriesService } from '../../trips/trip-queries.service';
-import { matchAnyId, matchPlates, matchRiders } from '../search-conditions';
+import { matchAnyId, matchIdPrefix, matchPlates, matchRiders } from '../search-conditions';
 import { selectInstant } from '../select-instant';
 import { SupportInboxService } from '../support/support-inbox.service';
 import { selectTripSummaries } from './select-trip-summaries';
@@ -83,6 +83,10 @@ export class TripDirectoryService {
       .select({ id: vehicles.id })
       .from(vehicles)
       .where(matchPlates(searchText));
-    return or(matchAnyId(trips.userId, matchingRiders), matchAnyId(trips.vehicleId, matchingVehicles));
+    return or(
+      matchIdPrefix(trips.id, searchText),
+      matchAnyId(trips.userId, matchingRiders),
+      matchAnyId(trips.vehicleId, matchingVehicles),
+    );
   }
 }
