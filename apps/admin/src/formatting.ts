@@ -8,6 +8,11 @@ export function formatEuros(cents: number): string {
   return formatCents(cents, 'en');
 }
 
+/** Returns `iban` in groups of four characters. */
+export function formatIban(iban: string): string {
+  return iban.replace(/.{4}/g, '$& ').trim();
+}
+
 /** Returns an instant or a `YYYY-MM-DD` date as "08/01/2027". Like every time here, it is Barcelona time. */
 export function formatDay(value: string): string {
   return formatDate(value, 'numeric', 'en');

@@ -1,8 +1,9 @@
-import { useId, useLayoutEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
+import { useId, type ReactNode } from 'react';
 import type { ErrorMessages } from '../api/errors';
 import { Button } from './Button';
 import { Form, type FormProps } from './Form';
 import styles from './FormDialog.module.css';
+import { Modal } from './Modal';
 import { RequestErrorAlert } from './RequestErrorAlert';
 import { Row } from './Row';
 
@@ -15,6 +16,7 @@ interface FormDialogProps extends DialogProps, FormProps {
   description?: ReactNode;
   submitLabel: string;
   isDestructive?: boolean;
+  isSubmitDisabled?: boolean;
   mutation: { isPending: boolean; error: Error | null };
   errorMessages?: ErrorMessages;
 }
@@ -26,29 +28,17 @@ export function FormDialog(props: FormDialogProps): ReactNode {
     description,
     submitLabel,
     isDestructive,
+    isSubmitDisabled,
     mutation,
     errorMessages,
     onSubmit,
     onClose,
     children,
   } = props;
-  const dialogRef = useRef<HTMLDialogElement>(null);
   const titleId = useId();
 
-  // A layout effect's cleanup runs before the element is removed, so `close` can restore the focus.
-  useLayoutEffect(() => {
-    const dialog = dialogRef.current;
-    dialog?.showModal();
-    return () => dialog?.close();
-  }, []);
-
-  function handleClose(event: SyntheticEvent<HTMLDialogElement>): void {
-    // Strict Mode repeats the effect, and the event of its `close` arrives when the dialog is open again.
-    if (!event.currentTarget.open) onClose();
-  }
-
   return (
-    <dialog ref={dialogRef} className={styles.dialog} aria-labelledby={titleId} onClose={handleClose}>
+    <Modal titleId={titleId} onClose={onClose}>
       <Form onSubmit={onSubmit}>
         <header className={styles.header}>
           <h2 id={titleId}>{title}</h2>
@@ -58,11 +48,16 @@ export function FormDialog(props: FormDialogProps): ReactNode {
         <RequestErrorAlert error={mutation.error} errorMessages={errorMessages} />
         <Row justify="end">
           <Button onClick={onClose}>Cancel</Button>
-          <Button type="submit" variant={isDestructive ? 'danger' : 'primary'} isLoading={mutation.isPending}>
+          <Button
+            type="submit"
+            variant={isDestructive ? 'danger' : 'primary'}
+            disabled={isSubmitDisabled}
+            isLoading={mutation.isPending}
+          >
             {submitLabel}
           </Button>
         </Row>
       </Form>
-    </dialog>
+    </Modal>
   );
 }

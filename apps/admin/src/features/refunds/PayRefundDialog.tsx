@@ -2,7 +2,7 @@ import { bankAccountSchema, type DueRefund } from '@garbi/shared/admin/refunds';
 import type { ReactNode } from 'react';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
 import { useApiQuery } from '../../api/use-api-query';
-import { formatEuros } from '../../formatting';
+import { formatEuros, formatIban } from '../../formatting';
 import { Card } from '../../ui/Card';
 import { DetailList } from '../../ui/DetailList';
 import { FormDialog, type DialogProps } from '../../ui/FormDialog';
@@ -29,6 +29,7 @@ export function PayRefundDialog({ refund, onClose }: DialogProps & { refund: Due
       title={`Refund ${formatEuros(refund.amountCents)}`}
       description="Make this transfer at your bank, then mark it as paid. Garbí does not move the money."
       submitLabel="Mark as paid"
+      isSubmitDisabled={!account}
       mutation={markPaid}
       errorMessages={ERROR_MESSAGES}
       onSubmit={() => markPaid.mutate()}
@@ -39,7 +40,7 @@ export function PayRefundDialog({ refund, onClose }: DialogProps & { refund: Due
           <DetailList
             details={{
               Beneficiary: account.accountHolder,
-              IBAN: account.iban,
+              IBAN: formatIban(account.iban),
               Amount: formatEuros(refund.amountCents),
             }}
           />
