@@ -9,6 +9,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { ApiError } from '../api/errors';
+
+/** The text for `validation_failed` in a form that calls `showFieldErrors`. */
+export const FIELD_ERROR_SUMMARY = 'Correct the marked field.';
 
 export interface SchemaForm<Input extends FieldValues, Output> extends UseFormReturn<Input, unknown, Output> {
   /** Like `register`, and adds the field's `error`. */
@@ -16,6 +20,8 @@ export interface SchemaForm<Input extends FieldValues, Output> extends UseFormRe
     name: Path<Input>,
     options?: RegisterOptions<Input>,
   ) => UseFormRegisterReturn & { error?: string };
+  /** Shows each message of a `validation_failed` refusal beside its field. */
+  showFieldErrors: (error: Error) => void;
 }
 
 /** Replaces zod's default messages. A message that the schema sets takes precedence. */
@@ -42,8 +48,21 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     resolver: zodResolver(schema, { error: describeIssue }),
     defaultValues,
   });
+
+  function isFormField(name: string): name is Path<Input> {
+    return name in form.getValues();
+  }
+
+  function showFieldErrors(error: Error): void {
+    if (!(error instanceof ApiError)) return;
+    for (const { field, message } of error.body.fields ?? []) {
+      if (isFormField(field)) form.setError(field, { message }, { shouldFocus: true });
+    }
+  }
+
   return {
     ...form,
+    showFieldErrors,
     registerField: (name, options) => ({
       ...form.register(name, options),
       error: form.getFieldState(name, form.formState).error?.message,

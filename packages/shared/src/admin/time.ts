@@ -28,7 +28,7 @@ export function listInstantsAt(localTime: string): Date[] {
   );
 }
 
-/** A Barcelona wall-clock time, as the value of a `datetime-local` input. */
+/** A Barcelona wall-clock time, as `YYYY-MM-DDTHH:mm`. */
 export const localTimeSchema = z
   .string()
   .regex(LOCAL_TIME_PATTERN, { error: 'Expected a complete date and time', abort: true })

@@ -7,10 +7,13 @@ import { FormDialog, type DialogProps } from '../../ui/FormDialog';
 import { Grid } from '../../ui/Grid';
 import { TextAreaField } from '../../ui/TextAreaField';
 import { TextField } from '../../ui/TextField';
-import { useSchemaForm } from '../../ui/use-schema-form';
+import { FIELD_ERROR_SUMMARY, useSchemaForm } from '../../ui/use-schema-form';
 
 const NEW_CAR_PARK = { openingHours: ALWAYS_OPEN, geofenceRadiusMeters: DEFAULT_GEOFENCE_RADIUS_METERS };
-const ERROR_MESSAGES = { already_exists: 'Another car park has this name.' };
+const ERROR_MESSAGES = {
+  already_exists: 'Another car park has this name.',
+  validation_failed: FIELD_ERROR_SUMMARY,
+};
 
 /** Accepts a decimal comma. Blank text is `NaN`, where `Number` alone would give 0. */
 function parseNumber(value: string | number): number {
@@ -22,7 +25,10 @@ const AS_NUMBER = { setValueAs: parseNumber };
 
 /** Edits `carPark`, or adds a car park without it. */
 export function CarParkDialog({ carPark, onClose }: DialogProps & { carPark?: FleetCarPark }): ReactNode {
-  const { registerField, handleSubmit } = useSchemaForm(carParkInputSchema, carPark ?? NEW_CAR_PARK);
+  const { registerField, handleSubmit, showFieldErrors } = useSchemaForm(
+    carParkInputSchema,
+    carPark ?? NEW_CAR_PARK,
+  );
   const saveCarPark = useApiMutation({
     responseSchema: emptyResponseSchema,
     buildRequest: (data: CarParkInput) =>
@@ -39,7 +45,7 @@ export function CarParkDialog({ carPark, onClose }: DialogProps & { carPark?: Fl
       submitLabel="Save car park"
       mutation={saveCarPark}
       errorMessages={ERROR_MESSAGES}
-      onSubmit={handleSubmit((input) => saveCarPark.mutate(input))}
+      onSubmit={handleSubmit((input) => saveCarPark.mutate(input, { onError: showFieldErrors }))}
       onClose={onClose}
     >
       <TextField label="Name" {...registerField('name')} />

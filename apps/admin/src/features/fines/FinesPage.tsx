@@ -1,5 +1,6 @@
 'use client';
 
+import { dateTimeInputSchema } from '@garbi/shared/admin/date-input';
 import {
   plateLookupRequestSchema,
   plateMatchListSchema,
@@ -8,7 +9,6 @@ import {
 import { Search } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { addDateToHint } from '../../ui/add-date-to-hint';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Form } from '../../ui/Form';
@@ -22,8 +22,10 @@ import { PlateMatches } from './PlateMatches';
 
 const ERROR_MESSAGES = { not_found: 'No motorbike in the fleet has this plate.' };
 
+const formSchema = plateLookupRequestSchema.extend({ localTime: dateTimeInputSchema });
+
 export function FinesPage(): ReactNode {
-  const form = useSchemaForm(plateLookupRequestSchema, { plate: '', localTime: '' });
+  const form = useSchemaForm(formSchema, { plate: '', localTime: '' });
   const lookUpPlate = useApiMutation({
     responseSchema: plateMatchListSchema,
     buildRequest: (data: PlateLookupRequest) => ({ method: 'POST', url: '/admin/plate-lookups', data }),
@@ -42,8 +44,7 @@ export function FinesPage(): ReactNode {
             <TextField label="Plate" hint="Such as 4821 MKL" {...form.registerField('plate', fieldOptions)} />
             <TextField
               label="Date and time"
-              type="datetime-local"
-              hint={addDateToHint('Barcelona time', form.watch('localTime'))}
+              hint="Barcelona time, such as 31/01/2027 16:45"
               {...form.registerField('localTime', fieldOptions)}
             />
           </Grid>

@@ -1,3 +1,4 @@
+import { dateInputSchema } from '@garbi/shared/admin/date-input';
 import {
   approveLicenceRequestSchema,
   type ApproveLicenceRequest,
@@ -6,7 +7,6 @@ import {
 import { Check, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
-import { addDateToHint } from '../../ui/add-date-to-hint';
 import { Alert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -14,13 +14,17 @@ import { DialogButton } from '../../ui/DialogButton';
 import { Form } from '../../ui/Form';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import { TextField } from '../../ui/TextField';
-import { useSchemaForm } from '../../ui/use-schema-form';
+import { FIELD_ERROR_SUMMARY, useSchemaForm } from '../../ui/use-schema-form';
 import { DECISION_ERROR_MESSAGES } from './licence-labels';
 import { RejectLicenceDialog } from './RejectLicenceDialog';
 
+const ERROR_MESSAGES = { ...DECISION_ERROR_MESSAGES, validation_failed: FIELD_ERROR_SUMMARY };
+
+const formSchema = approveLicenceRequestSchema.extend({ issueDate: dateInputSchema });
+
 export function DecisionForm({ licence }: { licence: LicenceDetail }): ReactNode {
   const { id, category, approval } = licence;
-  const form = useSchemaForm(approveLicenceRequestSchema, { licenceNumber: '', issueDate: '' });
+  const form = useSchemaForm(formSchema, { licenceNumber: '', issueDate: '' });
   const approveLicence = useApiMutation({
     responseSchema: emptyResponseSchema,
     buildRequest: (data: ApproveLicenceRequest) => ({
@@ -38,7 +42,11 @@ export function DecisionForm({ licence }: { licence: LicenceDetail }): ReactNode
           Approved before as {approval.fullName}, licence {approval.licenceNumber}.
         </Alert>
       )}
-      <Form onSubmit={form.handleSubmit((request) => approveLicence.mutate(request))}>
+      <Form
+        onSubmit={form.handleSubmit((request) =>
+          approveLicence.mutate(request, { onError: form.showFieldErrors }),
+        )}
+      >
         <TextField
           label="Licence number"
           hint="Field 5 on the front"
@@ -46,11 +54,10 @@ export function DecisionForm({ licence }: { licence: LicenceDetail }): ReactNode
         />
         <TextField
           label="Issue date"
-          type="date"
-          hint={addDateToHint(`Column 10 of row ${category}`, form.watch('issueDate'))}
+          hint={`Column 10 of row ${category}, such as 31.01.15`}
           {...form.registerField('issueDate')}
         />
-        <RequestErrorAlert error={approveLicence.error} errorMessages={DECISION_ERROR_MESSAGES} />
+        <RequestErrorAlert error={approveLicence.error} errorMessages={ERROR_MESSAGES} />
         <Button type="submit" variant="primary" icon={Check} isLoading={approveLicence.isPending}>
           Approve
         </Button>

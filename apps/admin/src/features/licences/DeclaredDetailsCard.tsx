@@ -12,7 +12,7 @@ export function DeclaredDetailsCard({ licence }: { licence: LicenceDetail }): Re
   const now = new Date(useSession().serverTime);
 
   return (
-    <Card title="Declared details" description="The numbers are the fields of an EU licence.">
+    <Card title="Declared details" description="Numbered as on an EU licence">
       <DetailList
         details={{
           'Name (1, 2)': rider.fullName,

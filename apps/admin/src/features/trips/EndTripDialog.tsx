@@ -1,7 +1,7 @@
-import { toLocalTime } from '@garbi/shared/admin/time';
 import { endTripRequestSchema, type EndTripRequest, type TripDetail } from '@garbi/shared/admin/trips';
 import type { ReactNode } from 'react';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
+import { formatDateTime } from '../../formatting';
 import { FormDialog, type DialogProps } from '../../ui/FormDialog';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { CarParkField } from '../car-parks/CarParkField';
@@ -13,7 +13,7 @@ const ERROR_MESSAGES = { invalid_trip_state: 'This trip has already ended.' };
 export function EndTripDialog({ trip, onClose }: DialogProps & { trip: TripDetail }): ReactNode {
   const range = { startAt: new Date(trip.startAt ?? trip.createdAt), latestEndAt: new Date(trip.serverTime) };
   const form = useSchemaForm(endTripRequestSchema.extend({ endAt: createEndTimeSchema(range) }), {
-    endAt: toLocalTime(range.latestEndAt),
+    endAt: formatDateTime(trip.serverTime),
     carParkId: '',
   });
   const endTrip = useApiMutation({
@@ -40,7 +40,7 @@ export function EndTripDialog({ trip, onClose }: DialogProps & { trip: TripDetai
       />
       <EndTimeField
         label="End time"
-        localTime={form.watch('endAt')}
+        currentText={form.watch('endAt')}
         range={range}
         rates={trip}
         {...form.registerField('endAt')}

@@ -1,8 +1,7 @@
-import { toLocalTime } from '@garbi/shared/admin/time';
 import type { ResolveDisputeRequest, TripDetail } from '@garbi/shared/admin/trips';
 import type { ReactNode } from 'react';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
-import { formatEuros, formatMinutes } from '../../formatting';
+import { formatDateTime, formatEuros, formatMinutes } from '../../formatting';
 import { Alert } from '../../ui/Alert';
 import { Choice } from '../../ui/Choice';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
@@ -22,7 +21,7 @@ export function ResolveDisputeDialog({ trip, onClose }: DialogProps & { trip: Tr
     latestEndAt: new Date(trip.endAt ?? trip.createdAt),
   };
   const form = useSchemaForm(createDecisionFormSchema(range), {
-    correctedEndAt: toLocalTime(range.latestEndAt),
+    correctedEndAt: formatDateTime(range.latestEndAt.toISOString()),
   });
   const resolveDispute = useApiMutation({
     responseSchema: emptyResponseSchema,
@@ -65,7 +64,7 @@ export function ResolveDisputeDialog({ trip, onClose }: DialogProps & { trip: Tr
       {form.watch('decision') === 'correct' && (
         <EndTimeField
           label="Corrected end time"
-          localTime={form.watch('correctedEndAt')}
+          currentText={form.watch('correctedEndAt')}
           range={range}
           rates={trip}
           {...form.registerField('correctedEndAt')}
