@@ -29,7 +29,9 @@ export function SignInPage(): ReactNode {
     );
     return (
       <AuthPage title="Check your email" description={description}>
-        <Button onClick={sendLink.reset}>Request another link</Button>
+        <Button autoFocus onClick={sendLink.reset}>
+          Request another link
+        </Button>
       </AuthPage>
     );
   }
@@ -37,7 +39,13 @@ export function SignInPage(): ReactNode {
   return (
     <AuthPage title="Sign in" description="We’ll email you a link. There is no password.">
       <Form onSubmit={form.handleSubmit((request) => sendLink.mutate(request))}>
-        <TextField label="Work email" type="email" autoComplete="email" {...form.registerField('email')} />
+        <TextField
+          label="Work email"
+          type="email"
+          autoComplete="email"
+          autoFocus
+          {...form.registerField('email')}
+        />
         <RequestErrorAlert error={sendLink.error} />
         <Button type="submit" variant="primary" disabled={!isHydrated} isLoading={sendLink.isPending}>
           Send me a sign-in link
