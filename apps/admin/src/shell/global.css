@@ -60,7 +60,12 @@ textarea {
 a {
   color: var(--color-primary-text);
   font-weight: 600;
+  text-decoration-color: color-mix(in srgb, currentColor 35%, transparent);
   text-underline-offset: 3px;
+}
+
+a:hover {
+  text-decoration-color: currentColor;
 }
 
 svg {

@@ -27,6 +27,24 @@ textarea.control {
   resize: vertical;
 }
 
+.select {
+  position: relative;
+  display: flex;
+  align-items: center;
+}
+
+.select select {
+  padding-right: 40px;
+  appearance: none;
+}
+
+.select svg {
+  position: absolute;
+  right: var(--space-md);
+  color: var(--color-text-secondary);
+  pointer-events: none;
+}
+
 .control:focus-visible {
   outline-offset: -1px;
 }

@@ -18,6 +18,7 @@
 .heading {
   display: grid;
   flex: 1 1 280px;
+  align-self: start;
   justify-items: start;
   gap: var(--space-xs);
   overflow-wrap: anywhere;

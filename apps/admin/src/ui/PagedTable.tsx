@@ -24,7 +24,7 @@ export function PagedTable<Item extends { id: Key }>(props: PagedTableProps<Item
   if (items.length === 0) return <StatusMessage {...emptyState} />;
 
   return (
-    <div aria-busy={query.isPlaceholderData}>
+    <div className={styles.pages} aria-busy={query.isPlaceholderData}>
       <Table label={label} columns={columns} items={items} />
       <footer className={styles.footer}>
         <p role="status">

@@ -1,5 +1,7 @@
+import { ChevronDown } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
 import { Field, type FieldProps } from './Field';
+import styles from './Field.module.css';
 
 export function SelectField(props: FieldProps & ComponentProps<'select'>): ReactNode {
   const { label, hint, error, ...selectProps } = props;
@@ -8,7 +10,12 @@ export function SelectField(props: FieldProps & ComponentProps<'select'>): React
       label={label}
       hint={hint}
       error={error}
-      renderControl={(attributes) => <select {...attributes} {...selectProps} />}
+      renderControl={(attributes) => (
+        <div className={styles.select}>
+          <select {...attributes} {...selectProps} />
+          <ChevronDown size={17} />
+        </div>
+      )}
     />
   );
 }

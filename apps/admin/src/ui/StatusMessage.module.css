@@ -41,3 +41,17 @@
   color: var(--color-text-secondary);
   text-wrap: balance;
 }
+
+.status[data-compact='true'] {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+  padding: var(--space-xs) 20px 20px;
+  text-align: start;
+}
+
+.status[data-compact='true'] p {
+  max-width: none;
+  margin: 0;
+  font-size: inherit;
+}

@@ -63,6 +63,12 @@
   inset: 0;
 }
 
+/* The delay prevents flicker when the response is fast. */
+.pages[aria-busy='true'] {
+  opacity: 0.6;
+  transition: opacity 120ms 300ms;
+}
+
 .footer {
   display: flex;
   align-items: center;

@@ -1,3 +1,4 @@
+import { formatInternationalNumber } from '@garbi/shared/admin/phone-number';
 import { updateSettingsRequestSchema, type OperatorSettings } from '@garbi/shared/admin/settings';
 import { z } from 'zod';
 
@@ -24,6 +25,7 @@ function formatAmount(cents: number): string {
 export function toFormValues(settings: OperatorSettings): z.input<typeof settingsFormSchema> {
   return {
     ...settings,
+    supportPhone: formatInternationalNumber(settings.supportPhone),
     perMinuteCents: formatAmount(settings.perMinuteCents),
     fullInsuranceCentsPerMinute: formatAmount(settings.fullInsuranceCentsPerMinute),
     fullInsuranceExcessCents: formatAmount(settings.fullInsuranceExcessCents),

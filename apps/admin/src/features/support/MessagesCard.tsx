@@ -19,6 +19,7 @@ const EMPTY_STATE: StatusMessageProps = {
   tone: 'neutral',
   title: 'No messages',
   message: 'Riders write to support from the app.',
+  isCompact: true,
 };
 
 /** The messages of one rider or one trip, newest first. */

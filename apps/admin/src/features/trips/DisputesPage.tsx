@@ -10,11 +10,12 @@ import { ElapsedTime } from '../../ui/ElapsedTime';
 import { Page } from '../../ui/Page';
 import { PagedTable } from '../../ui/PagedTable';
 import type { Column } from '../../ui/Table';
+import { RiderName } from '../riders/RiderName';
 import { TRIP_COLUMNS } from './trip-columns';
 
 const COLUMNS: Column<TripSummary>[] = [
+  { header: 'Rider', renderCell: ({ rider }) => <RiderName rider={rider} /> },
   TRIP_COLUMNS.route,
-  TRIP_COLUMNS.rider,
   TRIP_COLUMNS.duration,
   TRIP_COLUMNS.total,
   {

@@ -31,13 +31,14 @@ export function TripTable({ params }: TripTableProps): ReactNode {
     duration,
     total,
   ];
+  const isCompact = Boolean(params.riderId ?? params.vehicleId);
 
   return (
     <PagedTable
       label="Trips"
       query={query}
       columns={columns}
-      emptyState={params.q || params.filter ? NO_MATCHES_STATE : EMPTY_STATE}
+      emptyState={params.q || params.filter ? NO_MATCHES_STATE : { ...EMPTY_STATE, isCompact }}
     />
   );
 }

@@ -8,8 +8,8 @@ import type { ReactNode } from 'react';
 import { emptyResponseSchema, useApiMutation } from '../../api/use-api-mutation';
 import { Alert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
+import { Grid } from '../../ui/Grid';
 import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
-import { Row } from '../../ui/Row';
 
 const COMMANDS = [
   { command: 'unlock', label: 'Unlock', icon: LockOpen },
@@ -40,7 +40,7 @@ export function MaintenanceControls({ vehicleId }: { vehicleId: string }): React
 
   return (
     <>
-      <Row>
+      <Grid minColumnWidth={120}>
         {COMMANDS.map(({ command, label, icon }) => (
           <Button
             key={command}
@@ -51,14 +51,10 @@ export function MaintenanceControls({ vehicleId }: { vehicleId: string }): React
             {label}
           </Button>
         ))}
-        <Button
-          variant="primary"
-          isLoading={endMaintenance.isPending}
-          onClick={() => endMaintenance.mutate()}
-        >
-          Return to service
-        </Button>
-      </Row>
+      </Grid>
+      <Button variant="primary" isLoading={endMaintenance.isPending} onClick={() => endMaintenance.mutate()}>
+        Return to service
+      </Button>
       {result && <Alert tone={result === 'success' ? 'success' : 'error'}>{RESULT_MESSAGES[result]}</Alert>}
       <RequestErrorAlert error={endMaintenance.error ?? sendCommand.error} />
     </>
