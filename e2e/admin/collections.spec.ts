@@ -89,7 +89,7 @@ test('says that a file was already imported', async ({ admin }) => {
   await admin.checkState('collections-bank-file-repeated', 'This file was already imported');
 });
 
-test('names the fault of a refused file', async ({ admin }) => {
+test('shows the error of a refused file', async ({ admin }) => {
   await admin.openPath(BANK_FILES_PATH);
 
   await importBankFile(admin, 'date;amount');

@@ -42,6 +42,16 @@ test('edits a car park', async ({ admin }) => {
   await expect(admin.getRow('Estació del Nord')).toContainText('of 14');
 });
 
+test('marks the latitude of a position outside the riding zone', async ({ admin, page }) => {
+  await admin.openPath('/car-parks');
+  await admin.pressButton('Edit Estació del Nord');
+
+  await admin.fillFields({ Latitude: '14.394' });
+  await admin.pressButton('Save car park');
+
+  await expect(page.getByLabel('Latitude')).toHaveAccessibleDescription(/outside the riding zone/);
+});
+
 test('adds a motorbike', async ({ admin, page }) => {
   await admin.openPath('/vehicles');
 

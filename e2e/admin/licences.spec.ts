@@ -8,7 +8,7 @@ test('rejects a category B licence that is too recent to approve', async ({ admi
   const rider = await server.createRider({ verification: 'pending_review', licenceCategory: 'B' });
   await admin.openPath('/licences', 'support');
   await admin.followLink('Start reviewing');
-  await admin.fillFields({ 'Licence number': '46123456K', 'Issue date': '2025-06-01' });
+  await admin.fillFields({ 'Licence number': '46123456K', 'Issue date': '01.06.25' });
   await admin.pressButton('Approve');
   await admin.checkState('licence-too-recent', 'Category B covers a 125cc only after 3 years');
 
@@ -29,7 +29,7 @@ test('continues with an empty form for the next licence', async ({ admin, page, 
   await admin.openPath('/licences');
   await admin.checkState('licences', '2 h 5 min');
   await admin.followLink('Start reviewing');
-  await admin.fillFields({ 'Licence number': '46123456K', 'Issue date': '2015-06-01' });
+  await admin.fillFields({ 'Licence number': '46123456K', 'Issue date': '01.06.15' });
   await admin.pressButton('Approve');
 
   await admin.followLink('Review the next licence');

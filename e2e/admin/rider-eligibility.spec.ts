@@ -19,7 +19,7 @@ test('approving a licence enables Reserve for that rider', async ({ admin, conte
   await admin.openPath('/licences', 'support');
 
   await admin.followLink('Laia Serra');
-  await admin.fillFields({ 'Licence number': '46123456K', 'Issue date': '2015-06-01' });
+  await admin.fillFields({ 'Licence number': '46123456K', 'Issue date': '01.06.15' });
   await admin.pressButton('Approve');
   await admin.checkState('licence-approved', 'Licence 46123456K, issued on 01/06/2015');
 

@@ -13,8 +13,8 @@ test('signs in with an emailed link that a mail scanner has already loaded', asy
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Send me a sign-in link' })).toBeEnabled();
   await admin.checkState('sign-in', 'There is no password');
-  await admin.fillFields({ 'Work email': staffMember.email });
-  await admin.pressButton('Send me a sign-in link');
+  await page.keyboard.type(staffMember.email);
+  await page.keyboard.press('Enter');
   await admin.checkState('sign-in-sent', 'Check your email');
   await expect.poll(() => server.listEmails(staffMember.email)).toHaveLength(1);
   const [email] = await server.listEmails(staffMember.email);
@@ -30,10 +30,12 @@ test('signs in with an emailed link that a mail scanner has already loaded', asy
 
 test('offers a new link when the link is not valid', async ({ admin, page }) => {
   await page.goto('/sign-in/verify?token=unknown');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeFocused();
 
-  await admin.pressButton('Sign in');
+  await page.keyboard.press('Enter');
 
   await admin.checkState('sign-in-invalid-link', 'This link is not valid');
+  await expect(page.getByRole('button', { name: 'Request a new link' })).toBeFocused();
 });
 
 test('needs a new sign-in after signing out', async ({ admin, page }) => {
