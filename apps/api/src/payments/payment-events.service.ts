@@ -3,7 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Clock } from '../adapters/clock';
 import { MandateProvider, type PaymentEvent } from '../adapters/mandate-provider';
-import { Database } from '../database/database';
+import { Database, type Transaction } from '../database/database';
 import { mandates, payments, trips, type MandateRow, type TripRow } from '../database/schema';
 import { EmailOutbox } from '../emails/email-outbox';
 import { getTripPeriod } from './get-trip-period';
