@@ -1,7 +1,7 @@
 import type { CsvFormat } from '@garbi/shared/admin/csv-exports';
 import { StreamableFile } from '@nestjs/common';
-import { stringify } from 'csv-stringify';
-import { pipeline, Readable } from 'node:stream';
+import { stringify, type Options } from 'csv-stringify/sync';
+import { Readable } from 'node:stream';
 
 const SEPARATORS: Record<CsvFormat, { delimiter: string; decimalSeparator: string }> = {
   standard: { delimiter: ',', decimalSeparator: '.' },
@@ -14,25 +14,27 @@ interface CsvFileOptions {
   fileName: string;
   format: CsvFormat;
   columns: readonly string[];
-  rows: Iterable<ExportRow<string[]>> | AsyncIterable<ExportRow<string[]>>;
+  /** Each batch is one chunk of the response. A chunk for each row would cost a call to the compressor for each row. */
+  rowBatches: Iterable<ExportRow<string[]>[]> | AsyncIterable<ExportRow<string[]>[]>;
 }
 
-/** Returns a download that reads `rows` as fast as the client receives them. No cell can run as a formula. */
-export function createCsvFile(options: CsvFileOptions): StreamableFile {
-  const { delimiter, decimalSeparator } = SEPARATORS[options.format];
-  const stringifier = stringify({
-    columns: options.columns,
-    header: true,
+async function* generateChunks({ format, columns, rowBatches }: CsvFileOptions): AsyncGenerator<string> {
+  const { delimiter, decimalSeparator } = SEPARATORS[format];
+  const options: Options = {
+    columns,
     delimiter,
-    // Without a byte order mark, Excel does not read the file as UTF-8.
-    bom: true,
     escape_formulas: true,
     cast: { number: (value) => String(value).replace('.', decimalSeparator) },
-  });
+  };
 
-  // An error destroys `stringifier`, upon which Fastify logs it and aborts the response.
-  pipeline(Readable.from(options.rows), stringifier, () => {});
-  return new StreamableFile(stringifier, {
+  // Without a byte order mark, Excel does not read the file as UTF-8.
+  yield stringify([], { ...options, header: true, bom: true });
+  for await (const rows of rowBatches) yield stringify(rows, options);
+}
+
+/** Returns a download that reads `rowBatches` as fast as the client receives them. No cell can run as a formula. */
+export function createCsvFile(options: CsvFileOptions): StreamableFile {
+  return new StreamableFile(Readable.from(generateChunks(options), { objectMode: false }), {
     type: 'text/csv; charset=utf-8',
     disposition: `attachment; filename="${options.fileName}"`,
   });

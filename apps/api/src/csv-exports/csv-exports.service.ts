@@ -36,7 +36,7 @@ export class CsvExportsService {
       fileName: getExportFileName(kind, query),
       format: query.format,
       columns,
-      rows: generateRows(this.database, toPeriod(query)),
+      rowBatches: generateRows(this.database, toPeriod(query)),
     });
   }
 }

@@ -1,5 +1,5 @@
-import { calculateVatCents, VAT_PERCENT } from '@garbi/shared';
-import { toLocalTime } from '@garbi/shared/admin/time';
+import { calculateVatCents, SERVICE_TIME_ZONE, VAT_PERCENT } from '@garbi/shared';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { ExportRow } from './create-csv-file';
 
 export const AMOUNT_COLUMNS = ['net_eur', 'vat_percent', 'vat_eur', 'total_eur'] as const;
@@ -14,7 +14,10 @@ export function createAmountCells(totalCents: number): ExportRow<typeof AMOUNT_C
   };
 }
 
-/** Returns Barcelona time as `YYYY-MM-DD HH:mm`, which spreadsheets read as a date in every locale. */
-export function formatTimeCell(instant: Date | null): string | null {
-  return instant && toLocalTime(instant).replace('T', ' ');
+/**
+ * Selects Barcelona time as `YYYY-MM-DD HH:mm`, which spreadsheets read as a date in every locale. PostgreSQL formats it
+ * many times faster than `Intl`.
+ */
+export function selectTimeCell(time: Column): SQL<string | null> {
+  return sql`to_char(${time} at time zone ${SERVICE_TIME_ZONE}, 'YYYY-MM-DD HH24:MI')`;
 }

@@ -3,7 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { collectionBatches, payments, refunds } from '../database/schema';
 import type { ExportRow } from './create-csv-file';
-import { AMOUNT_COLUMNS, createAmountCells, formatTimeCell } from './export-cells';
+import { AMOUNT_COLUMNS, createAmountCells, selectTimeCell } from './export-cells';
 import { EXPORT_BATCH_SIZE, readInBatches, selectCursorTime, type Period } from './read-in-batches';
 
 export const PAYMENT_COLUMNS = [
@@ -19,17 +19,23 @@ export const PAYMENT_COLUMNS = [
   ...AMOUNT_COLUMNS,
 ] as const;
 
-type PaymentRows = AsyncGenerator<ExportRow<typeof PAYMENT_COLUMNS>>;
+type PaymentRows = AsyncGenerator<ExportRow<typeof PAYMENT_COLUMNS>[]>;
 
 async function* generateDebitRows(database: Database, period: Period): PaymentRows {
   const { messageId, collectionDate } = collectionBatches;
-  const debits = readInBatches(period, {
+  const debitBatches = readInBatches(period, {
     time: payments.createdAt,
     id: payments.id,
     loadBatch: (condition) =>
       database
         .select({
-          ...getTableColumns(payments),
+          id: payments.id,
+          tripId: payments.tripId,
+          attemptNumber: payments.attemptNumber,
+          state: payments.state,
+          failureReasonCode: payments.failureReasonCode,
+          amountCents: payments.amountCents,
+          createdTime: selectTimeCell(payments.createdAt),
           cursorTime: selectCursorTime(payments.createdAt),
           messageId,
           collectionDate,
@@ -41,49 +47,53 @@ async function* generateDebitRows(database: Database, period: Period): PaymentRo
         .limit(EXPORT_BATCH_SIZE),
   });
 
-  for await (const debit of debits) {
-    yield {
+  for await (const batch of debitBatches) {
+    yield batch.map((debit) => ({
       payment_id: debit.id,
       trip_id: debit.tripId,
       type: 'debit',
       attempt: debit.attemptNumber,
-      created_time: formatTimeCell(debit.createdAt),
+      created_time: debit.createdTime,
       state: debit.state,
       failure_reason_code: debit.failureReasonCode,
       batch: debit.messageId,
       value_date: debit.collectionDate,
       ...createAmountCells(debit.amountCents),
-    };
+    }));
   }
 }
 
 async function* generateRefundRows(database: Database, period: Period): PaymentRows {
   const { createdAt, id } = refunds;
-  const periodRefunds = readInBatches(period, {
+  const refundBatches = readInBatches(period, {
     time: createdAt,
     id,
     loadBatch: (condition) =>
       database
-        .select({ ...getTableColumns(refunds), cursorTime: selectCursorTime(createdAt) })
+        .select({
+          ...getTableColumns(refunds),
+          createdTime: selectTimeCell(createdAt),
+          cursorTime: selectCursorTime(createdAt),
+        })
         .from(refunds)
         .where(condition)
         .orderBy(createdAt, id)
         .limit(EXPORT_BATCH_SIZE),
   });
 
-  for await (const refund of periodRefunds) {
-    yield {
+  for await (const batch of refundBatches) {
+    yield batch.map((refund) => ({
       payment_id: refund.id,
       trip_id: refund.tripId,
       type: 'refund',
       attempt: null,
-      created_time: formatTimeCell(refund.createdAt),
+      created_time: refund.createdTime,
       state: refund.paidAt ? 'confirmed' : 'pending',
       failure_reason_code: null,
       batch: null,
       value_date: refund.paidAt && getServiceDate(refund.paidAt),
       ...createAmountCells(-refund.amountCents),
-    };
+    }));
   }
 }
 

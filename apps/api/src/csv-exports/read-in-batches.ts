@@ -1,6 +1,6 @@
 import { and, gte, lt, sql, type Column, type SQL } from 'drizzle-orm';
 
-export const EXPORT_BATCH_SIZE = 500;
+export const EXPORT_BATCH_SIZE = 1000;
 
 /** Includes `startAt` and excludes `endAt`. */
 export interface Period {
@@ -24,11 +24,11 @@ interface BatchQuery<Row> {
 export async function* readInBatches<Row extends { id: string; cursorTime: string }>(
   period: Period,
   { time, id, loadBatch }: BatchQuery<Row>,
-): AsyncGenerator<Row> {
+): AsyncGenerator<Row[]> {
   let lowerBound = gte(time, period.startAt);
   while (true) {
     const rows = await loadBatch(and(lowerBound, lt(time, period.endAt)));
-    yield* rows;
+    yield rows;
 
     const lastRow = rows[EXPORT_BATCH_SIZE - 1];
     if (!lastRow) return;

@@ -4,7 +4,7 @@ import { isConnectingWord, splitWords } from '../places/search-words';
 import type { CsvRecord, TableStart } from './parse-records';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_LENGTH = 8192;
+const HEADER_SEARCH_BYTES = 8192;
 const HEADER_SEARCH_LINE_COUNT = 20;
 
 export interface CsvHeader extends CsvRecord {
@@ -37,11 +37,16 @@ function createHeaderError(messageStart: string, columns: readonly ImportColumn[
 }
 
 /** Finds the line and the delimiter that give the most headers of `columns`. Any line above is a title. */
-export function findTableStart(text: string, columns: readonly ImportColumn[]): TableStart {
-  const lines = [...text.slice(0, HEADER_SEARCH_LENGTH).matchAll(/[^\r\n]*(\r\n?|\n|$)/g)];
+export function findTableStart(file: Buffer, columns: readonly ImportColumn[]): TableStart {
+  const text = file.toString('utf8', 0, HEADER_SEARCH_BYTES);
+  const lines = [...text.matchAll(/[^\r\n]*(\r\n?|\n|$)/g)];
   const candidates = lines.slice(0, HEADER_SEARCH_LINE_COUNT).flatMap((line, lineIndex) =>
     DELIMITERS.map((delimiter) => ({
-      start: { delimiter, textOffset: line.index, precedingRowCount: lineIndex },
+      start: {
+        delimiter,
+        byteOffset: Buffer.byteLength(text.slice(0, line.index)),
+        precedingRowCount: lineIndex,
+      },
       matchCount: matchColumns(line[0].split(delimiter), columns).filter(Boolean).length,
     })),
   );

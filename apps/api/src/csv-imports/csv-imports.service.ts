@@ -3,7 +3,6 @@ import { IMPORT_COLUMNS } from '@garbi/shared/admin/csv-columns';
 import type { CsvFormat } from '@garbi/shared/admin/csv-exports';
 import { getTemplateFileName, type ImportKind, type ImportReport } from '@garbi/shared/admin/csv-imports';
 import { Injectable, type StreamableFile } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 import { Clock } from '../adapters/clock';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import { CarParksService } from '../car-parks/car-parks.service';
@@ -14,6 +13,7 @@ import { ApiError } from '../http/api-error';
 import { PlacesService } from '../places/places.service';
 import { createImportReport } from './create-import-report';
 import type { ImportPlan } from './import-plan';
+import { lockImports } from './lock-imports';
 import { planCarParkImport } from './plan-car-park-import';
 import { planPlaceImport } from './plan-place-import';
 import { planVehicleImport } from './plan-vehicle-import';
@@ -52,17 +52,22 @@ export class CsvImportsService {
       IMPORT_COLUMNS[kind].map(({ header, example }) => [header, example]),
     );
     const columns = Object.keys(exampleRow);
-    return createCsvFile({ fileName: getTemplateFileName(kind), format, columns, rows: [exampleRow] });
+    return createCsvFile({
+      fileName: getTemplateFileName(kind),
+      format,
+      columns,
+      rowBatches: [[exampleRow]],
+    });
   }
 
   async previewImport(kind: ImportKind, file: Buffer): Promise<ImportReport> {
-    const table = await readCsvTable(file, IMPORT_COLUMNS[kind]);
+    const table = await readCsvTable(file, kind);
     return createImportReport(table, await IMPORTERS[kind].planImport(this.database, table.rows));
   }
 
   /** Imports every row of `file`, or none if any row has an error. */
   async importFile(staffId: string, kind: ImportKind, file: Buffer): Promise<ImportReport> {
-    const table = await readCsvTable(file, IMPORT_COLUMNS[kind]);
+    const table = await readCsvTable(file, kind);
     try {
       const report = await this.database.transaction((transaction) =>
         this.importTable(transaction, staffId, IMPORTERS[kind], table),
@@ -82,8 +87,7 @@ export class CsvImportsService {
     { planImport, auditAction }: Importer,
     table: CsvTable,
   ): Promise<ImportReport> {
-    // Concurrent imports of one file would each plan to create its rows.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('csv_imports'))`);
+    await lockImports(transaction);
     const plan = await planImport(transaction, table.rows);
     const report = createImportReport(table, plan);
     if (report.errorCount > 0) throw createInvalidRowsError(report);

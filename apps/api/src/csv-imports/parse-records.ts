@@ -1,9 +1,7 @@
-import { CsvError, parse } from 'csv-parse';
-import { pipeline } from 'node:stream/promises';
+import { CsvError, parse, type Info } from 'csv-parse';
+import { Readable } from 'node:stream';
+import { iterateChunksWithoutBlocking } from '../event-loop/iterate-without-blocking';
 import { ApiError } from '../http/api-error';
-import { iterateWithoutBlocking } from './iterate-without-blocking';
-
-const CHUNK_SIZE_BYTES = 16 * 1024;
 
 export interface CsvRecord {
   /** As a spreadsheet numbers it: empty rows count, and line breaks inside a cell do not. */
@@ -14,46 +12,31 @@ export interface CsvRecord {
 /** Where the header of a file is, and how its cells are separated. */
 export interface TableStart {
   delimiter: string;
-  textOffset: number;
+  byteOffset: number;
   precedingRowCount: number;
 }
 
-export function decodeFile(file: Buffer): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(file);
-  } catch {
-    throw new ApiError(
-      'invalid_file',
-      'The file is not UTF-8 text. In your spreadsheet, choose Save As and the format "CSV UTF-8".',
-    );
-  }
-}
-
-function* splitIntoChunks(bytes: Buffer): Generator<Buffer> {
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-    yield bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
-  }
-}
-
-/** Returns the records of `text` from `start` that have at least one value. */
-export async function parseRecords(text: string, start: TableStart): Promise<CsvRecord[]> {
-  const { delimiter, textOffset, precedingRowCount } = start;
-  const records: CsvRecord[] = [];
+function streamRecords(bytes: Buffer, delimiter: string): AsyncIterable<{ record: string[]; info: Info }> {
   const parser = parse({
+    bom: true,
     delimiter,
+    info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     skip_empty_lines: true,
     trim: true,
-    on_record: (cells, counts) => {
-      const rowNumber = precedingRowCount + counts.records + counts.empty_lines;
-      if (cells.some(Boolean)) records.push({ rowNumber, cells });
-      return null;
-    },
   });
+  return Readable.from(iterateChunksWithoutBlocking(bytes)).pipe(parser);
+}
 
+/** Yields the records of `file` from `start` that have at least one value. */
+export async function* parseRecords(file: Buffer, start: TableStart): AsyncGenerator<CsvRecord, void> {
+  const { delimiter, byteOffset, precedingRowCount } = start;
   try {
-    await pipeline(iterateWithoutBlocking(splitIntoChunks(Buffer.from(text.slice(textOffset)))), parser);
+    for await (const { record: cells, info } of streamRecords(file.subarray(byteOffset), delimiter)) {
+      if (cells.some(Boolean))
+        yield { rowNumber: precedingRowCount + info.records + info.empty_lines, cells };
+    }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const rowNumber = precedingRowCount + Number(error.records) + Number(error.empty_lines) + 1;
@@ -62,5 +45,4 @@ export async function parseRecords(text: string, start: TableStart): Promise<Csv
       `Row ${rowNumber} has a misplaced quotation mark. Remove it, or save the file from a spreadsheet.`,
     );
   }
-  return records;
 }

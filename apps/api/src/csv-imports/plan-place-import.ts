@@ -1,10 +1,13 @@
 import type { Place } from '@garbi/shared';
+import { MAX_IMPORTED_PLACE_COUNT } from '@garbi/shared/admin/csv-imports';
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { places, type PlaceRow } from '../database/schema';
+import { selectRecords } from '../database/select-records';
 import { writeInBatches } from '../database/write-in-batches';
-import { getNameKey, listChangedRecords, planRow, type ImportPlan } from './import-plan';
-import { iterateWithoutBlocking } from './iterate-without-blocking';
+import { iterateWithoutBlocking } from '../event-loop/iterate-without-blocking';
+import { ApiError } from '../http/api-error';
+import { getNameKey, listChangedRecords, planRow, type ImportPlan, type PlannedRow } from './import-plan';
 import { placeRowSchema } from './place-row-schema';
 import type { CsvRow } from './read-csv-table';
 import { validateRows } from './validate-rows';
@@ -48,10 +51,20 @@ async function matchPlaces(
   return matches;
 }
 
+function assertPlaceLimit(storedCount: number, newCount: number): void {
+  const totalCount = storedCount + newCount;
+  if (newCount === 0 || totalCount <= MAX_IMPORTED_PLACE_COUNT) return;
+  throw new ApiError(
+    'invalid_file',
+    `This file would bring the imported places to ${totalCount.toLocaleString('en')}, and the limit is ` +
+      `${MAX_IMPORTED_PLACE_COUNT.toLocaleString('en')}. Shorten it, or remove the imported places first.`,
+  );
+}
+
 function upsertPlaces(executor: QueryExecutor, records: PlaceRow[]): Promise<unknown> {
   return executor
     .insert(places)
-    .values(records)
+    .select(selectRecords(places, records))
     .onConflictDoUpdate({
       target: places.id,
       set: {
@@ -71,8 +84,12 @@ export async function planPlaceImport(executor: QueryExecutor, csvRows: CsvRow[]
     keyField: 'name',
   });
   const filePlaces = validRows.map(({ values }) => values);
-  const matches = await matchPlaces(filePlaces, await executor.select().from(places));
-  const rows = validRows.map((row) => planRow(row, matches.get(row.values)));
+  const storedPlaces = await executor.select().from(places);
+  const matches = await matchPlaces(filePlaces, storedPlaces);
+  assertPlaceLimit(storedPlaces.length, filePlaces.length - matches.size);
+
+  const rows: PlannedRow<Place>[] = [];
+  for await (const row of iterateWithoutBlocking(validRows)) rows.push(planRow(row, matches.get(row.values)));
 
   return {
     rows,

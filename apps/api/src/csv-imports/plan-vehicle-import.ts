@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { QueryExecutor } from '../database/database';
 import { carParks, trips, vehicles, type CarParkRow } from '../database/schema';
 import { writeInBatches } from '../database/write-in-batches';
+import { iterateWithoutBlocking } from '../event-loop/iterate-without-blocking';
 import { isChange, planRow, type ImportPlan } from './import-plan';
 import { loadCarParkFinder } from './load-car-park-finder';
 import type { CsvRow } from './read-csv-table';
@@ -71,7 +72,7 @@ export async function planVehicleImport(executor: QueryExecutor, csvRows: CsvRow
   const rows: ImportPlan['rows'] = [];
   const records: VehicleRecord[] = [];
 
-  for (const row of validRows) {
+  for await (const row of iterateWithoutBlocking(validRows)) {
     const carPark = findCarPark(row.values.carPark);
     if (!carPark) {
       errors.push(createRowError(row, 'carPark', 'No car park has this name. Import the car parks first'));

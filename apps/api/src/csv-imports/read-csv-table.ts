@@ -1,11 +1,11 @@
-import type { ImportColumn } from '@garbi/shared/admin/csv-columns';
-import type { RowError } from '@garbi/shared/admin/csv-imports';
+import { IMPORT_COLUMNS, type ImportColumn } from '@garbi/shared/admin/csv-columns';
+import { MAX_IMPORT_ROW_COUNTS, type ImportKind, type RowError } from '@garbi/shared/admin/csv-imports';
 import assert from 'node:assert';
+import { isUtf8 } from 'node:buffer';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../http/api-error';
 import { findTableStart, readHeader, type CsvHeader } from './csv-header';
-import { iterateWithoutBlocking } from './iterate-without-blocking';
-import { decodeFile, parseRecords, type CsvRecord } from './parse-records';
+import { parseRecords, type CsvRecord } from './parse-records';
 
 /** No imported number reaches the thousands, so a comma and a point are both decimal separators. */
 const NUMBER_PATTERN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
@@ -41,29 +41,53 @@ function toCsvRow(record: CsvRecord, header: CsvHeader): CsvRow {
   return row;
 }
 
-/** Reads the rows below the header of `file`. Throws `invalid_file` when the file as a whole is unusable. */
-export async function readCsvTable(file: Buffer, columns: readonly ImportColumn[]): Promise<CsvTable> {
-  const text = decodeFile(file);
-  const start = findTableStart(text, columns);
-  const [headerRecord, ...records] = await parseRecords(text, start);
-  assert(headerRecord, 'parseRecords returned no record for the header line');
-  const header = readHeader(headerRecord, columns);
+function findSurplusCellError(record: CsvRecord, header: CsvHeader, delimiter: string): RowError | undefined {
+  const surplusCell = record.cells.slice(header.cells.length).find(Boolean);
+  if (!surplusCell) return undefined;
+  const message = `The row has more cells than the header. Put quotation marks around a value that contains "${delimiter}"`;
+  return { rowNumber: record.rowNumber, field: null, value: surplusCell, message };
+}
 
-  // Files that were pasted together repeat the header.
-  const dataRecords = records.filter(({ cells }) => !isDeepStrictEqual(cells, header.cells));
-  if (dataRecords.length === 0) throw new ApiError('invalid_file', 'The file has no rows below its header.');
+function assertUtf8(file: Buffer): void {
+  if (isUtf8(file)) return;
+  throw new ApiError(
+    'invalid_file',
+    'The file is not UTF-8 text. In your spreadsheet, choose Save As and the format "CSV UTF-8".',
+  );
+}
+
+function assertRowLimit(rowCount: number, maxRowCount: number): void {
+  if (rowCount <= maxRowCount) return;
+  throw new ApiError(
+    'invalid_file',
+    `The file has more than ${maxRowCount.toLocaleString('en')} rows, which is the limit for one import.`,
+  );
+}
+
+/** Reads the rows below the header of `file`. Throws `invalid_file` when the file as a whole is unusable. */
+export async function readCsvTable(file: Buffer, kind: ImportKind): Promise<CsvTable> {
+  assertUtf8(file);
+  const start = findTableStart(file, IMPORT_COLUMNS[kind]);
+  const records = parseRecords(file, start);
+  const { value: headerRecord } = await records.next();
+  assert(headerRecord, 'parseRecords yielded no record for the header line');
+  const header = readHeader(headerRecord, IMPORT_COLUMNS[kind]);
+
+  const rows: CsvRow[] = [];
+  const errors: RowError[] = [];
+  for await (const record of records) {
+    // Files that were pasted together repeat the header.
+    if (isDeepStrictEqual(record.cells, header.cells)) continue;
+    const error = findSurplusCellError(record, header, start.delimiter);
+    if (error) errors.push(error);
+    else rows.push(toCsvRow(record, header));
+    assertRowLimit(rows.length + errors.length, MAX_IMPORT_ROW_COUNTS[kind]);
+  }
+  if (rows.length + errors.length === 0) {
+    throw new ApiError('invalid_file', 'The file has no rows below its header.');
+  }
 
   const fields = header.columns.flatMap((column) => column?.field ?? []);
   const ignoredHeaders = header.cells.filter((cell, index) => cell && !header.columns[index]);
-  const table: CsvTable = { rows: [], errors: [], fields, ignoredHeaders };
-  for await (const record of iterateWithoutBlocking(dataRecords)) {
-    const surplusCell = record.cells.slice(header.cells.length).find(Boolean);
-    if (surplusCell) {
-      const message = `The row has more cells than the header. Put quotation marks around a value that contains "${start.delimiter}"`;
-      table.errors.push({ rowNumber: record.rowNumber, field: null, value: surplusCell, message });
-    } else {
-      table.rows.push(toCsvRow(record, header));
-    }
-  }
-  return table;
+  return { rows, errors, fields, ignoredHeaders };
 }

@@ -1,13 +1,15 @@
 import type { RowError } from '@garbi/shared/admin/csv-imports';
 import type { z } from 'zod';
-import { iterateWithoutBlocking } from './iterate-without-blocking';
+import { iterateWithoutBlocking } from '../event-loop/iterate-without-blocking';
 import type { CsvRow } from './read-csv-table';
 
-export interface ValidRow<Values> extends CsvRow {
+type RowCells = Pick<CsvRow, 'rowNumber' | 'cells'>;
+
+export interface ValidRow<Values> extends RowCells {
   values: Values;
 }
 
-export function createRowError(row: CsvRow, field: string, message: string): RowError {
+export function createRowError(row: RowCells, field: string, message: string): RowError {
   return { rowNumber: row.rowNumber, field, value: row.cells[field] ?? '', message };
 }
 
@@ -42,15 +44,12 @@ export async function validateRows<Values>(
 
     const key = getKey(result.data);
     const earlierRow = validRowsByKey.get(key);
-    if (earlierRow)
-      errors.push(
-        createRowError(
-          row,
-          keyField,
-          `Row ${earlierRow.rowNumber} has the same record. Remove one of the two`,
-        ),
-      );
-    else validRowsByKey.set(key, { ...row, values: result.data });
+    if (earlierRow) {
+      const message = `Row ${earlierRow.rowNumber} has the same record. Remove one of the two`;
+      errors.push(createRowError(row, keyField, message));
+      continue;
+    }
+    validRowsByKey.set(key, { rowNumber: row.rowNumber, cells: row.cells, values: result.data });
   }
   return { validRows: [...validRowsByKey.values()], errors };
 }

@@ -1,14 +1,12 @@
 import type { Place, PlaceCategory } from '@garbi/shared';
 import { LRUCache } from 'lru-cache';
-import { setImmediate } from 'node:timers/promises';
+import { iterateWithoutBlocking } from '../event-loop/iterate-without-blocking';
 import { findMatches, type Matches } from './find-matches';
-import { createPlaceEntries, type PlaceEntry, type SearchablePlace } from './place-entry';
+import { createPlaceName, type PlaceEntry, type SearchablePlace } from './place-entry';
 import { listWordForms, resemblesStreetWord, selectKeywords, splitWords } from './search-words';
 import { MAX_RESULT_COUNT, selectBestPlaces } from './select-best-places';
 import { WordIndex, type Posting } from './word-index';
 
-/** Indexing yields to the event loop after each chunk. */
-const INDEXING_CHUNK_SIZE = 500;
 const MAX_CACHED_QUERY_COUNT = 5000;
 const MIN_PREFIX_LENGTH = 2;
 const MIN_CONTEXT_WORD_LENGTH = 3;
@@ -27,6 +25,8 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, string[]>> = {
 
 /** An immutable search index over a set of places. */
 export class PlaceIndex {
+  /** Indexed by `PlaceEntry.id`. */
+  private readonly entries: PlaceEntry[] = [];
   /** Every word of a featured place's names. */
   private readonly featuredWords = new WordIndex();
   private readonly keywords = new WordIndex();
@@ -39,17 +39,15 @@ export class PlaceIndex {
     memoMethod: (query) => this.runSearch(query),
   });
 
-  private constructor(private readonly entries: readonly PlaceEntry[]) {}
-
   static async create(
     featuredPlaces: readonly SearchablePlace[],
     importedPlaces: readonly Place[],
   ): Promise<PlaceIndex> {
-    const index = new PlaceIndex(createPlaceEntries(featuredPlaces, importedPlaces));
-    for (const entry of index.entries) {
-      if (entry.id % INDEXING_CHUNK_SIZE === 0) await setImmediate();
-      index.addEntry(entry);
-    }
+    const index = new PlaceIndex();
+    for await (const place of iterateWithoutBlocking(featuredPlaces))
+      index.addPlace(place, { isFeatured: true });
+    for await (const place of iterateWithoutBlocking(importedPlaces))
+      index.addPlace(place, { isFeatured: false });
     return index;
   }
 
@@ -57,12 +55,21 @@ export class PlaceIndex {
     return this.resultsByQuery.memo(query);
   }
 
-  private addEntry({ id, place, isFeatured, names }: PlaceEntry): void {
-    const nameWords = names.map(({ words }) => words);
-    const contextWords = [
-      ...selectKeywords(splitWords(place.area)),
-      ...(CATEGORY_WORDS[place.category] ?? []),
-    ];
+  private addPlace(
+    { name, category, area, lat, lon, aliases = [] }: SearchablePlace,
+    { isFeatured }: Pick<PlaceEntry, 'isFeatured'>,
+  ): void {
+    const id = this.entries.length;
+    const nameWords = [name, ...aliases].map(splitWords);
+    this.entries.push({
+      id,
+      place: { name, category, area, lat, lon },
+      isFeatured,
+      firstWord: nameWords[0]?.[0] ?? '',
+      names: nameWords.map(createPlaceName),
+    });
+
+    const contextWords = [...selectKeywords(splitWords(area)), ...(CATEGORY_WORDS[category] ?? [])];
 
     if (isFeatured) this.featuredWords.addEntry(id, nameWords.flat().flatMap(listWordForms));
     this.keywords.addEntry(id, nameWords.flatMap(selectKeywords).flatMap(listWordForms));

@@ -29,9 +29,8 @@ const CATEGORY_BONUSES: Record<PlaceCategory, number> = {
 };
 
 function scoreWord(queryWord: string, name: PlaceName): number {
-  if (name.wordForms.some((forms) => forms.includes(queryWord))) return 1;
-  const isPrefix = name.wordForms.some((forms) => forms.some((form) => form.startsWith(queryWord)));
-  return isPrefix ? PREFIX_MATCH_SCORE : 0;
+  if (name.wordForms.includes(` ${queryWord} `)) return 1;
+  return name.wordForms.includes(` ${queryWord}`) ? PREFIX_MATCH_SCORE : 0;
 }
 
 /** Rewards the share of the query that `name` contains, and the share of `name` that the query covers. */
@@ -39,7 +38,7 @@ function scoreName(name: PlaceName, queryWords: readonly string[]): number {
   const matchScore = queryWords.reduce((sum, queryWord) => sum + scoreWord(queryWord, name), 0);
   if (matchScore === 0) return 0;
   const queryCoverage = matchScore / queryWords.length;
-  const nameCoverage = Math.min(1, matchScore / name.wordForms.length);
+  const nameCoverage = Math.min(1, matchScore / name.wordCount);
   return QUERY_COVERAGE_WEIGHT * queryCoverage + NAME_COVERAGE_WEIGHT * nameCoverage;
 }
 
@@ -49,10 +48,10 @@ function scoreNames(names: readonly PlaceName[], queryWords: readonly string[]):
   );
 }
 
-function sumBonuses({ place, isFeatured, names }: PlaceEntry, firstQueryWord: string): number {
+function sumBonuses({ place, isFeatured, firstWord }: PlaceEntry, firstQueryWord: string): number {
   let bonus = CATEGORY_BONUSES[place.category];
   if (isFeatured) bonus += FEATURED_BONUS;
-  if (names[0]?.words[0]?.startsWith(firstQueryWord)) bonus += FIRST_WORD_BONUS;
+  if (firstWord.startsWith(firstQueryWord)) bonus += FIRST_WORD_BONUS;
   if (place.area === 'Barcelona') bonus += BARCELONA_BONUS;
   return bonus;
 }

@@ -104,9 +104,9 @@ it('continues after the last payment of a batch is deleted during the export', a
   const period = { startAt: new Date('2027-02-01'), endAt: new Date('2027-02-02') };
 
   const exportedIds = [];
-  for await (const row of generatePaymentRows(server.database, period)) {
-    exportedIds.push(row.payment_id);
-    if (row.payment_id === cursorId) await server.database.delete(payments).where(eq(payments.id, cursorId));
+  for await (const rows of generatePaymentRows(server.database, period)) {
+    exportedIds.push(...rows.map((row) => row.payment_id));
+    await server.database.delete(payments).where(eq(payments.id, cursorId));
   }
 
   expect(exportedIds).toEqual(paymentIds);

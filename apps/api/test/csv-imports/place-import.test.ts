@@ -1,13 +1,22 @@
+import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
+import { MAX_IMPORTED_PLACE_COUNT } from '@garbi/shared/admin/csv-imports';
+import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { placeRowSchema } from '../../src/csv-imports/place-row-schema';
 import { places } from '../../src/database/schema';
 import { createRider } from '../support/clients';
 import { it } from '../support/fixtures';
-import { importFile } from './upload-file';
+import { importFile, uploadFile } from './upload-file';
 
 const HEADER = 'name,category,municipality,lat,lon';
 const SOUTH_ROW = 'Carrer de Zamenhof,street,Sabadell,41.54,2.1';
 const NORTH_ROW = 'Carrer de Zamenhof,street,Sabadell,41.56,2.1';
+
+async function insertPlaces(server: TestServer, placeCount: number) {
+  await server.database.execute(sql`
+    insert into ${places} (name, category, area, lat, lon)
+    select n, 'street', '', 41.4, 2.1 from generate_series(1, ${placeCount}) as n`);
+}
 
 it('lets riders find an imported place at once', async ({ server }) => {
   const rider = await createRider(server);
@@ -50,6 +59,25 @@ it('adds a place whose name exists in another town', async ({ server }) => {
   await importFile(server, 'places', [HEADER, 'Carrer de Zamenhof,street,Barcelona,41.4,2.1']);
 
   expect(await server.database.$count(places)).toBe(2);
+});
+
+it('adds a place that reaches the limit of imported places', async ({ server }) => {
+  await insertPlaces(server, MAX_IMPORTED_PLACE_COUNT - 1);
+
+  const report = await importFile(server, 'places', [HEADER, SOUTH_ROW]);
+
+  expect(report.rowCounts.create).toBe(1);
+});
+
+it('refuses a file that would exceed the limit of imported places', async ({ server }) => {
+  await insertPlaces(server, MAX_IMPORTED_PLACE_COUNT - 1);
+
+  const response = await uploadFile(server, 'places', [HEADER, SOUTH_ROW, NORTH_ROW]);
+
+  expect(response.body).toMatchObject({
+    code: 'invalid_file',
+    message: expect.stringContaining('to 20,001'),
+  });
 });
 
 it.each([

@@ -1,9 +1,15 @@
-import { IMPORT_COLUMNS } from '@garbi/shared/admin/csv-columns';
+import { MAX_IMPORT_ROW_COUNTS } from '@garbi/shared/admin/csv-imports';
 import { expect, it } from 'vitest';
 import { readCsvTable } from '../../src/csv-imports/read-csv-table';
 
 function readPlaces(text: string, encoding: BufferEncoding = 'utf8') {
-  return readCsvTable(Buffer.from(text, encoding), IMPORT_COLUMNS.places);
+  return readCsvTable(Buffer.from(text, encoding), 'places');
+}
+
+function readCarParks(rowCount: number) {
+  const header = 'name,address,lat,lon,opening_hours,charger_count\n';
+  const rows = 'Glòries,Badajoz 168,41.4,2.19,24h,12\n'.repeat(rowCount);
+  return readCsvTable(Buffer.from(header + rows), 'car-parks');
 }
 
 it.each([
@@ -16,6 +22,8 @@ it.each([
   ['tabs around an empty cell', 'name\tcategory\tlat\tlon\nGràcia, centre\t\t41.4\t2.15'],
   ['a byte order mark and CRLF', '\uFEFFname;lat;lon\r\nGràcia, centre;41,4;2,15\r\n'],
   ['a title and empty rows', 'Lugares, enero;;\n\nname;lat;lon\n;;\nGràcia, centre;41,4;2,15\n;;'],
+  ['a byte order mark before a quoted header', '\uFEFF"name";lat;lon\nGràcia, centre;41,4;2,15'],
+  ['accents in its title', '\uFEFFLlocs d’interès\nname;lat;lon\nGràcia, centre;41,4;2,15'],
   ['Spanish headers in another case', 'NOMBRE; Latitud ;Longitud\nGràcia, centre;41,4;2,15'],
   ['extra and reordered columns', 'lon;notes;name;lat;\n2,15;new;Gràcia, centre;41,4;'],
   ['a repeated header', 'name;lat;lon\nGràcia, centre;41,4;2,15\nname;lat;lon'],
@@ -48,6 +56,16 @@ it('reports a row whose unquoted decimal commas shift its cells', async () => {
   const table = await readPlaces('name,lat,lon\nGràcia,41,2,2,15');
 
   expect(table).toMatchObject({ rows: [], errors: [{ rowNumber: 2, field: null }] });
+});
+
+it('reads a file with as many rows as the limit', async () => {
+  const { rows } = await readCarParks(MAX_IMPORT_ROW_COUNTS['car-parks']);
+
+  expect(rows).toHaveLength(MAX_IMPORT_ROW_COUNTS['car-parks']);
+});
+
+it('refuses a file with more rows than the limit', async () => {
+  await expect(readCarParks(MAX_IMPORT_ROW_COUNTS['car-parks'] + 1)).rejects.toThrow('more than 1,000 rows');
 });
 
 it.each(['latin1', 'utf16le'] as const)('says how to save a file that is in %s', async (encoding) => {

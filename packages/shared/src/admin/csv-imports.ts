@@ -6,6 +6,16 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
+/** Every API process holds all imported places in its search index. */
+export const MAX_IMPORTED_PLACE_COUNT = 20_000;
+
+/** The rows of one file. An import holds them in memory to compare them with each other and with the stored records. */
+export const MAX_IMPORT_ROW_COUNTS: Record<ImportKind, number> = {
+  'car-parks': 1000,
+  vehicles: 20_000,
+  places: MAX_IMPORTED_PLACE_COUNT,
+};
+
 export const importParamsSchema = z.object({ kind: z.enum(IMPORT_KINDS) });
 export type ImportParams = z.infer<typeof importParamsSchema>;
 
@@ -44,6 +54,9 @@ export const importReportSchema = z.object({
   ignoredHeaders: z.array(z.string()),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;
+
+export const importedPlacesSummarySchema = z.object({ placeCount: z.int() });
+export type ImportedPlacesSummary = z.infer<typeof importedPlacesSummarySchema>;
 
 export function getTemplateFileName(kind: ImportKind): string {
   return `garbi-${kind}-template.csv`;
