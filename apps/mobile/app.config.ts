@@ -32,7 +32,7 @@ const PERMISSION_TEXTS = {
 
 /** Universal links and app links need HTTPS. Without them, the page behind the emailed link opens the app. */
 const apiUrl: string | undefined = process.env.EXPO_PUBLIC_API_URL;
-const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : undefined;
 
 const config: ExpoConfig = {
   name: 'Garbí',
@@ -50,7 +50,8 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // Even an empty list adds the entitlement, which a free Apple account cannot sign.
+    associatedDomains: linkHosts?.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...PERMISSION_TEXTS.en, CFBundleAllowMixedLocalizations: true },
   },
@@ -70,7 +71,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
     ],
-    intentFilters: linkHosts.map((host) => ({
+    intentFilters: linkHosts?.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
       category: ['BROWSABLE', 'DEFAULT'],
