@@ -1,16 +1,15 @@
-import {
-  ENTRY_OUTCOMES,
-  type BankFileImport,
-  type ImportBankFileRequest,
-} from '@garbi/shared/admin/collections';
+import { ENTRY_OUTCOMES, type BankFileImport } from '@garbi/shared/admin/collections';
 import { Injectable } from '@nestjs/common';
 import { desc, eq, or, sql } from 'drizzle-orm';
 import { hash, randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { Clock } from '../adapters/clock';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import { Cipher } from '../crypto/cipher';
 import { Database } from '../database/database';
 import { bankFileEntries, bankFiles, collectionBatches, payments } from '../database/schema';
+import { selectRecords } from '../database/select-records';
 import { writeInBatches } from '../database/write-in-batches';
 import { PaymentEventsService } from '../payments/payment-events.service';
 import { transitionPayments } from '../payments/payment-transitions';
@@ -38,10 +37,7 @@ export class BankFileImportService {
    * Commits in steps, so that a large file does not hold locks on thousands of riders. Each step is idempotent, so
    * importing the file again completes an interrupted import and otherwise changes nothing.
    */
-  async importBankFile(
-    staffId: string,
-    { fileName, content }: ImportBankFileRequest,
-  ): Promise<BankFileImport> {
+  async importBankFile(staffId: string, fileName: string, content: Buffer): Promise<BankFileImport> {
     const { format, entries } = await parseBankFile(content);
     const matches = matchBankEntries(entries, await this.findBatchedPayments(entries));
     const contentHash = hash('sha256', content);
@@ -60,10 +56,9 @@ export class BankFileImportService {
       return { ...(await this.bankFilesService.getBankFile(earlierFileId)), isRepeated: true };
     }
 
-    await this.insertBankFile(
-      { ...file, encryptedFile: this.cipher.encryptBytes(Buffer.from(content)) },
-      report,
-    );
+    // The cipher and the database driver each copy their input several times, and XML compresses to a small fraction.
+    const encryptedFile = this.cipher.encryptBytes(await promisify(gzip)(content));
+    await this.insertBankFile({ ...file, encryptedFile }, report);
     return { ...(await this.bankFilesService.getBankFile(file.id)), isRepeated: false };
   }
 
@@ -147,12 +142,11 @@ export class BankFileImportService {
 
     return this.database.transaction(async (transaction) => {
       await transaction.insert(bankFiles).values(file);
-      const rows = sortedReport.map((match, index) => ({
-        ...match,
-        bankFileId: file.id,
-        entryNumber: index + 1,
-      }));
-      await writeInBatches(rows, (chunk) => transaction.insert(bankFileEntries).values(chunk));
+      let entryNumber = 0;
+      await writeInBatches(sortedReport, (matches) => {
+        const rows = matches.map((match) => ({ ...match, bankFileId: file.id, entryNumber: ++entryNumber }));
+        return transaction.insert(bankFileEntries).select(selectRecords(bankFileEntries, rows));
+      });
     });
   }
 }

@@ -4,25 +4,24 @@ import {
   bankFileImportSchema,
   bankFilePageSchema,
   bankFileSchema,
-  importBankFileRequestSchema,
+  importBankFileQuerySchema,
   MAX_BANK_FILE_BYTES,
   type BankFile,
   type BankFileEntriesQuery,
   type BankFileEntry,
   type BankFileImport,
-  type ImportBankFileRequest,
+  type ImportBankFileQuery,
 } from '@garbi/shared/admin/collections';
 import { pageQuerySchema, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
+import { ApiConsumes } from '@nestjs/swagger';
 import { CurrentStaffMember, StaffOnly } from '../access/access.decorators';
 import type { StaffMemberRow } from '../database/schema';
 import { BodyLimit, ResponseSchema } from '../http/route-decorators';
 import { IdParam } from '../http/validation';
+import { FileBody } from '../uploads/file-body';
 import { BankFileImportService } from './bank-file-import.service';
 import { BankFilesService } from './bank-files.service';
-
-/** JSON writes each quote, tab and line break of the file as two bytes. */
-const MAX_IMPORT_REQUEST_BYTES = 2 * MAX_BANK_FILE_BYTES;
 
 @StaffOnly('admin')
 @Controller('admin/collections/bank-files')
@@ -39,13 +38,15 @@ export class BankFilesController {
   }
 
   @Post()
-  @BodyLimit(MAX_IMPORT_REQUEST_BYTES)
+  @ApiConsumes('application/xml')
+  @BodyLimit(MAX_BANK_FILE_BYTES)
   @ResponseSchema(bankFileImportSchema)
   importBankFile(
     @CurrentStaffMember() staffMember: StaffMemberRow,
-    @Body({ schema: importBankFileRequestSchema }) request: ImportBankFileRequest,
+    @Query({ schema: importBankFileQuerySchema }) { fileName }: ImportBankFileQuery,
+    @FileBody('application/xml') content: Buffer,
   ): Promise<BankFileImport> {
-    return this.bankFileImport.importBankFile(staffMember.id, request);
+    return this.bankFileImport.importBankFile(staffMember.id, fileName, content);
   }
 
   @Get(':id')

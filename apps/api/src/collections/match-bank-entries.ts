@@ -1,7 +1,8 @@
 import type { PaymentState } from '@garbi/shared';
 import type { BankFileEntry } from '@garbi/shared/admin/collections';
 import { sumAmountCents } from '../payments/sum-amount-cents';
-import type { Amount, BankEntry } from './iso20022/bank-entry';
+import type { BankEntry } from './iso20022/bank-entry';
+import type { Amount } from './iso20022/element-schemas';
 import { formatDecimalAmount, formatEndToEndId } from './iso20022/sepa-formats';
 
 export interface BatchedPayment {

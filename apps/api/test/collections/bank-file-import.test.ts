@@ -1,7 +1,9 @@
 import { buildCamt054, buildPain002 } from '@garbi/dev-server/bank/sample-bank-files';
 import { MAX_BANK_FILE_BYTES } from '@garbi/shared/admin/collections';
 import { PAGE_SIZE } from '@garbi/shared/admin/pagination';
+import { gunzipSync } from 'node:zlib';
 import { describe, expect } from 'vitest';
+import { Cipher } from '../../src/crypto/cipher';
 import { bankFiles, tripEvents } from '../../src/database/schema';
 import { createStaffClient } from '../support/clients';
 import { advanceClock } from '../support/clock';
@@ -149,12 +151,23 @@ describe('an import', () => {
   });
 
   it('refuses a file of more than 20 MB', async ({ server }) => {
-    const admin = await createStaffClient(server);
+    const response = await server.app.inject({
+      method: 'POST',
+      url: '/admin/collections/bank-files?fileName=bank.xml',
+      headers: { 'content-type': 'application/xml' },
+      payload: Buffer.alloc(MAX_BANK_FILE_BYTES + 1),
+    });
 
-    const response = await importBankFile(admin, buildCamt054([]).padEnd(MAX_BANK_FILE_BYTES + 1));
+    expect(response.json().code).toBe('payload_too_large');
+  });
 
-    expect(response.status).toBe(413);
-    expect(response.body.code).toBe('payload_too_large');
+  it('stores the file compressed and encrypted', async ({ server }) => {
+    const xml = buildCamt054([{ direction: 'CRDT', amount: '1' }]);
+
+    await importBankFile(await createStaffClient(server), xml);
+
+    const [bankFile] = await server.database.select().from(bankFiles);
+    expect(gunzipSync(server.app.get(Cipher).decryptBytes(bankFile!.encryptedFile)).toString()).toBe(xml);
   });
 
   it('is purged after its retention period', async ({ server }) => {

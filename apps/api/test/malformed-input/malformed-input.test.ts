@@ -7,20 +7,25 @@ import { it } from './fixtures';
 import { MALFORMED_BODIES, malformedHeadersArbitrary } from './malformed-requests';
 import { listMalformedValues, randomValueArbitrary, sampleValues } from './malformed-values';
 
-function buildBankFileUpload(content: string): InjectOptions {
-  return { method: 'POST', url: '/admin/collections/bank-files', payload: { fileName: 'bank.xml', content } };
+function buildBankFileUpload(payload: string): InjectOptions {
+  return {
+    method: 'POST',
+    url: '/admin/collections/bank-files?fileName=bank.xml',
+    headers: { 'content-type': 'application/xml' },
+    payload,
+  };
 }
 
 function buildCsvUpload(kind: ImportKind, payload: string | Buffer): InjectOptions {
   return { method: 'POST', url: `/admin/imports/${kind}`, headers: { 'content-type': 'text/csv' }, payload };
 }
 
-function isCsvUpload({ method, url }: RouteInput) {
-  return method === 'POST' && url.startsWith('/admin/imports');
+function isFileUpload({ method, url }: RouteInput) {
+  return method === 'POST' && (url.startsWith('/admin/imports') || url === '/admin/collections/bank-files');
 }
 
 it('accepts the input from which the malformed requests are derived', async ({ api }) => {
-  const requests = api.validInputs.filter((input) => !isCsvUpload(input)).map(buildRequest);
+  const requests = api.validInputs.filter((input) => !isFileUpload(input)).map(buildRequest);
 
   const failures = await api.findFailures(requests, (status) => status >= 400 && status !== 409);
 

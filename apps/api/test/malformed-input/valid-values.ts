@@ -1,4 +1,3 @@
-import { buildPain002 } from '@garbi/dev-server/bank/sample-bank-files';
 import { TERMS_VERSION } from '../../src/terms/terms-version';
 import { GERMAN_ACCOUNT } from '../support/payments';
 import type { Field, Route } from './routes';
@@ -6,7 +5,7 @@ import type { SampleRecords } from './sample-records';
 
 type FieldValues = Record<string, unknown>;
 
-function getDefaultValues({ trip, batch, photoBase64, ...records }: SampleRecords): FieldValues {
+function getDefaultValues({ trip, photoBase64, ...records }: SampleRecords): FieldValues {
   return {
     ...GERMAN_ACCOUNT,
     acceptedLicenceCategories: ['A2'],
@@ -18,7 +17,6 @@ function getDefaultValues({ trip, batch, photoBase64, ...records }: SampleRecord
     body: 'The charger does not work.',
     carParkId: trip.startCarParkId,
     chargerCount: 8,
-    content: buildPain002({ batchMessageId: batch.messageId, status: 'ACSC' }),
     correctedEndAt: records.disputedTrip.startAt,
     cursor: `${trip.createdAt}_${trip.id}`,
     email: 'laia@example.com',

@@ -136,7 +136,8 @@ export async function collectPayments(admin: Agent) {
     { direction: 'CRDT', amount: (batch.totalCents / 100).toFixed(2), batchMessageId: batch.messageId },
   ]);
   await admin
-    .post('/admin/collections/bank-files')
-    .send({ fileName: 'camt054.xml', content })
+    .post('/admin/collections/bank-files?fileName=camt054.xml')
+    .type('application/xml')
+    .send(content)
     .expect(assertSuccess);
 }

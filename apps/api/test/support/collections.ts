@@ -38,7 +38,7 @@ export async function downloadBatch(admin: StaffClient, batchId: string) {
 }
 
 export function importBankFile(admin: StaffClient, content: string) {
-  return admin.post('/admin/collections/bank-files').send({ fileName: 'bank.xml', content });
+  return admin.post('/admin/collections/bank-files?fileName=bank.xml').type('application/xml').send(content);
 }
 
 export async function listBankFileEntries(admin: StaffClient, bankFileId: string, cursor?: string) {

@@ -32,7 +32,7 @@ export async function seedCollections(server: DevServer, staffId: string, userId
   await app.get(BatchesService).markBatchSent(staffId, batch.id);
   const amount = formatDecimalAmount(batch.totalCents);
   const content = buildCamt054([{ direction: 'CRDT', amount, batchMessageId: batch.messageId }]);
-  await app.get(BankFileImportService).importBankFile(staffId, { fileName: 'camt054-sample.xml', content });
+  await app.get(BankFileImportService).importBankFile(staffId, 'camt054-sample.xml', Buffer.from(content));
 
   await resetPayments(server, tripIds.slice(0, PENDING_PAYMENT_COUNT));
 }

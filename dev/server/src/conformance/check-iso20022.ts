@@ -73,7 +73,7 @@ async function validateDocuments(
 /** The reader must output at least one entry for each `Ntry` and for each `TxDtls`. */
 async function readSampleFile(filePath: string): Promise<CheckResult> {
   const content = await readFile(filePath, 'utf8');
-  const entryCount = (await parseBankFile(content)).entries.length;
+  const entryCount = (await parseBankFile(Buffer.from(content))).entries.length;
   const expectedCount = Math.max(
     [...content.matchAll(/<Ntry>/g)].length,
     [...content.matchAll(/<TxDtls>/g)].length,

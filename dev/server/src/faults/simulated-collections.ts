@@ -6,6 +6,8 @@ import { buildCamt054 } from '../bank/sample-bank-files';
 import type { UnreliableNetwork } from './unreliable-network';
 
 const BATCHES_PATH = '/admin/collections/batches';
+/** Two concurrent batches are the likeliest cause of a repeated charge, and a run creates few batches. */
+const BATCH_DUPLICATE_PROBABILITY = 1;
 const DEBIT_PATTERN = /<EndToEndId>(\w+)<.*?<InstdAmt Ccy="EUR">([\d.]+)</gs;
 
 export interface BankDebit {
@@ -36,7 +38,10 @@ export class SimulatedCollections {
   async collectPendingPayments(): Promise<void> {
     const { network, headers } = this;
     // The response is ignored, because a duplicated or repeated request can create several batches.
-    await network.sendRequest({ method: 'POST', url: BATCHES_PATH, headers, data: {} });
+    await network.sendRequest(
+      { method: 'POST', url: BATCHES_PATH, headers, data: {} },
+      BATCH_DUPLICATE_PROBABILITY,
+    );
     const { items } = await network.fetchBody({ url: BATCHES_PATH, headers }, batchPageSchema);
     for (const batch of items.filter(({ sentAt }) => sentAt === null)) await this.collectBatch(batch);
   }
@@ -49,10 +54,19 @@ export class SimulatedCollections {
     const content = buildCamt054([
       { direction: 'CRDT', amount: formatDecimalAmount(totalCents), batchMessageId: messageId },
     ]);
-    await this.postRequest('/admin/collections/bank-files', { fileName: `${messageId}.xml`, content });
+    await this.postRequest(
+      `/admin/collections/bank-files?fileName=${messageId}.xml`,
+      content,
+      'application/xml',
+    );
   }
 
-  private async postRequest(url: string, data: object): Promise<void> {
-    await this.network.fetchBody({ method: 'POST', url, headers: this.headers, data }, z.unknown());
+  private async postRequest(
+    url: string,
+    data: object | string,
+    contentType = 'application/json',
+  ): Promise<void> {
+    const headers = { ...this.headers, 'content-type': contentType };
+    await this.network.fetchBody({ method: 'POST', url, headers, data }, z.unknown());
   }
 }

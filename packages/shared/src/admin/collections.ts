@@ -83,11 +83,8 @@ export const bankFileSchema = z.object({
 export type BankFile = z.infer<typeof bankFileSchema>;
 export const bankFilePageSchema = createPageSchema(bankFileSchema);
 
-export const importBankFileRequestSchema = z.object({
-  fileName: createTextSchema(255).min(1),
-  content: z.string(),
-});
-export type ImportBankFileRequest = z.infer<typeof importBankFileRequestSchema>;
+export const importBankFileQuerySchema = z.object({ fileName: createTextSchema(255).min(1) });
+export type ImportBankFileQuery = z.infer<typeof importBankFileQuerySchema>;
 
 /** With `isRepeated`, the file changed nothing, and the other fields describe its earlier import. */
 export const bankFileImportSchema = bankFileSchema.extend({ isRepeated: z.boolean() });

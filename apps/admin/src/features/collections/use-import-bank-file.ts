@@ -2,22 +2,23 @@ import {
   bankFileImportSchema,
   MAX_BANK_FILE_BYTES,
   type BankFileImport,
-  type ImportBankFileRequest,
 } from '@garbi/shared/admin/collections';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRouter } from 'next/navigation';
 import { assertFileSize, UPLOAD_TIMEOUT_MS } from '../../api/uploads';
 import { useApiMutation } from '../../api/use-api-mutation';
 
-/** Reads and imports a file, then opens its report unless the import was a repetition. */
+/** Imports a file, then opens its report unless the import was a repetition. */
 export function useImportBankFile(): UseMutationResult<BankFileImport, Error, File> {
   const router = useRouter();
-  const uploadContent = useApiMutation({
+  const uploadFile = useApiMutation({
     responseSchema: bankFileImportSchema,
-    buildRequest: (data: ImportBankFileRequest) => ({
+    buildRequest: (file: File) => ({
       method: 'POST',
       url: '/admin/collections/bank-files',
-      data,
+      params: { fileName: file.name },
+      headers: { 'Content-Type': 'application/xml' },
+      data: file,
       timeout: UPLOAD_TIMEOUT_MS,
     }),
     onSuccess: ({ id, isRepeated }) => {
@@ -28,7 +29,7 @@ export function useImportBankFile(): UseMutationResult<BankFileImport, Error, Fi
   return useMutation({
     mutationFn: async (file: File) => {
       assertFileSize(file, MAX_BANK_FILE_BYTES);
-      return uploadContent.mutateAsync({ fileName: file.name, content: await file.text() });
+      return uploadFile.mutateAsync(file);
     },
   });
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import type { BankEntry } from './bank-entry';
 import {
   amountSchema,
   createElementSchema,
+  createListSchema,
   reasonCodeSchema,
   referenceSchema,
-  type BankEntry,
-} from './bank-entry';
+} from './element-schemas';
 
 /** A refund is a credit transfer and can quote its debit's identifier, but it does not return that debit. */
 const ISSUED_TRANSFER_FAMILIES = new Set(['ICDT', 'IRCT']);
@@ -36,8 +37,9 @@ const transactionSchema = createElementSchema({
 
 const detailsSchema = createElementSchema({
   Btch: createElementSchema({ PmtInfId: referenceSchema, MsgId: referenceSchema }),
-  TxDtls: z.array(transactionSchema).default([]),
+  TxDtls: createListSchema<z.infer<typeof transactionSchema>>().default([]),
 });
+type Details = z.infer<typeof detailsSchema>;
 
 const entrySchema = z.object({
   NtryRef: referenceSchema,
@@ -48,12 +50,14 @@ const entrySchema = z.object({
   // Versions before 001.07 have the status code as the element's text.
   Sts: z.union([z.string(), z.object({ Cd: z.string().optional() }).transform(({ Cd }) => Cd)]),
   BkTxCd: isTransferOrFeeSchema,
-  NtryDtls: z.array(detailsSchema).prefault([{}]),
+  NtryDtls: createListSchema<Details>().default([{ Btch: {}, TxDtls: [] }]),
 });
 type Entry = z.infer<typeof entrySchema>;
 
+const accountNotificationSchema = z.object({ Ntry: createListSchema<BankEntry[]>().default([]) });
+
 export const notificationSchema = z.object({
-  Ntfctn: z.array(z.object({ Ntry: z.array(entrySchema).default([]) })),
+  Ntfctn: createListSchema<z.infer<typeof accountNotificationSchema>>(),
 });
 
 /** A credit to the creditor's account is a collection, and a debit is a return. */
@@ -62,7 +66,7 @@ function readState({ Sts: status, BkTxCd: isTransferOrFee }: Entry, isReturn: bo
   return isReturn ? 'failed' : 'confirmed';
 }
 
-function readDetails(entry: Entry, { Btch, TxDtls }: z.infer<typeof detailsSchema>): BankEntry[] {
+function readDetails(entry: Entry, { Btch, TxDtls }: Details): BankEntry[] {
   const wholeEntry: BankEntry = {
     batchMessageId: Btch.PmtInfId ?? Btch.MsgId,
     bankReference: entry.AcctSvcrRef ?? entry.NtryRef,
@@ -81,7 +85,17 @@ function readDetails(entry: Entry, { Btch, TxDtls }: z.infer<typeof detailsSchem
   }));
 }
 
+function readEntry(entry: Entry): BankEntry[] {
+  return entry.NtryDtls.flatMap((details) => readDetails(entry, details));
+}
+
+export const CAMT_054_REPEATED_ELEMENTS = {
+  Ntfctn: accountNotificationSchema,
+  Ntry: entrySchema.transform(readEntry),
+  NtryDtls: detailsSchema,
+  TxDtls: transactionSchema,
+};
+
 export function readCamt054(notification: z.infer<typeof notificationSchema>): BankEntry[] {
-  const entries = notification.Ntfctn.flatMap(({ Ntry }) => Ntry);
-  return entries.flatMap((entry) => entry.NtryDtls.flatMap((details) => readDetails(entry, details)));
+  return notification.Ntfctn.flatMap(({ Ntry }) => Ntry.flat());
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createElementSchema, reasonCodeSchema, referenceSchema, type BankEntry } from './bank-entry';
+import type { BankEntry } from './bank-entry';
+import { createElementSchema, createListSchema, reasonCodeSchema, referenceSchema } from './element-schemas';
 
 /** Every other acceptance (`ACTC`, `ACCP`, `ACSP`) precedes settlement. */
 const SETTLED_STATUSES = new Set(['ACSC', 'ACCC']);
@@ -7,7 +8,7 @@ const SETTLED_STATUSES = new Set(['ACSC', 'ACCC']);
 /** These reject the second upload of a file. The bank still collects the first, so a retry would collect twice. */
 const DUPLICATE_REASON_PATTERN = /^(AM05|DUPL|DU0[1-5])$/;
 
-const reasonCodesSchema = z.array(reasonCodeSchema).default([]);
+const reasonCodesSchema = createListSchema<z.infer<typeof reasonCodeSchema>>().default([]);
 
 const transactionSchema = createElementSchema({
   OrgnlEndToEndId: referenceSchema,
@@ -20,7 +21,7 @@ const paymentInformationSchema = z.object({
   OrgnlPmtInfId: referenceSchema,
   PmtInfSts: z.string().optional(),
   StsRsnInf: reasonCodesSchema,
-  TxInfAndSts: z.array(transactionSchema).default([]),
+  TxInfAndSts: createListSchema<z.infer<typeof transactionSchema>>().default([]),
 });
 
 const groupSchema = z.object({
@@ -31,8 +32,14 @@ const groupSchema = z.object({
 
 export const statusReportSchema = z.object({
   OrgnlGrpInfAndSts: groupSchema,
-  OrgnlPmtInfAndSts: z.array(paymentInformationSchema).default([]),
+  OrgnlPmtInfAndSts: createListSchema<z.infer<typeof paymentInformationSchema>>().default([]),
 });
+
+export const PAIN_002_REPEATED_ELEMENTS = {
+  OrgnlPmtInfAndSts: paymentInformationSchema,
+  TxInfAndSts: transactionSchema,
+  StsRsnInf: reasonCodeSchema,
+};
 
 function readStatus(
   status: string | undefined,
