@@ -42,16 +42,21 @@ export class UnreliableNetwork {
   constructor(private readonly cluster: ApiCluster) {}
 
   /** Repeats `request` until it receives a success or a refusal. */
-  sendRequest(request: ApiRequest): Promise<ApiResponse> {
-    return retryUntil(`a response from ${request.url}`, () => this.attemptRequest(request));
+  sendRequest(request: ApiRequest, duplicateProbability = DUPLICATE_PROBABILITY): Promise<ApiResponse> {
+    return retryUntil(`a response from ${request.url}`, () =>
+      this.attemptRequest(request, duplicateProbability),
+    );
   }
 
   async fetchBody<T>(request: ApiRequest, schema: z.ZodType<T>): Promise<T> {
     return parseResponse(await this.sendRequest(request), schema);
   }
 
-  private async attemptRequest(request: ApiRequest): Promise<ApiResponse | null> {
-    const isDuplicated = Math.random() < DUPLICATE_PROBABILITY;
+  private async attemptRequest(
+    request: ApiRequest,
+    duplicateProbability: number,
+  ): Promise<ApiResponse | null> {
+    const isDuplicated = Math.random() < duplicateProbability;
     if (isDuplicated) this.statistics.duplicatedCount += 1;
     const apiUrls = isDuplicated ? this.cluster.listUrls() : [pickRandomItem(this.cluster.listUrls())];
     const responses = await Promise.all(apiUrls.map((apiUrl) => this.sendToProcess(apiUrl, request)));
