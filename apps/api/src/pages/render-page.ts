@@ -1,9 +1,8 @@
-import { darkColors, lightColors, type Language } from '@garbi/shared';
+import type { Language } from '@garbi/shared';
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { resolveResourcePath } from '../resource-path';
-import { formatColorVariables } from './format-color-variables';
 import { loadTemplate } from './load-template';
+import { THEME_STYLES } from './theme-styles';
 
 interface Page {
   language: Language;
@@ -13,18 +12,8 @@ interface Page {
   contentHtml: string;
 }
 
-const require = createRequire(import.meta.url);
-const FONT_PATH = require.resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
-
-const STYLE_ELEMENT = `<style>
-@font-face {
-  font-family: Inter;
-  font-weight: 100 900;
-  src: url(data:font/woff2;base64,${readFileSync(FONT_PATH, 'base64')});
-}
-:root { ${formatColorVariables(lightColors)} }
-@media (prefers-color-scheme: dark) { :root { ${formatColorVariables(darkColors)} } }
-${readFileSync(resolveResourcePath('templates/page.css'), 'utf8')}</style>`;
+const PAGE_STYLES = readFileSync(resolveResourcePath('templates/page.css'), 'utf8');
+const STYLE_ELEMENT = `<style>${THEME_STYLES}${PAGE_STYLES}</style>`;
 
 const renderLayout = loadTemplate<Page & { styleElement: string }>('page');
 

@@ -20,12 +20,12 @@ export class ConsoleController {
   @Header('Content-Type', 'text/html; charset=utf-8')
   @Header('Content-Security-Policy', "default-src 'self' 'unsafe-inline' data: http://localhost:*")
   async getConsolePage(): Promise<string> {
-    return renderConsolePage(await this.consoleService.listPanels());
+    return renderConsolePage(await this.consoleService.listColumns());
   }
 
   @Get('panels')
   async getPanels(): Promise<string> {
-    return renderPanels(await this.consoleService.listPanels());
+    return renderPanels(await this.consoleService.listColumns());
   }
 
   @Post('sign-in-links')

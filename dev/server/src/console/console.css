@@ -2,6 +2,7 @@ body {
   display: flex;
   flex-wrap: wrap;
   align-items: flex-start;
+  justify-content: center;
   gap: 32px;
   margin: 0;
   padding: 16px 32px;
@@ -17,12 +18,20 @@ body {
   position: sticky;
   top: 16px;
   overflow: hidden;
-  border: 10px solid var(--text);
+  border: 10px solid var(--inverseSurface);
   border-radius: 52px;
   background: var(--background);
 }
 
+.phone p {
+  position: absolute;
+  inset: 45% 64px auto;
+  color: var(--textSecondary);
+  text-align: center;
+}
+
 iframe {
+  position: relative;
   display: block;
   width: 390px;
   height: clamp(640px, 100vh - 52px, 844px);
@@ -31,6 +40,7 @@ iframe {
 
 main {
   flex: 1 1 380px;
+  max-width: 1040px;
 }
 
 h1 {
@@ -52,15 +62,24 @@ h2 {
   text-transform: uppercase;
 }
 
-#error:not(:empty) {
+.alerts {
+  position: fixed;
+  right: 32px;
+  bottom: 8px;
+}
+
+.alerts p:not(:empty) {
   padding: 12px 16px;
+  border: 1px solid var(--errorText);
   border-radius: 14px;
   background: var(--errorContainer);
   color: var(--errorText);
 }
 
 #panels {
-  columns: 400px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(360px, 1fr));
+  gap: 0 14px;
 }
 
 section {
@@ -69,7 +88,6 @@ section {
   border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--background);
-  break-inside: avoid;
 }
 
 .row {
@@ -82,15 +100,16 @@ section {
 }
 
 .row p {
-  flex: 1 1 120px;
+  flex: 1;
+  min-width: min-content;
   margin: 0;
   color: var(--textSecondary);
-  overflow-wrap: anywhere;
 }
 
 .row strong {
   display: block;
   color: var(--text);
+  font-weight: 600;
 }
 
 .actions {
@@ -100,8 +119,8 @@ section {
   gap: 6px;
 }
 
-.actions button,
-.actions a {
+button,
+a {
   padding: 6px 12px;
   border: 0;
   border-radius: 999px;
@@ -114,7 +133,28 @@ section {
   cursor: pointer;
 }
 
-.actions [aria-current='true'] {
+:is(button, a):hover {
+  filter: brightness(0.95);
+}
+
+:is(button, a):active {
+  filter: brightness(0.85);
+}
+
+.options {
+  display: flex;
+  padding: 2px;
+  border-radius: 999px;
+  background: var(--surface);
+}
+
+.options button {
+  padding: 4px 10px;
+  background: var(--surface);
+  color: var(--textSecondary);
+}
+
+.options [aria-pressed='true'] {
   background: var(--primary);
   color: var(--onPrimary);
 }

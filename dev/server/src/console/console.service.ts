@@ -2,14 +2,14 @@ import { Clock } from '@garbi/api/adapters/clock';
 import { Database } from '@garbi/api/database/database';
 import { carParks, trips, users } from '@garbi/api/database/schema/index';
 import { Injectable } from '@nestjs/common';
-import { desc, eq, getTableColumns, gt } from 'drizzle-orm';
+import { desc, eq, gt } from 'drizzle-orm';
 import { SmtpInbox } from '../inbox/smtp-inbox';
 import { PhoneSimulator } from '../phone/phone-simulator';
 import { VehicleSimulator } from '../vehicles/vehicle-simulator';
-import type { ConsolePanel } from './console-panel';
+import type { ConsoleColumn, ConsolePanel } from './console-panel';
 import { buildPhonePanel } from './phone-panel';
 import { buildDevicePanel, buildInboxPanel, LOGINS_PANEL } from './sign-in-panels';
-import { buildBankPanel, buildClockPanel, buildVehiclePanel } from './simulation-panels';
+import { buildBankPanel, buildClockPanel, buildVehiclePanel, type TripCharge } from './simulation-panels';
 
 const SHOWN_PAYMENT_COUNT = 2;
 
@@ -23,24 +23,27 @@ export class ConsoleService {
     private readonly vehicleSimulator: VehicleSimulator,
   ) {}
 
-  async listPanels(): Promise<ConsolePanel[]> {
-    const recentTrips = await this.database
-      .select({ ...getTableColumns(trips), email: users.email })
+  async listColumns(): Promise<ConsoleColumn[]> {
+    return [
+      [LOGINS_PANEL, await buildInboxPanel(this.inbox.listEmails()), await buildDevicePanel()],
+      [
+        buildClockPanel(this.clock.getNow()),
+        ...(await this.listVehiclePanels()),
+        buildPhonePanel(await this.phone.getState()),
+        buildBankPanel(await this.listRecentCharges()),
+      ],
+    ];
+  }
+
+  private listRecentCharges(): Promise<TripCharge[]> {
+    const { id: tripId, totalCents, paymentState } = trips;
+    return this.database
+      .select({ tripId, totalCents, paymentState, email: users.email })
       .from(trips)
       .innerJoin(users, eq(users.id, trips.userId))
       .where(gt(trips.totalCents, 0))
       .orderBy(desc(trips.createdAt))
       .limit(SHOWN_PAYMENT_COUNT);
-
-    return [
-      LOGINS_PANEL,
-      await buildInboxPanel(this.inbox.listEmails()),
-      await buildDevicePanel(),
-      ...(await this.listVehiclePanels()),
-      buildClockPanel(this.clock.getNow()),
-      buildPhonePanel(await this.phone.getState()),
-      buildBankPanel(recentTrips),
-    ];
   }
 
   private async listVehiclePanels(): Promise<ConsolePanel[]> {

@@ -1,46 +1,36 @@
-import { isDeepStrictEqual } from 'node:util';
-import { DEFAULT_PHONE_POSITION, phoneSettingsSchema, type PhoneSettings } from '../phone/phone-state';
-import type { ConsolePanel, ConsoleRow } from './console-panel';
+import { DEFAULT_PHONE_POSITION, type PhoneSettings } from '../phone/phone-state';
+import { buildSettingRows, type ConsolePanel, type SettingOptions } from './console-panel';
+
+const PHONE_OPTIONS: SettingOptions<PhoneSettings> = {
+  Network: { Online: { isOnline: true }, Offline: { isOnline: false } },
+  'Map tiles': { Load: { areTilesAvailable: true }, Fail: { areTilesAvailable: false } },
+  Position: {
+    'At the motorbike': { manualPosition: null },
+    'Far away': { manualPosition: DEFAULT_PHONE_POSITION },
+  },
+  GPS: { Fix: { hasPositionFix: true }, 'No fix': { hasPositionFix: false } },
+  Location: {
+    Allow: { locationPermission: 'granted' },
+    Ask: { locationPermission: 'undetermined' },
+    Deny: { locationPermission: 'denied' },
+    Block: { locationPermission: 'blocked' },
+    Coarse: { locationPermission: 'approximate' },
+    Off: { locationPermission: 'services_off' },
+  },
+  Notifications: {
+    Allow: { notificationPermission: 'granted' },
+    Ask: { notificationPermission: 'undetermined' },
+    Deny: { notificationPermission: 'denied' },
+    Block: { notificationPermission: 'blocked' },
+  },
+  Camera: {
+    Allow: { cameraPermission: 'granted' },
+    Ask: { cameraPermission: 'undetermined' },
+    Deny: { cameraPermission: 'denied' },
+    Block: { cameraPermission: 'blocked' },
+  },
+};
 
 export function buildPhonePanel(settings: PhoneSettings): ConsolePanel {
-  function buildRow(
-    label: string,
-    settingName: keyof PhoneSettings,
-    valuesByLabel: Record<string, unknown>,
-  ): ConsoleRow {
-    return {
-      label,
-      actions: Object.entries(valuesByLabel).map(([valueLabel, value]) => ({
-        label: valueLabel,
-        method: 'PATCH',
-        path: '/dev/phone',
-        body: { [settingName]: value },
-        isCurrent: isDeepStrictEqual(settings[settingName], value),
-      })),
-    };
-  }
-
-  function buildPermissionRow(
-    label: string,
-    settingName: `${'location' | 'notification' | 'camera'}Permission`,
-  ): ConsoleRow {
-    const statuses = phoneSettingsSchema.shape[settingName].options;
-    return buildRow(label, settingName, Object.fromEntries(statuses.map((status) => [status, status])));
-  }
-
-  return {
-    title: 'Phone',
-    rows: [
-      buildRow('Network', 'isOnline', { Online: true, Offline: false }),
-      buildRow('Position', 'manualPosition', {
-        'At the motorbike': null,
-        'In Sant Pere': DEFAULT_PHONE_POSITION,
-      }),
-      buildRow('GPS', 'hasPositionFix', { Fix: true, 'No fix': false }),
-      buildRow('Map tiles', 'areTilesAvailable', { Load: true, Fail: false }),
-      buildPermissionRow('Location', 'locationPermission'),
-      buildPermissionRow('Notifications', 'notificationPermission'),
-      buildPermissionRow('Camera', 'cameraPermission'),
-    ],
-  };
+  return { title: 'Phone', rows: buildSettingRows('/dev/phone', settings, PHONE_OPTIONS) };
 }

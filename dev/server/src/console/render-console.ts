@@ -1,9 +1,8 @@
-import { formatColorVariables } from '@garbi/api/pages/format-color-variables';
-import { lightColors } from '@garbi/shared';
+import { THEME_STYLES } from '@garbi/api/pages/theme-styles';
 import Handlebars from 'handlebars';
 import { readFileSync } from 'node:fs';
 import { DEV_URLS } from '../dev-config';
-import type { ConsolePanel } from './console-panel';
+import type { ConsoleColumn } from './console-panel';
 
 function readSiblingFile(fileName: string): string {
   return readFileSync(new URL(fileName, import.meta.url), 'utf8');
@@ -11,12 +10,12 @@ function readSiblingFile(fileName: string): string {
 
 const pageTemplate = Handlebars.compile(readSiblingFile('console.hbs'));
 const panelsTemplate = Handlebars.compile(readSiblingFile('panels.hbs'));
-const styles = `:root { ${formatColorVariables(lightColors)} } ${readSiblingFile('console.css')}`;
+const styles = THEME_STYLES + readSiblingFile('console.css');
 
-export function renderPanels(panels: ConsolePanel[]): string {
-  return panelsTemplate({ panels }, { helpers: { toJson: (value: unknown) => JSON.stringify(value) } });
+export function renderPanels(columns: ConsoleColumn[]): string {
+  return panelsTemplate({ columns }, { helpers: { toJson: (value: unknown) => JSON.stringify(value) } });
 }
 
-export function renderConsolePage(panels: ConsolePanel[]): string {
-  return pageTemplate({ styles, previewUrl: DEV_URLS.previewUrl, panels: renderPanels(panels) });
+export function renderConsolePage(columns: ConsoleColumn[]): string {
+  return pageTemplate({ styles, previewUrl: DEV_URLS.previewUrl, panels: renderPanels(columns) });
 }

@@ -35,22 +35,29 @@ export const LOGINS_PANEL: ConsolePanel = {
   ],
 };
 
-async function buildEmailRow(email: Email, emailIndex: number): Promise<ConsoleRow> {
-  const row = { label: email.subject, description: email.to };
+function findRiderLink(email: Email): URL | undefined {
   const signInLink = findSignInLink(email);
-  if (!signInLink || !isRiderLink(signInLink))
-    return { ...row, link: { url: `/dev/emails/${emailIndex}`, target: '_blank' } };
-  return {
-    ...row,
-    link: { url: toBrowserUrl(signInLink), target: 'preview' },
-    qrCodeUrl: await createQrCode(signInLink.href),
-  };
+  return signInLink && isRiderLink(signInLink) ? signInLink : undefined;
 }
 
 export async function buildInboxPanel(emails: Email[]): Promise<ConsolePanel> {
+  // A phone's camera cannot choose between adjacent codes.
+  const emailWithQrCode = emails.find(findRiderLink);
+
+  async function buildEmailRow(email: Email, emailIndex: number): Promise<ConsoleRow> {
+    const row = { label: email.subject, description: email.to };
+    const riderLink = findRiderLink(email);
+    if (!riderLink) return { ...row, link: { url: `/dev/emails/${emailIndex}`, target: '_blank' } };
+    return {
+      ...row,
+      link: { url: toBrowserUrl(riderLink), target: 'preview' },
+      qrCodeUrl: email === emailWithQrCode ? await createQrCode(riderLink.href) : undefined,
+    };
+  }
+
   return {
     title: 'Inbox',
-    emptyText: 'No email yet.',
+    emptyText: 'No email yet. Sign-in links and receipts appear here.',
     rows: await Promise.all(emails.slice(0, SHOWN_EMAIL_COUNT).map(buildEmailRow)),
   };
 }

@@ -1,70 +1,60 @@
 import type { CarParkRow, TripRow } from '@garbi/api/database/schema/index';
 import { formatCents, formatDate, sortByDistance } from '@garbi/shared';
-import { isDeepStrictEqual } from 'node:util';
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { DEFAULT_PHONE_POSITION } from '../phone/phone-state';
 import type { VehicleChanges } from '../vehicles/simulated-vehicle';
 import type { ListedVehicle } from '../vehicles/vehicle-simulator';
-import type { ConsolePanel, ConsoleRow } from './console-panel';
+import { buildSettingRows, type ConsolePanel, type ConsoleRow } from './console-panel';
 
-const CLOCK_STEPS_MINUTES = [1, 5, 10, 15, 180];
+const CLOCK_STEP_MINUTES_BY_LABEL = { '+1 min': 1, '+5 min': 5, '+15 min': 15, '+3 h': 180 };
 /** Mataró. */
 const POSITION_OUTSIDE_ZONE = { lat: 41.538, lon: 2.445 };
+
+export interface TripCharge extends Pick<TripRow, 'totalCents' | 'paymentState'> {
+  tripId: string;
+  email: string | null;
+}
 
 export function buildClockPanel(now: Date): ConsolePanel {
   const row: ConsoleRow = {
     label: formatDate(now, 'time', 'en'),
     description: formatDate(now, 'long', 'en'),
-    actions: CLOCK_STEPS_MINUTES.map((minutes) => ({
-      label: `+${minutes} min`,
+    actions: Object.entries(CLOCK_STEP_MINUTES_BY_LABEL).map(([label, minutes]) => ({
+      label,
       method: 'POST',
       path: '/dev/clock/advance',
-      body: { seconds: minutes * 60 },
+      body: { seconds: minutesToSeconds(minutes) },
     })),
   };
   return { title: 'Clock', rows: [row] };
 }
 
-export function buildBankPanel(recentTrips: (TripRow & { email: string | null })[]): ConsolePanel {
-  const rows = recentTrips.map(({ id, totalCents, paymentState, email }): ConsoleRow => ({
+export function buildBankPanel(charges: TripCharge[]): ConsolePanel {
+  const rows = charges.map(({ tripId, totalCents, paymentState, email }): ConsoleRow => ({
     label: `${formatCents(totalCents, 'en')} · ${paymentState}`,
     description: email ?? 'Deleted rider',
-    actions: [{ label: 'Decline', method: 'POST', path: `/dev/trips/${id}/decline-payment`, body: {} }],
+    actions: [{ label: 'Decline', method: 'POST', path: `/dev/trips/${tripId}/decline-payment`, body: {} }],
   }));
   return { title: 'Bank', emptyText: 'No payment yet.', rows };
 }
 
 export function buildVehiclePanel(vehicle: ListedVehicle, carParks: CarParkRow[]): ConsolePanel {
-  function buildRow(label: string, changesByLabel: Record<string, VehicleChanges>): ConsoleRow {
-    return {
-      label,
-      actions: Object.entries(changesByLabel).map(([actionLabel, changes]) => ({
-        label: actionLabel,
-        method: 'PATCH',
-        path: `/dev/vehicles/${vehicle.id}`,
-        body: changes,
-        isCurrent: isDeepStrictEqual(vehicle, { ...vehicle, ...changes }),
-      })),
-    };
-  }
-
   const { lat, lon } = sortByDistance(carParks, vehicle)[0] ?? vehicle;
-  return {
-    title: `Motorbike ${vehicle.plate} · ${vehicle.state}`,
-    rows: [
-      buildRow('Mode', { Automatic: { isAutomatic: true }, Manual: { isAutomatic: false } }),
-      buildRow('Commands', {
-        Succeed: { commandResult: 'success' },
-        Fail: { commandResult: 'failure' },
-        'Time out': { commandResult: 'timeout' },
-      }),
-      buildRow('Position', {
-        'Car park': { lat, lon },
-        Street: DEFAULT_PHONE_POSITION,
-        'Outside the zone': POSITION_OUTSIDE_ZONE,
-      }),
-      buildRow('Cable', { 'Plugged in': { isPluggedIn: true }, Unplugged: { isPluggedIn: false } }),
-      buildRow(`Battery: ${vehicle.batteryPct}%`, { '90%': { batteryPct: 90 }, '12%': { batteryPct: 12 } }),
-      buildRow('Signal', { Connected: { isConnected: true }, Lost: { isConnected: false } }),
-    ],
-  };
+  const rows = buildSettingRows<VehicleChanges>(`/dev/vehicles/${vehicle.id}`, vehicle, {
+    Mode: { Automatic: { isAutomatic: true }, Manual: { isAutomatic: false } },
+    Commands: {
+      Succeed: { commandResult: 'success' },
+      Fail: { commandResult: 'failure' },
+      'Time out': { commandResult: 'timeout' },
+    },
+    Position: {
+      'Car park': { lat, lon },
+      Street: DEFAULT_PHONE_POSITION,
+      'Outside the zone': POSITION_OUTSIDE_ZONE,
+    },
+    Cable: { 'Plugged in': { isPluggedIn: true }, Unplugged: { isPluggedIn: false } },
+    [`Battery: ${vehicle.batteryPct}%`]: { '90%': { batteryPct: 90 }, '12%': { batteryPct: 12 } },
+    Signal: { Connected: { isConnected: true }, Lost: { isConnected: false } },
+  });
+  return { title: `Motorbike ${vehicle.plate} · ${vehicle.state.replace('_', ' ')}`, rows };
 }
