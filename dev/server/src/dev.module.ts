@@ -1,5 +1,5 @@
 import { Module, type DynamicModule, type Provider } from '@nestjs/common';
-import { BankModule } from './bank/bank.module';
+import { BankController } from './bank/bank.controller';
 import { FakeMandateProvider } from './bank/fake-mandate-provider';
 import { AdjustableClock } from './clock/adjustable-clock';
 import { ClockController } from './clock/clock.controller';
@@ -12,7 +12,7 @@ import { RidersModule } from './riders/riders.module';
 import { SimulationRunner } from './simulation-runner';
 import { StaffModule } from './staff/staff.module';
 import { VehicleSimulator } from './vehicles/vehicle-simulator';
-import { VehiclesModule } from './vehicles/vehicles.module';
+import { VehiclesController } from './vehicles/vehicles.controller';
 
 export interface SimulatedSystems {
   store: DevStateStore;
@@ -24,8 +24,8 @@ export interface SimulatedSystems {
 
 /** The `/dev` routes. */
 @Module({
-  imports: [BankModule, ConsoleModule, PhoneModule, RidersModule, StaffModule, VehiclesModule],
-  controllers: [ClockController, InboxController],
+  imports: [ConsoleModule, PhoneModule, RidersModule, StaffModule],
+  controllers: [BankController, ClockController, InboxController, VehiclesController],
 })
 export class DevModule {
   static forRoot(systems: SimulatedSystems): DynamicModule {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { DevController } from '../dev-controller';
 import { SmtpInbox } from './smtp-inbox';
 
-const inboxQuerySchema = z.object({ to: emailSchema.optional() });
+const inboxQuerySchema = z.object({ to: emailSchema.or(z.literal('')).optional() });
 type InboxQuery = z.infer<typeof inboxQuerySchema>;
 
 @DevController('emails')

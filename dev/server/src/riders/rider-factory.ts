@@ -4,6 +4,7 @@ import { Cipher } from '@garbi/api/crypto/cipher';
 import { Database, type Transaction } from '@garbi/api/database/database';
 import { getSingleRow } from '@garbi/api/database/query-results';
 import { licenceApprovals, licencePhotos, licences, mandates, users } from '@garbi/api/database/schema/index';
+import { createValidationError } from '@garbi/api/http/api-error';
 import { TERMS_VERSION } from '@garbi/api/terms/terms-version';
 import { toUser } from '@garbi/api/users/to-user';
 import {
@@ -69,7 +70,8 @@ export class RiderFactory {
     };
 
     return this.database.transaction(async (transaction) => {
-      const user = getSingleRow(await transaction.insert(users).values(values).returning());
+      const [user] = await transaction.insert(users).values(values).onConflictDoNothing().returning();
+      if (!user) throw createValidationError([{ field: 'email', message: 'Another rider has this address' }]);
       if (hasOnboarded) await this.insertLicence(transaction, user.id, options);
       await this.insertMandate(transaction, user.id, options);
       return { user: toUser(user), sessionToken: await this.sessions.createSession(transaction, user.id) };

@@ -13,8 +13,8 @@ import { MaintenanceService } from '@garbi/api/vehicles/maintenance.service';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
-import { seedCollections } from '../bank/seed-collections';
 import type { DevServer } from '../create-dev-server';
+import { seedCollections } from './seed-collections';
 import type { SampleRiderIds } from './seed-riders';
 
 const MAINTENANCE_PLATE = '2718 MLD';

@@ -5,7 +5,7 @@ import { formatDecimalAmount } from '@garbi/api/collections/iso20022/sepa-format
 import { payments, trips } from '@garbi/api/database/schema/index';
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import type { DevServer } from '../create-dev-server';
-import { buildCamt054 } from './sample-bank-files';
+import { buildCamt054 } from '../bank/sample-bank-files';
 
 const PENDING_PAYMENT_COUNT = 5;
 const BATCHED_PAYMENT_COUNT = 8;

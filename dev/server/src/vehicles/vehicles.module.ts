@@ -1,5 +1,0 @@
-import { Module } from '@nestjs/common';
-import { VehiclesController } from './vehicles.controller';
-
-@Module({ controllers: [VehiclesController] })
-export class VehiclesModule {}
