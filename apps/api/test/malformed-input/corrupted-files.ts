@@ -4,19 +4,17 @@ import { sampleValues, SPECIAL_TEXTS } from './malformed-values';
 import type { SampleRecords } from './sample-records';
 
 const RANDOM_FILE_COUNT = 20;
-
-/** PostgreSQL rejects the first as text, and the second as a number. */
-const UNSTORABLE_VALUES = ['a\0b', '9'.repeat(30)];
+const OVERFLOWING_NUMBER = '9'.repeat(30);
 
 const XML_VALUE_PATTERN = /(?<=>)[^<>\s]+(?=<)/g;
 const XML_TOKEN_PATTERN = /<(\w+)[^<>]*>[^<>]+<\/\1>|<[^<>]+>/g;
-const XML_VALUES = ['&#0;', '&#xD800;', '&entity;', '<![CDATA[\0]]>', '-5.40', '1e999'];
+const XML_VALUES = ['&#xD800;', '&entity;', '<![CDATA[\0]]>', '-5.40', '1e999'];
 const XML_TOKENS = ['<a><b/></a>', '<!DOCTYPE a>'];
 
 /** Matches the cells below the header. */
 const CSV_VALUE_PATTERN = /(?<=\n.*)("[^"]*"|[^,\r\n]+)/g;
 const CSV_TOKEN_PATTERN = /"[^"]*"|[^,\r\n]+|\r?\n/g;
-const CSV_VALUES = ['', '=1+1', '1e999', '1e-320', '-0', '2147483648'];
+const CSV_VALUES = ['', 'a\0b', '=1+1', '1e999', '1e-320', '-0', '2147483648', OVERFLOWING_NUMBER];
 const CSV_TOKENS = ['"', '"\n"', ',', ';', '\r', 'sep=\n'];
 const CSV_ENCODINGS = ['utf8', 'utf8', 'utf16le', 'latin1'] as const;
 
@@ -64,7 +62,7 @@ export function listValidBankFiles({ batch, endToEndId }: SampleRecords) {
 
 export function listCorruptedBankFiles(validFile: string) {
   return [
-    ...listSingleEdits(validFile, XML_VALUE_PATTERN, UNSTORABLE_VALUES),
+    ...listSingleEdits(validFile, XML_VALUE_PATTERN, ['&#0;', OVERFLOWING_NUMBER]),
     ...sampleEdits(validFile, XML_VALUE_PATTERN, XML_VALUES),
     ...sampleEdits(validFile, XML_TOKEN_PATTERN, XML_TOKENS),
   ];
@@ -72,7 +70,7 @@ export function listCorruptedBankFiles(validFile: string) {
 
 export function listCorruptedCsvFiles(validFile: string) {
   return [
-    ...listSingleEdits(validFile, CSV_VALUE_PATTERN, [...UNSTORABLE_VALUES, ...CSV_VALUES]),
+    ...listSingleEdits(validFile, CSV_VALUE_PATTERN, CSV_VALUES),
     ...sampleEdits(validFile, CSV_TOKEN_PATTERN, CSV_TOKENS).map((text, index) =>
       Buffer.from(text, CSV_ENCODINGS[index % CSV_ENCODINGS.length]),
     ),

@@ -1,4 +1,4 @@
-import { BILLED, type ModelRental } from './model-state';
+import { BILLED_STATES, type ModelRental } from './model-state';
 
 export function calculateBillCents({ startAt, endAt, centsPerMinute }: ModelRental) {
   if (startAt === undefined || endAt === undefined) return 0;
@@ -11,7 +11,7 @@ export function findUnreturnedDebit({ debits }: ModelRental) {
 
 /** Returns the amount that no debit covers. A returned debit also gives back what was already refunded. */
 export function calculateDueCents(rental: ModelRental) {
-  if (!BILLED.includes(rental.state) || findUnreturnedDebit(rental)) return 0;
+  if (!BILLED_STATES.includes(rental.state) || findUnreturnedDebit(rental)) return 0;
   return calculateBillCents(rental) + rental.refundedCents;
 }
 

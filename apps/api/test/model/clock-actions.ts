@@ -1,5 +1,5 @@
 import { runJobs } from '../support/clock';
-import { listRentals, TRIP_IN_PROGRESS } from './model-state';
+import { listRentals, UNFINISHED_TRIP_STATES } from './model-state';
 import { applyReport, expireReservations, resolveStalledTrip } from './rental-rules';
 import type { Scenario } from './scenario';
 
@@ -17,5 +17,5 @@ export async function advanceClockAndRunJobs(scenario: Scenario, seconds: number
   await runJobs(server);
 
   for (const vehicle of model.vehicles) applyReport(model, vehicle);
-  for (const rental of listRentals(model, TRIP_IN_PROGRESS)) resolveStalledTrip(model, rental);
+  for (const rental of listRentals(model, UNFINISHED_TRIP_STATES)) resolveStalledTrip(model, rental);
 }

@@ -8,7 +8,7 @@ import {
   findUnreturnedDebit,
   isUnpaid,
 } from './billing-rules';
-import { BILLED, findRental, listRentals, OPEN, type ModelRental } from './model-state';
+import { BILLED_STATES, findRental, listRentals, OPEN_STATES, type ModelRental } from './model-state';
 import { toInstant, type Scenario } from './scenario';
 
 function toOptionalInstant(modelTime: number | undefined) {
@@ -53,7 +53,7 @@ async function expectExclusiveRentals({ server, model }: Scenario) {
 
   const riderIds = rows.flatMap(({ currentUserId }) => currentUserId ?? []);
   expect(new Set(riderIds).size).toBe(riderIds.length);
-  for (const { vehicle, rider } of listRentals(model, OPEN)) {
+  for (const { vehicle, rider } of listRentals(model, OPEN_STATES)) {
     expect(rows.find(({ id }) => id === vehicle.id)?.currentUserId).toBe(rider.client.user.id);
   }
   for (const vehicle of model.vehicles) {
@@ -82,7 +82,7 @@ async function expectSingleCollections({ server: { database }, model }: Scenario
       listExpectedPayments(rental),
     );
   }
-  for (const rental of listRentals(model, BILLED)) {
+  for (const rental of listRentals(model, BILLED_STATES)) {
     const dueRefund = refundRows.find(({ tripId, paidAt }) => tripId === rental.tripId && !paidAt);
     expect(dueRefund?.amountCents ?? 0).toBe(calculateRefundDueCents(rental));
     expect(tripRows.find(({ id }) => id === rental.tripId)?.paymentState !== 'confirmed').toBe(

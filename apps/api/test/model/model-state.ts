@@ -71,15 +71,15 @@ export interface Model {
   rentals: ModelRental[];
 }
 
-export const TRIP_IN_PROGRESS: RentalState[] = ['unlocking', 'active', 'ending'];
-export const OPEN: RentalState[] = ['reserved', ...TRIP_IN_PROGRESS];
-export const BILLED: RentalState[] = ['completed', 'disputed'];
+export const UNFINISHED_TRIP_STATES: RentalState[] = ['unlocking', 'active', 'ending'];
+export const OPEN_STATES: RentalState[] = ['reserved', ...UNFINISHED_TRIP_STATES];
+export const BILLED_STATES: RentalState[] = ['completed', 'disputed'];
 
 export function listRentals(model: Model, states: RentalState[]) {
   return model.rentals.filter(({ state }) => states.includes(state));
 }
 
-export function findRental(model: Model, holder: ModelRider | ModelVehicle, states = OPEN) {
+export function findRental(model: Model, holder: ModelRider | ModelVehicle, states = OPEN_STATES) {
   return listRentals(model, states).find(({ rider, vehicle }) => holder === rider || holder === vehicle);
 }
 

@@ -2,7 +2,7 @@ import {
   findRental,
   listRentals,
   setRentalState,
-  TRIP_IN_PROGRESS,
+  UNFINISHED_TRIP_STATES,
   type Model,
   type ModelRental,
   type ModelRider,
@@ -48,7 +48,7 @@ export function applyReport(model: Model, vehicle: ModelVehicle) {
   if (!vehicle.condition.isConnected) return;
   vehicle.report = { ...vehicle.condition, reportedAt: model.now };
   const { isLocked, isMoving, isInCarPark } = vehicle.report;
-  const rental = findRental(model, vehicle, TRIP_IN_PROGRESS);
+  const rental = findRental(model, vehicle, UNFINISHED_TRIP_STATES);
 
   if (rental?.state === 'unlocking' && rental.hasFailedUnlock && !isLocked) startTrip(model, rental);
   if (rental?.state === 'ending' && isLocked) completeTrip(model, rental);
@@ -95,10 +95,10 @@ export function expireReservations(model: Model) {
 
 export function resolveStalledTrip(model: Model, rental: ModelRental) {
   const { state, stateChangedAt, vehicle } = rental;
-  const { isLocked, isPluggedIn, isInCarPark, plugChangedAt, reportedAt } = vehicle.report;
+  const { isLocked, isPluggedIn, plugChangedAt, reportedAt } = vehicle.report;
   const stateSeconds = model.now - stateChangedAt;
-  const returnedSeconds =
-    isPluggedIn && isInCarPark ? reportedAt - Math.max(plugChangedAt, stateChangedAt) : 0;
+  const isReturned = !findFinishRefusal(model, vehicle);
+  const returnedSeconds = isReturned ? reportedAt - Math.max(plugChangedAt, stateChangedAt) : 0;
 
   if (state === 'unlocking' && stateSeconds >= UNLOCKING_SECONDS) cancelTrip(model, rental);
   if (state === 'active' && returnedSeconds >= AUTOMATIC_FINISH_SECONDS) endAtPlugIn(model, rental);

@@ -3,10 +3,10 @@ import { expect } from 'vitest';
 import { signMandate } from '../support/payments';
 import { isUnpaid } from './billing-rules';
 import {
-  BILLED,
+  BILLED_STATES,
   findRental,
   setRentalState,
-  TRIP_IN_PROGRESS,
+  UNFINISHED_TRIP_STATES,
   type ModelRental,
   type ModelRider,
   type ModelVehicle,
@@ -86,7 +86,7 @@ export async function finishTrip({ model, carPark }: Scenario, rental: ModelRent
   const { rider, tripId, state, vehicle } = rental;
   const response = await rider.client.post(`/trips/${tripId}/finish`);
 
-  if (state === 'ending' || BILLED.includes(state)) return expectOutcome(response);
+  if (state === 'ending' || BILLED_STATES.includes(state)) return expectOutcome(response);
   if (state !== 'active') return expectOutcome(response, 'invalid_trip_state');
   const refusal = findFinishRefusal(model, vehicle);
   if (refusal)
@@ -119,7 +119,7 @@ export async function deleteAccount({ server, model }: Scenario, rider: ModelRid
   const response = await rider.client.delete('/me');
 
   const hasUnpaidTrip = model.rentals.some((rental) => rental.rider === rider && isUnpaid(rental));
-  if (findRental(model, rider, TRIP_IN_PROGRESS)) return expectOutcome(response, 'trip_active');
+  if (findRental(model, rider, UNFINISHED_TRIP_STATES)) return expectOutcome(response, 'trip_active');
   if (hasUnpaidTrip) return expectOutcome(response, 'payment_unpaid');
   expectOutcome(response);
   const reservedRental = findRental(model, rider);

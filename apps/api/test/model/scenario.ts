@@ -26,8 +26,8 @@ export interface Scenario {
   reachedSteps: string[];
 }
 
-export const RETURNED = { isInCarPark: true, isPluggedIn: true, isMoving: false };
-export const REPAIRED = { isConnected: true, commandResult: 'success', batteryPct: 90 } as const;
+export const RETURNED_CONDITION = { isInCarPark: true, isPluggedIn: true, isMoving: false };
+export const REPAIRED_CONDITION = { isConnected: true, commandResult: 'success', batteryPct: 90 } as const;
 
 export function toInstant(modelTime: number) {
   return addSeconds(TEST_START_TIME, modelTime);
@@ -45,7 +45,12 @@ export async function createModelRider(server: TestServer): Promise<ModelRider> 
 async function createModelVehicle(server: TestServer, carPark: CarParkRow): Promise<ModelVehicle> {
   const { id } = await createVehicle(server, carPark, { plugChangedAt: toInstant(0) });
   await updateVehicle(server, id, { isAutomatic: false });
-  const condition: VehicleCondition = { ...RETURNED, ...REPAIRED, isLocked: true, plugChangedAt: 0 };
+  const condition: VehicleCondition = {
+    ...RETURNED_CONDITION,
+    ...REPAIRED_CONDITION,
+    isLocked: true,
+    plugChangedAt: 0,
+  };
   return { id, condition, report: { ...condition, reportedAt: 0 }, isInMaintenance: false, lockExpiresAt: 0 };
 }
 

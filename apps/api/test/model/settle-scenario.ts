@@ -3,15 +3,15 @@ import { confirmDebit, submitBatch } from './bank-actions';
 import { calculateBillCents } from './billing-rules';
 import { advanceClockAndRunJobs } from './clock-actions';
 import { expectGuarantees } from './guarantees';
-import { listRentals, OPEN, type ModelRental } from './model-state';
+import { listRentals, OPEN_STATES, type ModelRental } from './model-state';
 import { cancelReservation, finishTrip, reserveVehicle, signNewMandate } from './rider-actions';
-import { REPAIRED, RETURNED, type Scenario } from './scenario';
+import { REPAIRED_CONDITION, RETURNED_CONDITION, type Scenario } from './scenario';
 import { endMaintenance, payRefund, resolveDispute } from './staff-actions';
 import {
   listRefundableTrips,
   listRidersWithoutMandate,
   listSubmittedDebits,
-  listWithdrawnVehicles,
+  listVehiclesInMaintenance,
 } from './targets';
 import { changeVehicle } from './vehicle-actions';
 
@@ -22,13 +22,14 @@ function calculateNetPaidCents({ debits, refundedCents }: ModelRental) {
 
 async function closeRentalsWithoutStaff(scenario: Scenario) {
   const { model } = scenario;
-  for (const vehicle of model.vehicles) await changeVehicle(scenario, vehicle, { ...REPAIRED, ...RETURNED });
+  for (const vehicle of model.vehicles)
+    await changeVehicle(scenario, vehicle, { ...REPAIRED_CONDITION, ...RETURNED_CONDITION });
   for (const rental of listRentals(model, ['reserved', 'unlocking']))
     await cancelReservation(scenario, rental);
   for (const rental of listRentals(model, ['active'])) await finishTrip(scenario, rental);
   await advanceClockAndRunJobs(scenario, 15);
 
-  expect(listRentals(model, OPEN).map(({ state }) => state)).toEqual([]);
+  expect(listRentals(model, OPEN_STATES).map(({ state }) => state)).toEqual([]);
 }
 
 async function collectAllBills(scenario: Scenario) {
@@ -46,7 +47,7 @@ async function collectAllBills(scenario: Scenario) {
 
 async function reserveForEveryRider(scenario: Scenario) {
   const { model } = scenario;
-  for (const vehicle of listWithdrawnVehicles(model)) await endMaintenance(scenario, vehicle);
+  for (const vehicle of listVehiclesInMaintenance(model)) await endMaintenance(scenario, vehicle);
   await advanceClockAndRunJobs(scenario, 15);
   for (const [index, rider] of model.riders.entries()) {
     await reserveVehicle(scenario, { rider, vehicle: model.vehicles[index]! });

@@ -3,7 +3,7 @@ import { calculateRefundDueCents } from './billing-rules';
 import {
   findRental,
   setRentalState,
-  TRIP_IN_PROGRESS,
+  UNFINISHED_TRIP_STATES,
   type ModelRental,
   type ModelVehicle,
 } from './model-state';
@@ -17,7 +17,7 @@ function interpolateTime(earliest: number, latest: number, fraction: number) {
 export async function startMaintenance({ admin, model }: Scenario, vehicle: ModelVehicle) {
   const response = await admin.post(`/admin/vehicles/${vehicle.id}/maintenance`);
 
-  const hasTrip = findRental(model, vehicle, TRIP_IN_PROGRESS) !== undefined;
+  const hasTrip = findRental(model, vehicle, UNFINISHED_TRIP_STATES) !== undefined;
   if (vehicle.isInMaintenance || hasTrip) return expectOutcome(response, 'invalid_state');
   expectOutcome(response);
   const reservedRental = findRental(model, vehicle);

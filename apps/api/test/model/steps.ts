@@ -15,7 +15,7 @@ import {
   signNewMandate,
   unlockTrip,
 } from './rider-actions';
-import { REPAIRED, RETURNED } from './scenario';
+import { REPAIRED_CONDITION, RETURNED_CONDITION } from './scenario';
 import {
   changePrice,
   endMaintenance,
@@ -53,7 +53,7 @@ const EXPECTED_STEPS = [
   defineStep(20, createTrip, (model) => listRentals(model, ['reserved']), INSURANCES),
   defineStep(12, unlockTrip, (model) => listRentals(model, ['unlocking'])),
   defineStep(30, changeVehicle, targets.listUndepartedVehicles, [{ isPluggedIn: false, isInCarPark: false }]),
-  defineStep(30, changeVehicle, targets.listAbsentVehicles, [RETURNED]),
+  defineStep(30, changeVehicle, targets.listUnreturnedVehicles, [RETURNED_CONDITION]),
   defineStep(12, finishTrip, targets.listReturnedTrips),
 ];
 
@@ -73,13 +73,13 @@ const RIDER_STEPS = [
 const VEHICLE_STEPS = [
   defineStep(3, changeVehicle, (model) => model.vehicles, VEHICLE_EVENTS),
   defineStep(8, changeVehicle, targets.listReturnedVehicles, COMMAND_FAULTS),
-  defineStep(5, changeVehicle, targets.listFaultyVehicles, [REPAIRED]),
+  defineStep(5, changeVehicle, targets.listFaultyVehicles, [REPAIRED_CONDITION]),
   defineStep(1, sendOutdatedReport, (model) => model.vehicles),
 ];
 
 const STAFF_STEPS = [
   defineStep(1, startMaintenance, (model) => model.vehicles),
-  defineStep(8, endMaintenance, targets.listWithdrawnVehicles),
+  defineStep(8, endMaintenance, targets.listVehiclesInMaintenance),
   defineStep(1, endTrip, (model) => listRentals(model, ['active', 'ending']), BILLED_FRACTIONS),
   defineStep(5, resolveDispute, (model) => listRentals(model, ['disputed']), BILLED_FRACTIONS),
   defineStep(10, payRefund, targets.listRefundableTrips),

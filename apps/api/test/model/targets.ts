@@ -41,7 +41,7 @@ export function listReturnedVehicles(model: Model) {
   return listReturnedTrips(model).map(({ vehicle }) => vehicle);
 }
 
-export function listAbsentVehicles({ vehicles, now }: Model) {
+export function listUnreturnedVehicles({ vehicles, now }: Model) {
   return vehicles.filter(
     ({ condition }) => !(condition.isPluggedIn && condition.isInCarPark) && condition.plugChangedAt < now,
   );
@@ -54,7 +54,7 @@ export function listFaultyVehicles({ vehicles }: Model) {
   );
 }
 
-export function listWithdrawnVehicles({ vehicles }: Model) {
+export function listVehiclesInMaintenance({ vehicles }: Model) {
   return vehicles.filter(({ isInMaintenance }) => isInMaintenance);
 }
 

@@ -26,6 +26,23 @@ async function createStack() {
   return stack;
 }
 
+async function isHealthy(apiUrl: string) {
+  const response = await supertest(apiUrl)
+    .get('/health')
+    .catch(() => null);
+  return response?.ok === true;
+}
+
+/** Sends a request that waits for a table lock until `releaseLock` is called. */
+async function startBlockedRequest({ temporaryDatabase }: ProductionStack, apiUrl: string) {
+  const client = await temporaryDatabase.database.$client.connect();
+  await client.query('begin; lock table settings');
+  const response = fetch(`${apiUrl}/config`);
+  const waitingLocksQuery = `select from pg_locks where relation = 'settings'::regclass and not granted`;
+  await waitUntil('the blocked query', async () => (await client.query(waitingLocksQuery)).rowCount);
+  return { response, releaseLock: () => client.release(true) };
+}
+
 it('takes a rider from sign-up to a payment that a bank file confirms', async () => {
   const stack = await createStack();
   const { url } = await stack.startApiProcess();
@@ -101,29 +118,11 @@ it('migrates an empty database when three processes start at once', async () => 
 it('answers a running request before it exits on SIGTERM', async () => {
   const stack = await createStack();
   const { url, child } = await stack.startApiProcess();
-  const blockingClient = await stack.temporaryDatabase.database.$client.connect();
-  await blockingClient.query('begin; lock table settings');
-  const response = fetch(`${url}/config`);
-  await waitUntil(
-    'the blocked query',
-    async () =>
-      (
-        await blockingClient.query(
-          `select from pg_locks where relation = 'settings'::regclass and not granted`,
-        )
-      ).rowCount,
-  );
+  const { response, releaseLock } = await startBlockedRequest(stack, url);
 
   const stopping = stopProcess(child, 'SIGTERM');
-  await waitUntil('the listener to close', () =>
-    supertest(url)
-      .get('/health')
-      .then(
-        ({ ok }) => !ok,
-        () => true,
-      ),
-  );
-  blockingClient.release(true);
+  await waitUntil('the listener to close', async () => !(await isHealthy(url)));
+  releaseLock();
   await stopping;
 
   expect((await response).status).toBe(200);
