@@ -45,6 +45,9 @@ test('the details and licence steps check their fields and keep a draft', async 
 
   await page.reload();
   await app.checkState('onboarding-draft-restored', t('onboarding.draftRestored'));
+
+  await app.pressButton(t('onboarding.startOver.action'));
+  await app.checkState('onboarding-start-over', t('onboarding.startOver.message'));
 });
 
 test('the photos are taken, reviewed and uploaded after one failure', async ({ app, page, server, t }) => {
@@ -58,7 +61,7 @@ test('the photos are taken, reviewed and uploaded after one failure', async ({ a
   await app.checkState('onboarding-photo-back', t('onboarding.photo.back.message'));
   await app.pressButton(t('onboarding.photo.openCamera'));
   await app.pressButton(t('onboarding.photo.use'));
-  await app.checkState('onboarding-review', t('onboarding.errors.terms'));
+  await app.checkState('onboarding-review', t('onboarding.review.acceptTerms'));
 
   await page.route(`${server.url}/me/licence`, (route) => route.abort(), { times: 1 });
   const releaseRequests = await holdRequests(page, `${server.url}/me/licence`);

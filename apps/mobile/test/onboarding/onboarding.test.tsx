@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getMe, NEW_RIDER } from '../support/accounts';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { createSignedInRider, renderApp, restartApp, setAppState } from '../support/render-app';
-import { waitUntilStored } from '../support/rentals';
+import { advanceClocks, waitUntilStored } from '../support/rentals';
 
 const PENDING_TITLE = 'Your licence is pending review';
 
@@ -35,13 +35,13 @@ async function completePhotoStep() {
   await pressButton('Use this photo');
 }
 
-async function advanceToFrontPhoto() {
+async function advanceToFrontPhoto(expiry?: string) {
   await completeDetailsStep();
-  await completeLicenceStep();
+  await completeLicenceStep(expiry);
 }
 
-async function advanceToReview() {
-  await advanceToFrontPhoto();
+async function advanceToReview(expiry?: string) {
+  await advanceToFrontPhoto(expiry);
   await completePhotoStep();
   await completePhotoStep();
 }
@@ -130,6 +130,28 @@ describe('submission', () => {
   });
 });
 
+describe('review', () => {
+  it('is where Back leads from a step that it opened', async () => {
+    await launchApp();
+    await advanceToReview();
+    await pressButton('Edit your details');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Check and send')).toBeOnTheScreen();
+  });
+
+  it('shows the error of a licence that expired after it was entered', async () => {
+    const { server, phone } = await launchApp();
+    await advanceToReview('08012027');
+    await advanceClocks(server, phone, { days: 1 });
+
+    await acceptTermsAndSubmit();
+
+    expect(await screen.findByText(/This licence has expired/)).toBeOnTheScreen();
+  });
+});
+
 describe('fields', () => {
   it('refuses an impossible date', async () => {
     await launchApp();
@@ -167,12 +189,13 @@ describe('draft', () => {
     expect(await screen.findByLabelText('Date of birth')).toHaveDisplayValue('23/04');
   });
 
-  it('is emptied by starting over', async () => {
+  it('is emptied once starting over is confirmed', async () => {
     const { phone } = await launchApp();
     await fillField('Full name', 'Núria');
     await restartApp(phone);
 
     await pressButton('Start over');
+    await pressButton('Yes, start over');
 
     expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
   });
@@ -235,7 +258,7 @@ describe('Verification status', () => {
     const { rider } = await launchApp({ verification: 'rejected' });
     const { user, licence } = await getMe(rider);
 
-    await pressButton('Re-upload');
+    await pressButton('Upload my licence again');
     await pressButton('Next');
     await screen.findByText('Your driving licence');
     await pressButton('Next');

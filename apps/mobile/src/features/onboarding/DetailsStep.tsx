@@ -1,7 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { createResolver } from '../../forms/create-resolver';
 import { useI18n } from '../../i18n/use-i18n';
 import { useRuntime } from '../../runtime/runtime-context';
 import { Button } from '../../ui/Button';
@@ -14,16 +12,14 @@ import { StepPanel } from './StepPanel';
 import { StepScreen } from './StepScreen';
 import { UnderAgeAlert } from './UnderAgeAlert';
 import type { OnboardingFlow } from './use-onboarding-flow';
+import { useStepForm } from './use-step-form';
 
 export function DetailsStep({ flow }: { flow: OnboardingFlow }): ReactNode {
   const { draft, updateDraft } = flow;
   const { t } = useI18n();
   const { serverClock } = useRuntime();
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: createResolver(createDetailsSchema(t, serverClock.getNow())),
-    defaultValues: draft,
-    mode: 'onTouched',
-  });
+  const schema = createDetailsSchema(t, serverClock.getNow());
+  const { control, handleSubmit, setFocus, formState } = useStepForm(schema, flow);
   const submitForm = handleSubmit(flow.openNextStep);
   const parsedBirthDate = parseMaskedDate(draft.birthDate);
 

@@ -1,4 +1,4 @@
-import { LICENCE_SIDES } from '@garbi/shared';
+import { LICENCE_SIDES, personNameSchema } from '@garbi/shared';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -7,6 +7,7 @@ import { useI18n } from '../../i18n/use-i18n';
 import { GroupedList } from '../../ui/GroupedList';
 import { IconButton } from '../../ui/IconButton';
 import { ListItem } from '../../ui/ListItem';
+import { parseMaskedDate } from '../../ui/masks/date-mask';
 import { formatPhoneNumber } from '../../ui/masks/phone-mask';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -20,13 +21,16 @@ interface DraftSummaryProps {
 }
 
 export function DraftSummary({ draft, onEdit }: DraftSummaryProps): ReactNode {
-  const { t } = useI18n();
+  const { t, formatDate } = useI18n();
+  const birthDate = parseMaskedDate(draft.birthDate);
+  // The month's name reveals a day and month that were typed in the wrong order.
+  const birthDateText = birthDate ? formatDate(birthDate, 'long') : draft.birthDate;
   return (
     <GroupedList>
       <ListItem
         icon={UserRound}
-        title={draft.fullName}
-        subtitle={`${draft.birthDate}\n${formatPhoneNumber(draft.phone)}`}
+        title={personNameSchema.safeParse(draft.fullName).data ?? draft.fullName}
+        subtitle={`${birthDateText}\n${formatPhoneNumber(draft.phone)}`}
         trailing={
           <IconButton
             variant="tonal"
@@ -49,7 +53,7 @@ export function DraftSummary({ draft, onEdit }: DraftSummaryProps): ReactNode {
           />
         }
       />
-      <Row alignItems="flex-start" gap="$md" padding={14}>
+      <Row alignItems="flex-end" gap="$md" padding={14}>
         {LICENCE_SIDES.map((side) => {
           const label = t(`onboarding.photo.${side}.label`);
           return (

@@ -2,8 +2,7 @@ import { CATEGORY_B_MINIMUM_YEARS, LICENCE_CATEGORIES, type LicenceCategory } fr
 import { View } from '@tamagui/core';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { createResolver } from '../../forms/create-resolver';
+import { useController } from 'react-hook-form';
 import { useI18n } from '../../i18n/use-i18n';
 import { useRuntime } from '../../runtime/runtime-context';
 import { Button } from '../../ui/Button';
@@ -19,6 +18,7 @@ import { createLicenceSchema } from './step-schemas';
 import { StepPanel } from './StepPanel';
 import { StepScreen } from './StepScreen';
 import type { OnboardingFlow } from './use-onboarding-flow';
+import { useStepForm } from './use-step-form';
 
 const CATEGORY_OPTIONS = LICENCE_CATEGORIES.map((category) => ({ value: category, label: category }));
 
@@ -54,11 +54,7 @@ function CategoryField({ category, isInvalid, onSelect }: CategoryFieldProps): R
 export function LicenceStep({ flow }: { flow: OnboardingFlow }): ReactNode {
   const { t } = useI18n();
   const { serverClock } = useRuntime();
-  const { control, handleSubmit } = useForm({
-    resolver: createResolver(createLicenceSchema(t, serverClock.getNow())),
-    defaultValues: flow.draft,
-    mode: 'onTouched',
-  });
+  const { control, handleSubmit } = useStepForm(createLicenceSchema(t, serverClock.getNow()), flow);
   const { field: categoryField, fieldState: categoryState } = useController({ control, name: 'category' });
   const submitForm = handleSubmit(flow.openNextStep);
 

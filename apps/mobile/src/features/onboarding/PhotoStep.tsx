@@ -40,12 +40,12 @@ function PhotoPreview({ side, uri }: { side: LicenceSide; uri: string }): ReactN
   const { t } = useI18n();
   return (
     <>
-      <LicencePhoto uri={uri} label={t(`onboarding.photo.${side}.label`)} />
       <ScreenTitle
         title={t('onboarding.photo.preview.title')}
         accent={t('onboarding.photo.preview.accent')}
         description={t('onboarding.photo.preview.message')}
       />
+      <LicencePhoto uri={uri} label={t(`onboarding.photo.${side}.label`)} />
     </>
   );
 }

@@ -2,12 +2,12 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { useBackHandler } from '../../navigation/use-back-handler';
-import { InlineAlert } from '../../ui/InlineAlert';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StepProgress } from '../../ui/StepProgress';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { ONBOARDING_STEPS } from './onboarding-draft';
+import { RestoredDraftAlert } from './RestoredDraftAlert';
 import type { OnboardingFlow } from './use-onboarding-flow';
 
 interface StepScreenProps {
@@ -24,13 +24,13 @@ export function StepScreen({ flow, isBusy, footer, children }: StepScreenProps):
     stepNumber: ONBOARDING_STEPS.indexOf(flow.draft.step) + 1,
     stepCount: ONBOARDING_STEPS.length,
   };
-  const isFirstStep = progress.stepNumber === 1;
+  const hasPreviousStep = progress.stepNumber > 1 || flow.isEditing;
 
   function handleBack(): void {
     if (!isBusy) flow.openPreviousStep();
   }
 
-  useBackHandler(!isFirstStep, handleBack);
+  useBackHandler(hasPreviousStep, handleBack);
   useAnnouncement(t('common.stepProgress', progress));
 
   const header = (
@@ -41,14 +41,8 @@ export function StepScreen({ flow, isBusy, footer, children }: StepScreenProps):
 
   return (
     <Screen header={header} footer={footer}>
-      <Stack.Screen options={{ gestureEnabled: isFirstStep }} />
-      {flow.isRestored && !isBusy && (
-        <InlineAlert
-          tone="primary"
-          message={t('onboarding.draftRestored')}
-          action={{ label: t('onboarding.startOver'), onPress: () => void flow.deleteDraft() }}
-        />
-      )}
+      <Stack.Screen options={{ gestureEnabled: !hasPreviousStep }} />
+      {flow.isRestored && !isBusy && <RestoredDraftAlert onDelete={() => void flow.deleteDraft()} />}
       {children}
     </Screen>
   );

@@ -13,8 +13,8 @@ const REVIEW_STEP_STATES = {
   none: 'upcoming',
   pending_review: 'current',
   approved: 'done',
-  rejected: 'current',
-  expired: 'current',
+  rejected: 'upcoming',
+  expired: 'upcoming',
 } as const;
 
 interface VerificationChecklistProps {
@@ -27,7 +27,8 @@ export function VerificationChecklist({
   mandateStatus,
 }: VerificationChecklistProps): ReactNode {
   const { t } = useI18n();
-  const hasSubmitted = licenceStatus !== 'none';
+  const hasSubmitted = licenceStatus === 'pending_review' || licenceStatus === 'approved';
+  const inactiveMandateState = licenceStatus === 'approved' ? 'current' : 'upcoming';
   const reuploadButton = (
     <Button
       variant="tonal"
@@ -50,7 +51,9 @@ export function VerificationChecklist({
         badge={getLicenceBadge(licenceStatus, t)}
       />
       <ListItem
-        leading={<StepMarker stepNumber={3} state={mandateStatus === 'active' ? 'done' : 'upcoming'} />}
+        leading={
+          <StepMarker stepNumber={3} state={mandateStatus === 'active' ? 'done' : inactiveMandateState} />
+        }
         title={t('onboarding.verification.mandateStep')}
         badge={getMandateBadge(mandateStatus, t)}
       />

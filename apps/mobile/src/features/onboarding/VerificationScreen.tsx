@@ -17,6 +17,7 @@ import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { useIsCompact } from '../../ui/theme/use-is-compact';
 import { CategoryRefusalAlert } from './CategoryRefusalAlert';
 import { getLicenceStatus, type LicenceStatus } from './licence-status';
 import { UnderAgeAlert } from './UnderAgeAlert';
@@ -66,6 +67,7 @@ function AccountAlerts({ account: { user, licence } }: { account: Account }): Re
 
 function VerificationStatus({ riderStatus }: { riderStatus: RiderStatus }): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsCompact();
   const { serverClock } = useRuntime();
   const { data: account } = useAccount();
   const { verification, mandateStatus } = riderStatus;
@@ -90,7 +92,7 @@ function VerificationStatus({ riderStatus }: { riderStatus: RiderStatus }): Reac
 
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
-      <IconPanel icon={icon} tone={tone} height={190} />
+      {!isCompact && <IconPanel icon={icon} tone={tone} height={190} />}
       <ScreenTitle
         tone={tone}
         title={t(`onboarding.verification.${status}.title`)}

@@ -14,6 +14,8 @@ export interface OnboardingFlow {
   draft: OnboardingDraft;
   /** `true` while the rider is on the step that an earlier visit stored. */
   isRestored: boolean;
+  /** `true` on a step that was opened from the review. Both Next and Back then return to the review. */
+  isEditing: boolean;
   updateDraft: (changes: Partial<OnboardingDraft>) => void;
   setPhotoUri: (side: LicenceSide, photoUri: string | null) => void;
   /** Also deletes the photos. */
@@ -22,7 +24,6 @@ export interface OnboardingFlow {
   completeFlow: () => Promise<void>;
   openNextStep: () => void;
   openPreviousStep: () => void;
-  /** Opens `step` from the review. Its next step is then the review again. */
   editStep: (step: OnboardingStep) => void;
 }
 
@@ -67,7 +68,7 @@ export function useOnboardingFlow(initialDraft: OnboardingDraft): OnboardingFlow
   }
 
   function openPreviousStep(): void {
-    const previousStep = ONBOARDING_STEPS[stepIndex - 1];
+    const previousStep = isEditing ? 'review' : ONBOARDING_STEPS[stepIndex - 1];
     if (previousStep) openStep(previousStep);
     else navigateBack();
   }
@@ -80,6 +81,7 @@ export function useOnboardingFlow(initialDraft: OnboardingDraft): OnboardingFlow
   return {
     draft,
     isRestored,
+    isEditing,
     updateDraft,
     setPhotoUri,
     deleteDraft,

@@ -2,7 +2,13 @@ import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
   draftRestored: 'Hem desat el que hi havies posat.',
-  startOver: 'Torna a començar',
+  startOver: {
+    action: 'Torna a començar',
+    title: 'Vols tornar a començar?',
+    message: 'Esborrarem el que hi has posat fins ara, incloses les fotos.',
+    confirm: 'Sí, torna a començar',
+    cancel: 'Continua on era',
+  },
   fields: {
     fullName: 'Nom i cognoms',
     birthDate: 'Data de naixement',
@@ -17,10 +23,9 @@ export const onboarding: typeof english = {
     fullName: 'Escriu el nom tal com surt al carnet.',
     date: 'Escriu una data real com a DD/MM/AAAA.',
     futureBirthDate: 'La data de naixement ha de ser anterior a avui.',
-    phone: 'Escriu un número com ara 612 34 56 78 o +44 7400 123456.',
+    phone: 'Escriu un número com ara 612\u00A034\u00A056\u00A078 o +44\u00A07400\u00A0123456.',
     category: 'Tria la classe que consta al carnet.',
     expiredLicence: 'Aquest carnet ha caducat. En necessites un de vigent per viatjar.',
-    terms: 'Accepta les condicions per continuar.',
   },
   eligibility: {
     underAge:

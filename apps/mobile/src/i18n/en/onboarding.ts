@@ -1,6 +1,12 @@
 export const onboarding = {
   draftRestored: 'We kept what you had entered.',
-  startOver: 'Start over',
+  startOver: {
+    action: 'Start over',
+    title: 'Start over?',
+    message: 'We’ll erase what you’ve entered so far, including any photos.',
+    confirm: 'Yes, start over',
+    cancel: 'Carry on',
+  },
   fields: {
     fullName: 'Full name',
     birthDate: 'Date of birth',
@@ -15,10 +21,9 @@ export const onboarding = {
     fullName: 'Enter your name as it appears on your licence.',
     date: 'Enter a real date as DD/MM/YYYY.',
     futureBirthDate: 'Your date of birth must be in the past.',
-    phone: 'Enter a number like 612 34 56 78 or +44 7400 123456.',
+    phone: 'Enter a number like 612\u00A034\u00A056\u00A078 or +44\u00A07400\u00A0123456.',
     category: 'Choose the category on your licence.',
     expiredLicence: 'This licence has expired. You need a current one to ride.',
-    terms: 'Accept the terms to continue.',
   },
   eligibility: {
     underAge: 'Garbí is for riders aged %{minimumAge} or over. You can sign up now and ride from %{date}.',

@@ -2,7 +2,13 @@ import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
   draftRestored: 'Hemos guardado lo que habías puesto.',
-  startOver: 'Empezar de nuevo',
+  startOver: {
+    action: 'Empezar de nuevo',
+    title: '¿Empezar de nuevo?',
+    message: 'Borraremos lo que has puesto hasta ahora, incluidas las fotos.',
+    confirm: 'Sí, empezar de nuevo',
+    cancel: 'Seguir donde estaba',
+  },
   fields: {
     fullName: 'Nombre y apellidos',
     birthDate: 'Fecha de nacimiento',
@@ -17,10 +23,9 @@ export const onboarding: typeof english = {
     fullName: 'Escribe tu nombre tal como aparece en el carné.',
     date: 'Escribe una fecha real como DD/MM/AAAA.',
     futureBirthDate: 'La fecha de nacimiento debe ser anterior a hoy.',
-    phone: 'Escribe un número como 612 34 56 78 o +44 7400 123456.',
+    phone: 'Escribe un número como 612\u00A034\u00A056\u00A078 o +44\u00A07400\u00A0123456.',
     category: 'Elige la clase que figura en tu carné.',
     expiredLicence: 'Este carné ha caducado. Necesitas uno en vigor para viajar.',
-    terms: 'Acepta las condiciones para continuar.',
   },
   eligibility: {
     underAge:
