@@ -20,6 +20,19 @@ describe('Trip summary', () => {
     expect(screen.getByText('Includes €1.15 of VAT at 21%')).toBeOnTheScreen();
   });
 
+  it('names the year of a trip from an earlier year', async () => {
+    const { rider, phone } = await createSignedInRider();
+    await completeTrip(rider);
+    await renderApp(phone, '/history');
+    await screen.findByText('January 2027');
+    await phone.networkMonitor.setIsOnline(false);
+    phone.device.timeMs = Date.parse('2028-02-01');
+
+    await pressButton(/^Sagrada Família, From Estació del Nord/);
+
+    expect(await screen.findByText('12 min · 8 January 2027')).toBeOnTheScreen();
+  });
+
   it('updates the payment status when the bank confirms', async () => {
     const { server, rider, phone } = await createSignedInRider();
     const trip = await completeTrip(rider);

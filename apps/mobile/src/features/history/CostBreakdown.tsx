@@ -6,14 +6,20 @@ import { AmountRow } from '../../ui/AmountRow';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { Text } from '../../ui/Text';
+import { useIsNarrow } from '../../ui/theme/use-is-narrow';
 
 export function CostBreakdown({ trip }: { trip: Trip }): ReactNode {
   const { t, formatCents } = useI18n();
+  const separator = useIsNarrow() ? '\n' : ' · ';
   const { ridingCents, insuranceCents } = calculateTripCost(trip.minutes, trip);
   const vatCents = calculateVatCents(trip.totalCents);
 
   function formatCostLine(item: string, centsPerMinute: number): string {
-    return t('history.summary.costLine', { item, minutes: trip.minutes, rate: formatCents(centsPerMinute) });
+    const calculation = t('history.summary.calculation', {
+      minutes: trip.minutes,
+      rate: formatCents(centsPerMinute),
+    });
+    return `${item}${separator}${calculation}`;
   }
 
   return (

@@ -72,7 +72,7 @@ export function TripSummaryScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader />}>
-      {trip || hasErrorCode(error, 'not_found') ? (
+      {trip || hasErrorCode(error, 'not_found', 'validation_failed') ? (
         <StatusMessage
           icon={ReceiptText}
           title={t('history.summary.notBilled.title')}

@@ -2,6 +2,7 @@ import { View } from '@tamagui/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
+import { useIsCurrentYear } from '../../runtime/use-is-current-year';
 import { HeaderPanel } from '../../ui/HeaderPanel';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -11,6 +12,8 @@ import type { BilledTrip } from './billed-trip';
 export function TripTotalPanel({ trip }: { trip: BilledTrip }): ReactNode {
   const { t, formatCents, formatDate } = useI18n();
   const isCompact = useIsCompact();
+  const yearlessStyle = isCompact ? 'dayMonth' : 'weekdayDayMonth';
+  const dateStyle = useIsCurrentYear(trip.startAt) ? yearlessStyle : 'long';
   return (
     <HeaderPanel circleSize={144}>
       <View padding={20} gap={2}>
@@ -30,8 +33,7 @@ export function TripTotalPanel({ trip }: { trip: BilledTrip }): ReactNode {
         </Text>
         <Text variant={isCompact ? 'title' : 'timer'}>{formatCents(trip.totalCents)}</Text>
         <Text color="$textSecondary">
-          {t('common.minutes', { minutes: trip.minutes })} ·{' '}
-          {formatDate(trip.startAt, isCompact ? 'dayMonth' : 'weekdayDayMonth')}
+          {t('common.minutes', { minutes: trip.minutes })} · {formatDate(trip.startAt, dateStyle)}
         </Text>
       </View>
     </HeaderPanel>

@@ -3,6 +3,7 @@ import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
+import { useIsCurrentYear } from '../../runtime/use-is-current-year';
 import { Card } from '../../ui/Card';
 import { Logo } from '../../ui/illustrations/Logo';
 import { Row } from '../../ui/Row';
@@ -21,12 +22,13 @@ export function MessageCard({ message }: { message: SupportMessage }): ReactNode
   const { t, formatDate } = useI18n();
   const { createdAt, body, tripId, reply } = message;
   const status = getMessageStatus(message);
+  const dateStyle = useIsCurrentYear(createdAt) ? 'dayMonth' : 'long';
 
   return (
     <Card gap={10} padding={14}>
       <Row flexWrap="wrap" justifyContent="space-between" gap="$sm">
         <Text variant="caption" color="$textSecondary">
-          {formatDate(createdAt, 'dayMonth')}, {formatDate(createdAt, 'time')}
+          {formatDate(createdAt, dateStyle)}, {formatDate(createdAt, 'time')}
         </Text>
         <StatusBadge label={t(`support.messages.statuses.${status}`)} tone={STATUS_TONES[status]} />
       </Row>

@@ -65,7 +65,8 @@ export function MessageFormScreen({ kind, tripId, sendMessage }: MessageFormScre
       <SubmissionErrorAlert error={submission.error} />
       <Button
         label={t(`support.form.${kind}.submit`)}
-        isLoading={submission.isPending}
+        // After success, the button stays on screen for the length of the closing animation.
+        isLoading={submission.isPending || submission.isSuccess}
         onPress={() => void submitForm()}
       />
     </>

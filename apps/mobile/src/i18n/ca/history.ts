@@ -21,7 +21,7 @@ export const history: typeof english = {
   },
   summary: {
     title: 'Viatge completat',
-    costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
+    calculation: '%{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Assegurança a tercers',
     total: 'Total, IVA inclòs',
     vat: 'Inclou %{amount} d’IVA al %{percent}%',

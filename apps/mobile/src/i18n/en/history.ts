@@ -19,7 +19,7 @@ export const history = {
   },
   summary: {
     title: 'Trip complete',
-    costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
+    calculation: '%{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Third-party cover',
     total: 'Total, VAT included',
     vat: 'Includes %{amount} of VAT at %{percent}%',

@@ -21,7 +21,7 @@ export const history: typeof english = {
   },
   summary: {
     title: 'Viaje completado',
-    costLine: '%{item} · %{minutes}\u00A0min\u00A0×\u00A0%{rate}',
+    calculation: '%{minutes}\u00A0min\u00A0×\u00A0%{rate}',
     thirdPartyCover: 'Seguro a terceros',
     total: 'Total, IVA incluido',
     vat: 'Incluye %{amount} de IVA al %{percent}%',
