@@ -28,28 +28,32 @@ const phoneFormSchema = submitLicenceRequestSchema.pick({ phone: true });
 function ReadOnlyDetails({ user: { email, fullName, birthDate } }: { user: User }): ReactNode {
   const { t, formatDate } = useI18n();
   return (
-    <>
-      <GroupedList>
-        {fullName !== null && (
-          <DetailRow icon={UserRound} label={t('onboarding.fields.fullName')} value={fullName} />
-        )}
-        {birthDate !== null && (
-          <DetailRow
-            icon={Calendar}
-            label={t('onboarding.fields.birthDate')}
-            value={formatDate(birthDate, 'long')}
-          />
-        )}
-        <DetailRow icon={Mail} label={t('auth.welcome.email')} value={email} />
-      </GroupedList>
-      <InlineAlert
-        message={t(fullName ? 'profile.details.reviewNote' : 'profile.details.incomplete')}
-        action={{
-          label: t(fullName ? 'profile.details.change' : 'onboarding.verification.addLicence'),
-          onPress: () => router.replace('/onboarding'),
-        }}
-      />
-    </>
+    <GroupedList>
+      {fullName !== null && (
+        <DetailRow icon={UserRound} label={t('onboarding.fields.fullName')} value={fullName} />
+      )}
+      {birthDate !== null && (
+        <DetailRow
+          icon={Calendar}
+          label={t('onboarding.fields.birthDate')}
+          value={formatDate(birthDate, 'long')}
+        />
+      )}
+      <DetailRow icon={Mail} label={t('auth.welcome.email')} value={email} />
+    </GroupedList>
+  );
+}
+
+function LicenceDetailsAlert({ hasDetails }: { hasDetails: boolean }): ReactNode {
+  const { t } = useI18n();
+  return (
+    <InlineAlert
+      message={t(hasDetails ? 'profile.details.reviewNote' : 'profile.details.incomplete')}
+      action={{
+        label: t(hasDetails ? 'profile.details.change' : 'onboarding.verification.addLicence'),
+        onPress: () => router.replace('/onboarding'),
+      }}
+    />
   );
 }
 
@@ -89,6 +93,7 @@ function PersonalDetailsForm({ user }: { user: User }): ReactNode {
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
       />
+      <LicenceDetailsAlert hasDetails={user.fullName !== null} />
     </Screen>
   );
 }

@@ -9,12 +9,32 @@ import { OfflineAlert } from '../../ui/OfflineAlert';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
+import { useIsNarrow } from '../../ui/theme/use-is-narrow';
 import { getInitials } from './get-initials';
+
+function Avatar({ name }: { name: string }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      width={56}
+      height={56}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$full"
+      backgroundColor="$inverseSurface"
+    >
+      <Text variant="heading" color="$inverseText" allowFontScaling={false}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
 
 /** A failure stays inside the header, because language, help and sign-out also work without the account. */
 export function ProfileHeader(): ReactNode {
   const { t } = useI18n();
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { data: account, isPaused, isError, refetch } = useAccount();
 
   if (!account && isPaused) return <OfflineAlert message={t('history.offline')} />;
@@ -28,19 +48,7 @@ export function ProfileHeader(): ReactNode {
   return (
     <HeaderPanel circleSize={88}>
       <Row gap="$md" padding="$lg">
-        <View
-          aria-hidden
-          width={56}
-          height={56}
-          alignItems="center"
-          justifyContent="center"
-          borderRadius="$full"
-          backgroundColor="$inverseSurface"
-        >
-          <Text variant="heading" color="$inverseText" allowFontScaling={false}>
-            {getInitials(fullName ?? email)}
-          </Text>
-        </View>
+        {!isNarrow && <Avatar name={fullName ?? email} />}
         <View flex={1}>
           <Text variant={isCompact ? 'button' : 'heading'} paddingRight={isCompact ? 20 : 44}>
             {fullName ?? t('profile.unnamedRider')}
