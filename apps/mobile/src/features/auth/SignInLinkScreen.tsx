@@ -30,6 +30,7 @@ function SignInLinkStatus({ token }: { token: string }): ReactNode {
   const navigation = useNavigation();
   const { outcome, failure, retryVerification } = useLinkVerification(token);
   const status = failure ?? 'verifying';
+  const tone = failure ? 'warning' : 'primary';
 
   useEffect(() => {
     if (outcome === 'session_kept') navigateBack();
@@ -53,12 +54,13 @@ function SignInLinkStatus({ token }: { token: string }): ReactNode {
 
   return (
     <Screen footer={footer}>
-      <IconPanel icon={STATUS_ICONS[status]} tone={failure ? 'warning' : 'primary'} height={300} />
+      <IconPanel icon={STATUS_ICONS[status]} tone={tone} height={300} />
       <ScreenTitle
+        tone={tone}
         title={t(`auth.link.${status}.title`)}
         accent={t(`auth.link.${status}.accent`)}
         isAnnounced
-        hasLineBreak
+        hasLineBreak={status !== 'verifying'}
         description={t(`auth.link.${status}.message`, { minutes: SIGN_IN_LINK_MINUTES })}
       />
       {status === 'verifying' && <LoadingPlaceholder blockHeights={[6]} />}
