@@ -1,11 +1,13 @@
-import { FLOATING_SHADOW, type ColorName } from '@garbi/shared';
+import type { ColorName } from '@garbi/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme/use-colors';
+import { useFloatingShadow } from './theme/use-floating-shadow';
 import { Touchable } from './Touchable';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 type ButtonVariant = 'primary' | 'tonal' | 'neutral' | 'floating' | 'text' | 'destructive';
 
@@ -28,11 +30,15 @@ export interface ButtonProps {
   isLoading?: boolean;
   /** Show the reason beside a disabled button. */
   isDisabled?: boolean;
+  /** Ignores presses just after it appears. Set it where it takes the place of the button that led here. */
+  hasDoubleTapGuard?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', size = 'large', icon, isLoading, isDisabled } = props;
   const colors = useColors();
+  const floatingShadow = useFloatingShadow();
+  const isGuarded = useDoubleTapGuard(props.hasDoubleTapGuard ?? false);
   const { container, content } = VARIANT_COLORS[variant];
   const containerColor = isDisabled && container ? 'border' : container;
   const contentColor = isDisabled ? 'textSecondary' : content;
@@ -42,7 +48,7 @@ export function Button(props: ButtonProps): ReactNode {
     <Touchable
       label={label}
       onPress={onPress}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled || isGuarded}
       isBusy={isLoading}
       flexDirection="row"
       alignItems="center"
@@ -53,7 +59,7 @@ export function Button(props: ButtonProps): ReactNode {
       paddingVertical="$xs"
       borderRadius="$full"
       backgroundColor={containerColor && `$${containerColor}`}
-      boxShadow={variant === 'floating' ? FLOATING_SHADOW : undefined}
+      boxShadow={variant === 'floating' ? floatingShadow : undefined}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isLoading && <Icon icon={icon} color={contentColor} size={isLarge ? 20 : 18} />}

@@ -15,13 +15,14 @@ const VARIANT_COLORS: Record<MarkerVariant, { container: ColorName; content: Col
   cluster: { container: 'inverseSurface', content: 'inverseText' },
 };
 
+const MAX_MARKER_WIDTH = 200;
 const OUTLINE_COLOR = lightColors.background;
 const OUTLINE_WIDTH = 2;
 const MARKER_SHADOW = '0px 2px 4px rgba(6, 52, 47, 0.24)';
 
 interface CarParkMarkerProps {
   icon: LucideIcon;
-  text: string;
+  text?: string;
   variant: MarkerVariant;
 }
 
@@ -34,7 +35,7 @@ export function CarParkMarker({ icon, text, variant }: CarParkMarkerProps): Reac
       <Row
         gap="$xs"
         minHeight={isCluster ? 40 : 35}
-        maxWidth={220}
+        maxWidth={MAX_MARKER_WIDTH}
         paddingHorizontal="$sm"
         borderRadius="$full"
         borderWidth={OUTLINE_WIDTH}
@@ -43,16 +44,18 @@ export function CarParkMarker({ icon, text, variant }: CarParkMarkerProps): Reac
         boxShadow={MARKER_SHADOW}
       >
         <Icon icon={icon} color={content} size={17} />
-        <Text
-          variant="bodyStrong"
-          fontFamily="$bold"
-          color={`$${content}`}
-          flexShrink={1}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-        >
-          {text}
-        </Text>
+        {text ? (
+          <Text
+            variant="bodyStrong"
+            fontFamily="$bold"
+            color={`$${content}`}
+            flexShrink={1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {text}
+          </Text>
+        ) : null}
       </Row>
       {!isCluster && (
         <View

@@ -1,3 +1,4 @@
+import { View } from '@tamagui/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
@@ -9,8 +10,10 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap={6}>
-      <Icon icon={CircleAlert} color="errorText" size={16} />
+    <Row gap={6} alignItems="flex-start">
+      <View paddingTop={1}>
+        <Icon icon={CircleAlert} color="errorText" size={16} />
+      </View>
       <Text variant="captionStrong" color="$errorText" flex={1}>
         {message}
       </Text>

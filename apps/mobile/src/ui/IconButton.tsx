@@ -1,7 +1,8 @@
-import { FLOATING_SHADOW, sizes } from '@garbi/shared';
+import { sizes } from '@garbi/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
+import { useFloatingShadow } from './theme/use-floating-shadow';
 import { Touchable } from './Touchable';
 
 const CONTAINER_COLORS = {
@@ -25,6 +26,8 @@ export function IconButton({
   variant = 'neutral',
   size = sizes.touchTarget,
 }: IconButtonProps): ReactNode {
+  const floatingShadow = useFloatingShadow();
+
   return (
     <Touchable
       label={label}
@@ -35,7 +38,7 @@ export function IconButton({
       justifyContent="center"
       borderRadius="$full"
       backgroundColor={CONTAINER_COLORS[variant]}
-      boxShadow={variant === 'floating' ? FLOATING_SHADOW : undefined}
+      boxShadow={variant === 'floating' ? floatingShadow : undefined}
     >
       <Icon
         icon={icon}

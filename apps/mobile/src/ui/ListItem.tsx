@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Row';
+import { SelectionIndicator } from './SelectionIndicator';
 import { StatusBadge, type StatusBadgeProps } from './StatusBadge';
 import { Text } from './Text';
 import type { Tone } from './theme/tones';
@@ -33,24 +34,17 @@ interface ListItemProps {
   value?: string;
   badge?: StatusBadgeProps;
   trailing?: ReactNode;
+  /** Makes a pressable row one option of a radio group. */
+  isChecked?: boolean;
   onPress?: () => void;
 }
 
 export function ListItem(props: ListItemProps): ReactNode {
-  const {
-    title,
-    titleColor = 'text',
-    subtitle,
-    icon,
-    iconTone,
-    leading,
-    value,
-    badge,
-    trailing,
-    onPress,
-  } = props;
+  const { title, titleColor = 'text', subtitle, icon, iconTone, leading } = props;
+  const { value, badge, trailing, isChecked, onPress } = props;
   const isNarrow = useIsNarrow();
-  const hasEndContent = Boolean(value ?? badge ?? trailing);
+  const isRadio = isChecked !== undefined;
+  const hasEndContent = isRadio || Boolean(value ?? badge ?? trailing);
 
   const content = (
     <>
@@ -76,6 +70,7 @@ export function ListItem(props: ListItemProps): ReactNode {
         </View>
       )}
       {trailing}
+      {isRadio && <SelectionIndicator isSelected={isChecked} />}
       {onPress && !hasEndContent && <Icon icon={ChevronRight} color="textSecondary" />}
     </>
   );
@@ -83,6 +78,8 @@ export function ListItem(props: ListItemProps): ReactNode {
   if (!onPress) return <Row {...ROW_STYLE}>{content}</Row>;
   return (
     <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      isChecked={isChecked}
       label={[title, subtitle, value, badge?.label].filter(Boolean).join(', ')}
       onPress={onPress}
       {...ROW_STYLE}

@@ -5,6 +5,7 @@ import { View as NativeView } from 'react-native';
 import { PinnedFooter } from './PinnedFooter';
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from './SheetFrame';
 import { useIsCompact } from './theme/use-is-compact';
+import { useBottomInset } from './use-bottom-inset';
 import { useMaxSheetHeight } from './use-map-layout';
 import { useMeasuredHeight } from './use-measured-height';
 
@@ -25,6 +26,7 @@ interface MapSheetProps {
 /** A sheet over a map, as tall as its content. `children` scroll when they do not fit. */
 export function MapSheet({ header, footer, onHeightChange, onClose, children }: MapSheetProps): ReactNode {
   const maxHeight = useMaxSheetHeight() - (useIsCompact() ? 0 : MIN_MAP_HEIGHT);
+  const bottomInset = useBottomInset();
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
   const [footerHeight, measureFooter] = useMeasuredHeight();
@@ -43,13 +45,13 @@ export function MapSheet({ header, footer, onHeightChange, onClose, children }: 
       </NativeView>
       <BottomSheetScrollView tabIndex={0}>
         <NativeView onLayout={measureContent}>
-          <View gap="$md" paddingHorizontal="$lg" paddingBottom="$xs">
+          <View gap="$md" paddingHorizontal="$lg" paddingBottom={footer ? '$xs' : bottomInset}>
             {children}
           </View>
         </NativeView>
       </BottomSheetScrollView>
       <NativeView onLayout={measureFooter}>
-        <PinnedFooter hasDivider={Boolean(footer) && fullHeight > maxHeight}>{footer}</PinnedFooter>
+        {footer ? <PinnedFooter hasDivider={fullHeight > maxHeight}>{footer}</PinnedFooter> : null}
       </NativeView>
     </SheetFrame>
   );

@@ -7,6 +7,7 @@ import { useI18n } from '../i18n/use-i18n';
 import { Button } from './Button';
 import { PinnedFooter } from './PinnedFooter';
 import { Text } from './Text';
+import { useFloatingShadow } from './theme/use-floating-shadow';
 import { useScrollOverflow } from './use-scroll-overflow';
 
 interface ModalSheetProps {
@@ -21,6 +22,7 @@ interface ModalSheetProps {
 /** A sheet over a dimmed screen. The native modal confines the screen reader and handles Android's back button. */
 export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSheetProps): ReactNode {
   const { t } = useI18n();
+  const floatingShadow = useFloatingShadow();
   const [hasOverflow, measurementProps] = useScrollOverflow();
   // A native modal would stay above a screen that a link or the end of a trip opens.
   const isScreenFocused = useIsFocused();
@@ -48,6 +50,7 @@ export function ModalSheet({ isOpen, title, onClose, footer, children }: ModalSh
           borderTopLeftRadius="$sheet"
           borderTopRightRadius="$sheet"
           backgroundColor="$background"
+          boxShadow={floatingShadow}
         >
           <ScrollView
             {...measurementProps}

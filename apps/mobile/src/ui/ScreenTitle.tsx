@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { Text } from './Text';
+import { TONE_COLORS, type Tone } from './theme/tones';
 import { useIsCompact } from './theme/use-is-compact';
 import { useAnnouncement } from './use-announcement';
 
@@ -10,7 +11,7 @@ interface ScreenTitleProps {
   accent?: string;
   /** Starts `accent` on its own line. */
   hasLineBreak?: boolean;
-  tone?: 'primary' | 'error';
+  tone?: Tone;
   description?: string;
   /** Has the screen reader say the title, for a screen whose title changes with its state. */
   isAnnounced?: boolean;
@@ -31,7 +32,7 @@ export function ScreenTitle({
       <Text role="heading" aria-level={1} variant={variant}>
         {title}
         {accent ? (
-          <Text variant={variant} color={tone === 'error' ? '$errorText' : '$primaryText'}>
+          <Text variant={variant} color={`$${TONE_COLORS[tone].content}`}>
             {hasLineBreak ? '\n' : ' '}
             {accent}
           </Text>

@@ -1,16 +1,13 @@
-import { FLOATING_SHADOW, radii } from '@garbi/shared';
+import { radii } from '@garbi/shared';
 import BottomSheet from '@gorhom/bottom-sheet';
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useColors } from './theme/use-colors';
+import { useFloatingShadow } from './theme/use-floating-shadow';
 
 export const SHEET_HANDLE_HEIGHT = 22;
 
-const SHEET_STYLE = {
-  borderTopLeftRadius: radii.sheet,
-  borderTopRightRadius: radii.sheet,
-  boxShadow: FLOATING_SHADOW,
-};
+const SHEET_STYLE = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
 
 function SheetHandle(): ReactNode {
   return (
@@ -43,6 +40,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps): ReactNode {
   const { background } = useColors();
+  const boxShadow = useFloatingShadow();
   return (
     <BottomSheet
       snapPoints={snapPoints}
@@ -56,7 +54,7 @@ export function SheetFrame({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      style={[SHEET_STYLE, { backgroundColor: background }]}
+      style={[SHEET_STYLE, { backgroundColor: background, boxShadow }]}
     >
       {children}
     </BottomSheet>

@@ -3,11 +3,16 @@ import type { FontVariant } from 'react-native';
 
 const TABULAR_FIGURES: FontVariant[] = ['tabular-nums'];
 
+/** iOS offers up to 3.6, at which a pinned footer alone would fill the screen. */
+const MAX_FONT_SCALE = 2;
+
 export const Text = styled(BaseText, {
   color: '$text',
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
   variants: {
     variant: {
       timer: { fontFamily: '$bold', fontSize: 48, lineHeight: 52, letterSpacing: -1.5 },
+      timerCompact: { fontFamily: '$bold', fontSize: 38, lineHeight: 44, letterSpacing: -1.2 },
       title: { fontFamily: '$bold', fontSize: 28, lineHeight: 32, letterSpacing: -0.7 },
       titleCompact: { fontFamily: '$bold', fontSize: 24, lineHeight: 28, letterSpacing: -0.6 },
       heading: { fontFamily: '$bold', fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },

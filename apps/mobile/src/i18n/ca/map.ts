@@ -40,6 +40,7 @@ export const map: typeof english = {
   },
   banner: {
     reservation: 'La %{plate} t’espera',
+    expired: { title: 'La reserva ha caducat', subtitle: 'Torna a reservar a %{carParkName}' },
     unlocking: 'Desbloqueja la %{plate}',
     ending: 'Finalitzant el viatge',
     none: { title: 'Acaba el registre', subtitle: 'Afegeix el carnet per començar' },

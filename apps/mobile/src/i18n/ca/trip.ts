@@ -7,6 +7,7 @@ export const trip: typeof english = {
     pending: 'Desbloquejant…',
     meterNote: 'Pagues des del desbloqueig.',
     cancel: 'Cancel·la sense cost',
+    otherVehicle: 'Agafa aquesta altra',
     changeVehicle: 'Canvia a la %{plate}',
     unlocking: {
       title: 'Desbloquejant',
@@ -172,6 +173,8 @@ export const trip: typeof english = {
     lockingNote: 'El cost ja és definitiu. Bloquejar la moto pot trigar fins a un minut.',
     notCharging: 'Endolla la moto per finalitzar.',
     offline: 'Endolla-la i finalitza des del carrer, o ho farem per tu al cap de %{minutes} minuts.',
+    offlinePluggedIn:
+      'El comptador s’ha aturat. Finalitza des del carrer, o ho farem per tu en uns %{minutes} minuts.',
     outsideCarPark: {
       title: 'Cal ser en un aparcament Garbí.',
       nearest: 'Tens %{carParkName} a %{distance}.',

@@ -15,6 +15,7 @@ export const carPark = {
   closingSoon: { title: 'Closes at %{closingTime}.', message: 'Pick up your motorbike before then.' },
   closed: { title: 'Closed until %{openingTime}.', message: 'You can reserve here once it opens.' },
   empty: { title: 'No motorbikes here right now.', message: 'They appear as soon as they’re ready to ride.' },
+  showMoreVehicles: 'Show more motorbikes',
   nearestAlternative: 'Nearest with motorbikes',
   reserve: 'Reserve',
   reserveVehicle: 'Reserve %{plate}',

@@ -38,6 +38,7 @@ export const map = {
   },
   banner: {
     reservation: '%{plate} is held for you',
+    expired: { title: 'Your reservation has expired', subtitle: 'Reserve again at %{carParkName}' },
     unlocking: 'Unlock %{plate}',
     ending: 'Finishing your trip',
     none: { title: 'Finish signing up', subtitle: 'Add your licence to start riding' },

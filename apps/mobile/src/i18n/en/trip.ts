@@ -5,6 +5,7 @@ export const trip = {
     pending: 'Unlocking…',
     meterNote: 'The meter starts when the motorbike unlocks.',
     cancel: 'Cancel for free',
+    otherVehicle: 'Take this one instead',
     changeVehicle: 'Switch to %{plate}',
     unlocking: {
       title: 'Unlocking',
@@ -170,6 +171,8 @@ export const trip = {
     notCharging: 'Plug in the motorbike to finish.',
     offline:
       'Plug in to stop the meter. Finish from the street, or we’ll do it for you after %{minutes} minutes.',
+    offlinePluggedIn:
+      'The meter has stopped. Finish from the street, or we’ll do it for you in about %{minutes} minutes.',
     outsideCarPark: {
       title: 'Finish in a Garbí car park.',
       nearest: 'The nearest is %{carParkName}, %{distance} away.',

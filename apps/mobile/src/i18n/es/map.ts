@@ -40,6 +40,7 @@ export const map: typeof english = {
   },
   banner: {
     reservation: 'La %{plate} te espera',
+    expired: { title: 'Tu reserva ha caducado', subtitle: 'Vuelve a reservar en %{carParkName}' },
     unlocking: 'Desbloquea la %{plate}',
     ending: 'Finalizando tu viaje',
     none: { title: 'Termina tu registro', subtitle: 'Añade tu carné para empezar' },

@@ -7,6 +7,7 @@ export const trip: typeof english = {
     pending: 'Desbloqueando…',
     meterNote: 'Pagas desde que se desbloquea la moto.',
     cancel: 'Cancelar gratis',
+    otherVehicle: 'Llévate esta otra',
     changeVehicle: 'Cambiar a la %{plate}',
     unlocking: {
       title: 'Desbloqueando',
@@ -173,6 +174,8 @@ export const trip: typeof english = {
     notCharging: 'Enchufa la moto para finalizar.',
     offline:
       'Enchúfala para parar el contador. Finaliza desde la calle o lo haremos por ti a los %{minutes} minutos.',
+    offlinePluggedIn:
+      'El contador se ha parado. Finaliza desde la calle o lo haremos por ti en unos %{minutes} minutos.',
     outsideCarPark: {
       title: 'Finaliza en un aparcamiento Garbí.',
       nearest: 'El más cercano es %{carParkName}, a %{distance}.',
