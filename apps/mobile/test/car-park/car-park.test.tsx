@@ -40,6 +40,16 @@ it('reserves the motorbike that the rider selects', async () => {
   expect((await getMe(rider)).reservation?.vehicle.plate).toBe('1962 MLB');
 });
 
+it('lists the seventh motorbike only on request', async () => {
+  await renderCarPark('Passeig de Gràcia');
+  const initialOptions = await screen.findAllByRole('radio');
+
+  await pressButton('Show more motorbikes');
+
+  expect(initialOptions).toHaveLength(6);
+  expect(screen.getAllByRole('radio')).toHaveLength(7);
+});
+
 it('opens the reservation when it succeeded but its response was lost', async () => {
   const { phone } = await renderCarPark();
   phone.httpClient.interceptors.response.use((response) => {

@@ -1,12 +1,25 @@
+import { DEFAULT_PHONE_POSITION } from '@garbi/dev-server/phone/phone-state';
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { BARCELONA_CENTER } from '../../src/features/map/fit-camera';
 import { navigateToMap } from '../../src/navigation/navigate';
+import { CarParkMarker } from '../../src/ui/CarParkMarker';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { findPin, renderAppOfflineWithCache } from '../support/car-parks';
 import { pressButton } from '../support/interactions';
 import { createSignedInRider, renderApp, restartApp, setAppState } from '../support/render-app';
-import { createRiderWithReservation, createRiderWithTrip, waitUntilStored } from '../support/rentals';
+import {
+  advanceClocks,
+  createRiderWithReservation,
+  createRiderWithTrip,
+  waitUntilStored,
+} from '../support/rentals';
+import { spyOnPositionWatch } from './spy-on-position-watch';
+
+// Counts the renders of the real component.
+jest.mock('../../src/ui/CarParkMarker', () => ({
+  CarParkMarker: jest.fn(jest.requireActual('../../src/ui/CarParkMarker').CarParkMarker),
+}));
 
 function getMapCamera() {
   return screen.getByTestId('map').props.camera;
@@ -51,6 +64,18 @@ describe('pins', () => {
 
     expect(await findPin('Glòries, 1 moto')).toBeOnTheScreen();
     expect(await findPin('Joanic, 2 motos')).toBeOnTheScreen();
+  });
+
+  it('renders no pin when the rider moves', async () => {
+    const { phone } = await createSignedInRider();
+    const moveRider = spyOnPositionWatch(phone);
+    await renderAppOfflineWithCache(phone);
+    await screen.findByLabelText('Your position');
+    jest.mocked(CarParkMarker).mockClear();
+
+    await moveRider({ ...DEFAULT_PHONE_POSITION, lat: DEFAULT_PHONE_POSITION.lat + 0.0001 });
+
+    expect(CarParkMarker).toHaveBeenCalledTimes(0);
   });
 
   it('splits a cluster into its pins when it is pressed', async () => {
@@ -146,6 +171,20 @@ describe('location', () => {
     await waitFor(() => expect(getMapCamera().center).toEqual(phone.locationProvider.position));
   });
 
+  it('moves the rider to the last fix on returning to the map underground', async () => {
+    const { phone } = await createSignedInRider();
+    const entrancePosition = { lat: 41.405, lon: 2.171 };
+    await renderApp(phone);
+    await pressButton('Show where I am');
+    await pressButton('Where are you going?');
+    phone.locationProvider.position = null;
+    phone.locationProvider.lastFix = { position: entrancePosition, ageMs: 0 };
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(getMapCamera().center).toEqual(entrancePosition));
+  });
+
   it('offers the prompt on Android and Settings on iOS when location is switched off', async () => {
     const { phone } = await createSignedInRider();
     phone.locationProvider.permission = 'services_off';
@@ -173,6 +212,17 @@ describe('banner', () => {
 
     expect(await screen.findByText('14:55')).toBeOnTheScreen();
     expect(MapView).not.toHaveBeenCalled();
+  });
+
+  it('leads to the car park of a reservation that expires while the rider is on the map', async () => {
+    const { server, phone } = await createRiderWithReservation();
+    await renderApp(phone);
+    await leaveResumedScreen('Start trip');
+    await advanceClocks(server, phone, { minutes: 15 });
+
+    await pressButton('Your reservation has expired, Reserve again at Estació del Nord');
+
+    expect(await screen.findByRole('button', { name: 'Reserve 4821 MKL' })).toBeOnTheScreen();
   });
 
   it('leads back to the trip in progress', async () => {

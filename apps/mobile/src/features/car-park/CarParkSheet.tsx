@@ -18,7 +18,7 @@ import { ReserveFooter } from './ReserveFooter';
 import { useReserveBlocker } from './use-reserve-blocker';
 import { useReserveForm } from './use-reserve-form';
 import { VEHICLE_OPTION_HEIGHT } from './VehicleOption';
-import { VehicleOptions } from './VehicleOptions';
+import { VEHICLE_PAGE_SIZE, VehicleOptions } from './VehicleOptions';
 
 interface CarParkSheetProps {
   /** From the cached list, so everything but the vehicles shows before the detail loads. */
@@ -52,7 +52,8 @@ export function CarParkSheet(props: CarParkSheetProps): ReactNode {
         />
       );
     }
-    const placeholderHeights = Array.from({ length: carPark.availableCount }, () => VEHICLE_OPTION_HEIGHT);
+    const placeholderCount = Math.min(carPark.availableCount, VEHICLE_PAGE_SIZE);
+    const placeholderHeights = Array.from({ length: placeholderCount }, () => VEHICLE_OPTION_HEIGHT);
     return (
       <>
         <SectionLabel>{i18n.t('carPark.availableCount', { count: carPark.availableCount })}</SectionLabel>

@@ -3,10 +3,14 @@ import { View } from '@tamagui/core';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import { useState, type ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
+import { Button } from '../../ui/Button';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { MotorbikeFeaturesSheet } from './MotorbikeFeaturesSheet';
 import { VehicleOption } from './VehicleOption';
+
+/** A large car park has dozens of motorbikes, and each row's picture is dozens of native views. */
+export const VEHICLE_PAGE_SIZE = 6;
 
 interface VehicleOptionsProps {
   vehicles: readonly Vehicle[];
@@ -17,6 +21,7 @@ interface VehicleOptionsProps {
 export function VehicleOptions({ vehicles, selectedVehicleId, onSelect }: VehicleOptionsProps): ReactNode {
   const { t } = useI18n();
   const [areFeaturesOpen, setAreFeaturesOpen] = useState(false);
+  const [listedCount, setListedCount] = useState(VEHICLE_PAGE_SIZE);
 
   if (vehicles.length === 0) {
     return (
@@ -35,7 +40,7 @@ export function VehicleOptions({ vehicles, selectedVehicleId, onSelect }: Vehicl
         action={{ label: t('carPark.features.open'), onPress: () => setAreFeaturesOpen(true) }}
       />
       <View role="radiogroup" gap="$sm">
-        {vehicles.map((vehicle) => (
+        {vehicles.slice(0, listedCount).map((vehicle) => (
           <VehicleOption
             key={vehicle.id}
             vehicle={vehicle}
@@ -44,6 +49,13 @@ export function VehicleOptions({ vehicles, selectedVehicleId, onSelect }: Vehicl
           />
         ))}
       </View>
+      {vehicles.length > listedCount && (
+        <Button
+          variant="text"
+          label={t('carPark.showMoreVehicles')}
+          onPress={() => setListedCount(listedCount + VEHICLE_PAGE_SIZE)}
+        />
+      )}
       <MotorbikeFeaturesSheet isOpen={areFeaturesOpen} onClose={() => setAreFeaturesOpen(false)} />
     </View>
   );

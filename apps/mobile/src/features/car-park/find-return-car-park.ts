@@ -6,6 +6,9 @@ export function findReturnCarPark(
   destination: Position,
   now: Date,
 ): CarPark | undefined {
-  const openCarParks = sortByDistance(carParks, destination).filter((carPark) => isCarParkOpen(carPark, now));
-  return openCarParks.find(({ freeChargerCount }) => freeChargerCount > 0) ?? openCarParks[0];
+  const sortedCarParks = sortByDistance(carParks, destination);
+  return (
+    sortedCarParks.find((carPark) => carPark.freeChargerCount > 0 && isCarParkOpen(carPark, now)) ??
+    sortedCarParks.find((carPark) => isCarParkOpen(carPark, now))
+  );
 }

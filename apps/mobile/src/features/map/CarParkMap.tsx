@@ -1,14 +1,14 @@
 import type { CarPark, Position } from '@garbi/shared';
 import { View } from '@tamagui/core';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { useServices } from '../../runtime/runtime-context';
 import { useCurrentMinute } from '../../runtime/use-current-minute';
 import type { MapMarker, MapViewProps } from '../../services/map-view';
 import { useMapInsets } from '../../ui/use-map-layout';
 import { CarParkPin, type PinContent } from './CarParkPin';
-import { groupCarParks, type CarParkGroup } from './group-car-parks';
+import { isCluster, type CarParkGroup } from './group-car-parks';
 import { MapFallback } from './MapFallback';
 import {
   createDestinationMarker,
@@ -16,7 +16,11 @@ import {
   createRiderMarker,
   type NamedPosition,
 } from './static-markers';
+import { useCarParkGroups } from './use-car-park-groups';
 import { useMapCamera, type MapFocus } from './use-map-camera';
+
+/** A pin with a name reaches this many points farther to each side than a pin with a count. */
+const NAMED_PIN_INSET = 60;
 
 type ForwardedProps = Pick<
   MapViewProps,
@@ -31,6 +35,7 @@ interface CarParkMapProps extends ForwardedProps {
   pinContent?: PinContent;
   /** Its pin is highlighted and never joins a cluster. */
   selectedCarParkId?: string;
+  /** Every pin renders when its identity changes. */
   onSelectCarPark?: (carPark: CarPark) => void;
   /** A car park whose pin shows its name. */
   namedPin?: NamedPosition;
@@ -56,27 +61,27 @@ export function CarParkMap({
   const isFocused = useIsFocused();
   const now = useCurrentMinute();
   const insets = useMapInsets(bottomInset);
-  const { fittedCamera, camera, overrideCamera } = useMapCamera(focus, insets);
+  const { fittedCamera, camera, overrideCamera } = useMapCamera(
+    focus,
+    insets,
+    namedPin ? NAMED_PIN_INSET : 0,
+  );
   const [visibleCamera, setVisibleCamera] = useState(fittedCamera);
   const pinCamera = camera ?? visibleCamera;
 
-  const groups = useMemo(() => {
-    if (!carParks) return [];
-    const otherCarParks = carParks.filter(({ id }) => id !== selectedCarParkId);
-    return [
-      ...groupCarParks(otherCarParks, pinCamera),
-      ...carParks.filter(({ id }) => id === selectedCarParkId),
-    ];
-  }, [carParks, selectedCarParkId, pinCamera]);
+  const groups = useCarParkGroups(carParks, selectedCarParkId, pinCamera);
 
-  function handlePinPress(group: CarParkGroup): void {
-    if ('carParks' in group) overrideCamera({ center: group, zoom: group.expansionZoom });
-    else onSelectCarPark?.(group);
-  }
+  const handlePinPress = useCallback(
+    (group: CarParkGroup): void => {
+      if (isCluster(group)) overrideCamera({ center: group, zoom: group.expansionZoom });
+      else onSelectCarPark?.(group);
+    },
+    [overrideCamera, onSelectCarPark],
+  );
 
   const markers = groups.map((group): MapMarker => {
     const isSelected = group.id === selectedCarParkId;
-    const isInteractive = 'carParks' in group || onSelectCarPark !== undefined;
+    const isInteractive = isCluster(group) || onSelectCarPark !== undefined;
     const pinProps = { group, content: pinContent, isSelected, now };
     return {
       id: group.id,
@@ -84,7 +89,7 @@ export function CarParkMap({
       anchor: 'bottom',
       isRaised: isSelected,
       isInteractive,
-      element: <CarParkPin {...pinProps} onPress={isInteractive ? () => handlePinPress(group) : undefined} />,
+      element: <CarParkPin {...pinProps} onPress={isInteractive ? handlePinPress : undefined} />,
     };
   });
   if (namedPin) markers.push(createNamedMarker(namedPin));

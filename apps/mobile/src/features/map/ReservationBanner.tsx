@@ -20,7 +20,6 @@ export function ReservationBanner({
 }: ReservationBannerProps): ReactNode {
   const i18n = useI18n();
   const remainingSeconds = useRemainingSeconds(reservation);
-  if (remainingSeconds === 0) return null;
 
   const { vehicle, carPark } = reservation;
   return (

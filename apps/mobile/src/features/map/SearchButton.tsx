@@ -1,4 +1,3 @@
-import { FLOATING_SHADOW } from '@garbi/shared';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Search from 'lucide-react-native/icons/search';
@@ -9,12 +8,14 @@ import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useFloatingShadow } from '../../ui/theme/use-floating-shadow';
 import { Touchable } from '../../ui/Touchable';
 import { useDestination } from '../search/use-destination';
 
 /** Opens Search, and shows the chosen destination. */
 export function SearchButton(): ReactNode {
   const { t } = useI18n();
+  const floatingShadow = useFloatingShadow();
   const { destination, setDestination } = useDestination();
   const label = destination
     ? t('search.destination.label', { name: destination.name })
@@ -26,7 +27,7 @@ export function SearchButton(): ReactNode {
       paddingRight="$xs"
       borderRadius="$full"
       backgroundColor="$background"
-      boxShadow={FLOATING_SHADOW}
+      boxShadow={floatingShadow}
     >
       <Touchable
         label={label}

@@ -8,10 +8,10 @@ export const BARCELONA_CENTER: Position = { lat: 41.387, lon: 2.17 };
 /** At zoom 0, the 360 degrees of longitude are 512 points wide. Each zoom level doubles that. */
 const POINTS_PER_DEGREE = 512 / 360;
 
-/** Room for the pins at the edges, in points. */
-const HORIZONTAL_MARGIN = 90;
-const VERTICAL_MARGIN = 48;
-const MIN_FITTED_SIZE = 32;
+const METERS_PER_LATITUDE_DEGREE = 111_195;
+/** Room for the pins at the edges. */
+const MARGIN_POINTS = 48;
+const MIN_FITTED_POINTS = 32;
 
 interface Size {
   width: number;
@@ -25,7 +25,23 @@ function measureRange(values: number[]): { middle: number; span: number } {
 }
 
 function calculateZoom(spanDegrees: number, sizePoints: number): number {
-  return Math.log2(Math.max(sizePoints, MIN_FITTED_SIZE) / (spanDegrees * POINTS_PER_DEGREE));
+  return Math.log2(Math.max(sizePoints, MIN_FITTED_POINTS) / (spanDegrees * POINTS_PER_DEGREE));
+}
+
+function getMercatorScale(latitude: number): number {
+  return 1 / Math.cos((latitude * Math.PI) / 180);
+}
+
+/** Returns the zoom at which `distanceMeters` at `latitude` spans `sizePoints`. */
+export function calculateZoomForDistance(
+  distanceMeters: number,
+  latitude: number,
+  sizePoints: number,
+): number {
+  return calculateZoom(
+    (distanceMeters / METERS_PER_LATITUDE_DEGREE) * getMercatorScale(latitude),
+    sizePoints,
+  );
 }
 
 /** Returns the closest camera, up to `maxZoom`, that shows all `positions` in `size`. With none, it shows Barcelona. */
@@ -34,10 +50,9 @@ export function fitCamera(positions: readonly Position[], size: Size, maxZoom: n
 
   const latitudes = measureRange(positions.map(({ lat }) => lat));
   const longitudes = measureRange(positions.map(({ lon }) => lon));
-  const mercatorScale = 1 / Math.cos((latitudes.middle * Math.PI) / 180);
   const zoom = Math.min(
-    calculateZoom(longitudes.span, size.width - 2 * HORIZONTAL_MARGIN),
-    calculateZoom(latitudes.span * mercatorScale, size.height - 2 * VERTICAL_MARGIN),
+    calculateZoom(longitudes.span, size.width - 2 * MARGIN_POINTS),
+    calculateZoom(latitudes.span * getMercatorScale(latitudes.middle), size.height - 2 * MARGIN_POINTS),
     maxZoom,
   );
   return { center: { lat: latitudes.middle, lon: longitudes.middle }, zoom: Math.max(zoom, MIN_MAP_ZOOM) };

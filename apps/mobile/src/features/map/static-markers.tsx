@@ -1,10 +1,9 @@
 import { lightColors, type Position } from '@garbi/shared';
 import { View } from '@tamagui/core';
 import Flag from 'lucide-react-native/icons/flag';
-import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { MapMarker } from '../../services/map-view';
-import { CarParkMarker } from '../../ui/CarParkMarker';
 import { Icon } from '../../ui/Icon';
+import { NamedPin } from './NamedPin';
 
 export interface NamedPosition extends Position {
   name: string;
@@ -23,7 +22,7 @@ export function createNamedMarker(carPark: NamedPosition): MapMarker {
     position: carPark,
     anchor: 'bottom',
     isRaised: true,
-    element: <CarParkMarker icon={SquareParking} text={carPark.name} variant="selected" />,
+    element: <NamedPin name={carPark.name} />,
   };
 }
 

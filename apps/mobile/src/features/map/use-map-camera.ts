@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import type { MapCamera, MapInsets } from '../../services/map-view';
 import { fitCamera } from './fit-camera';
 
-const STREET_ZOOM = 15.5;
+export const STREET_ZOOM = 15.5;
 
 /** The map keeps `positions` in view until the rider moves it, and again whenever `key` changes. */
 export interface MapFocus {
@@ -20,7 +20,8 @@ interface MapCameraState {
   overrideCamera: (camera: MapCamera | null) => void;
 }
 
-export function useMapCamera(focus: MapFocus, insets: MapInsets): MapCameraState {
+/** `sideInset` is extra room, in points, at the left and right edges. */
+export function useMapCamera(focus: MapFocus, insets: MapInsets, sideInset: number): MapCameraState {
   const { width, height } = useWindowDimensions();
   const [cameraOverride, overrideCamera] = useState<MapCamera | null>();
   const [focusKey, setFocusKey] = useState(focus.key);
@@ -29,7 +30,7 @@ export function useMapCamera(focus: MapFocus, insets: MapInsets): MapCameraState
     overrideCamera(undefined);
   }
 
-  const visibleSize = { width, height: height - insets.top - insets.bottom };
+  const visibleSize = { width: width - 2 * sideInset, height: height - insets.top - insets.bottom };
   const { center, zoom } = fitCamera(focus.positions, visibleSize, focus.maxZoom ?? STREET_ZOOM);
   const { lat, lon } = center;
   const fittedCamera = useMemo(() => ({ center: { lat, lon }, zoom }), [lat, lon, zoom]);

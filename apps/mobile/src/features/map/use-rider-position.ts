@@ -15,15 +15,20 @@ export function useRiderPosition(): Position | null {
   const { status } = useLocationPermission();
   const isFocused = useIsFocused();
   const [position, setPosition] = useState<Position | null>(null);
-  const isPermitted = canReadPosition(status);
 
   useEffect(() => {
-    if (!isPermitted || !isFocused) return undefined;
-    void locationProvider
-      .getLastPosition(MAX_POSITION_AGE_MS)
-      .then((lastPosition) => setPosition((currentPosition) => currentPosition ?? lastPosition));
-    return locationProvider.watchPosition(setPosition);
-  }, [locationProvider, isPermitted, isFocused]);
+    if (!canReadPosition(status) || !isFocused) return undefined;
 
-  return isPermitted ? position : null;
+    // Underground no update arrives, and `position` may be from before a whole trip under another screen.
+    let hasUpdate = false;
+    void locationProvider.getLastPosition(MAX_POSITION_AGE_MS).then((lastPosition) => {
+      if (!hasUpdate) setPosition(lastPosition);
+    });
+    return locationProvider.watchPosition((newPosition) => {
+      hasUpdate = true;
+      setPosition(newPosition);
+    });
+  }, [locationProvider, status, isFocused]);
+
+  return canReadPosition(status) ? position : null;
 }

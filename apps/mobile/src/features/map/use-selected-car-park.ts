@@ -1,5 +1,6 @@
 import type { CarPark } from '@garbi/shared';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
 
 type MapParams = { carParkId?: string };
 
@@ -13,9 +14,13 @@ interface CarParkSelection {
 export function useSelectedCarPark(carParks: readonly CarPark[] | undefined): CarParkSelection {
   const { carParkId } = useLocalSearchParams<MapParams>();
   const navigation = useNavigation<{ setParams: (params: MapParams) => void }>();
+  const selectCarPark = useCallback(
+    ({ id }: CarPark) => navigation.setParams({ carParkId: id }),
+    [navigation],
+  );
   return {
     selectedCarPark: carParks?.find(({ id }) => id === carParkId),
-    selectCarPark: ({ id }) => navigation.setParams({ carParkId: id }),
+    selectCarPark,
     clearSelection: () => navigation.setParams({ carParkId: undefined }),
   };
 }

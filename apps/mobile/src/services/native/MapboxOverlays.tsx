@@ -48,8 +48,6 @@ export function MapboxOverlays({ markers, walkingPath, ridingZone }: MapboxOverl
           anchor={ANCHORS[anchor]}
           allowOverlap
           isSelected={isRaised}
-          // Otherwise the Android map can intercept a finger that moves slightly, which cancels the press.
-          stopGesturePropagation={isInteractive}
           pointerEvents={isInteractive ? 'auto' : 'none'}
         >
           {element}

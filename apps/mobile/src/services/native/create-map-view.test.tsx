@@ -42,8 +42,8 @@ function layOutMap() {
   return fireEventAsync(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
 }
 
-function emitCameraChange(isGestureActive: boolean) {
-  const state = { gestures: { isGestureActive }, properties: { center: [2.1, 41.5], zoom: 11 } };
+function emitCameraChange(isGestureActive: boolean, zoom = 11) {
+  const state = { gestures: { isGestureActive }, properties: { center: [2.1, 41.5], zoom } };
   return act(async () => getMapboxView().props.onCameraChanged(state));
 }
 
@@ -135,13 +135,13 @@ describe('markers', () => {
     expect(screen.root).toHaveTextContent('ab');
   });
 
-  it('keeps a touch on a pin away from the map, and passes other touches through', async () => {
+  it('passes touches through a marker that is not interactive', async () => {
     await renderMap({ markers: [createMarker('pin', { isInteractive: true }), createMarker('rider')] });
 
     await layOutMap();
 
     expect(screen.UNSAFE_getAllByType(MarkerView).map(({ props }) => props)).toMatchObject([
-      { pointerEvents: 'auto', stopGesturePropagation: true },
+      { pointerEvents: 'auto' },
       { pointerEvents: 'none' },
     ]);
   });
@@ -174,6 +174,24 @@ describe('camera', () => {
     await emitCameraChange(true);
 
     expect(onGesture).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports the zoom of a double tap as a gesture', async () => {
+    const { onGesture } = await renderMap();
+
+    await emitCameraChange(false, CAMERA.zoom + 1);
+    await advanceTimers(120);
+
+    expect(onGesture).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports no gesture when the map reaches the requested camera', async () => {
+    const { onGesture } = await renderMap();
+
+    await emitCameraChange(false, CAMERA.zoom);
+    await advanceTimers(120);
+
+    expect(onGesture).not.toHaveBeenCalled();
   });
 
   it('reports only the end of a movement', async () => {
