@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 import { RESERVATION_REMINDER_ID } from '../../src/services/notifier';
 import type { FakePhone } from '../fakes/fake-phone';
+import { spyOnPositionWatch } from '../map/spy-on-position-watch';
 import { pressButton } from '../support/interactions';
 import { renderApp, restartApp, setAppState } from '../support/render-app';
 import { advanceClocks, createRiderWithReservation, waitUntilStored } from '../support/rentals';
@@ -108,6 +109,20 @@ describe('location', () => {
     await pressButton('Maps');
 
     expect(phone.device.openDirections).toHaveBeenCalledWith(reservation.carPark, 'walking');
+  });
+
+  it('replaces the walking directions with the access notes when the rider moves offline', async () => {
+    const { phone, reservation } = await createRiderWithReservation();
+    phone.locationProvider.position = DEFAULT_PHONE_POSITION;
+    const moveRider = spyOnPositionWatch(phone);
+    await renderApp(phone);
+    await screen.findByText('Walk 560 m north-east');
+    await phone.networkMonitor.setIsOnline(false);
+
+    await moveRider({ lat: 41.397, lon: 2.186 });
+
+    expect(await screen.findByText(reservation.carPark.accessNotes)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Walk/)).toBeNull();
   });
 
   it('asks for a retry when the phone has no position', async () => {

@@ -101,6 +101,21 @@ it('cancels at no cost after the third failure', async () => {
   expect(await rider.sendRequest('GET', '/trips')).toMatchObject({ items: [] });
 });
 
+it('adds requests that never arrive to the failures from before a restart', async () => {
+  const { phone } = await failUnlockWithFullCover();
+  await pressButton('Try again');
+  await waitUntilStored(phone, '"failedUnlockCount":2');
+  await restartApp(phone);
+  phone.httpClient.interceptors.request.use((request) => {
+    if (request.url?.endsWith('/unlock')) throw new AxiosError('Network Error');
+    return request;
+  });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('won’t unlock')).toBeOnTheScreen();
+});
+
 it('reserves another motorbike with one tap after the third failure', async () => {
   await failUnlockThreeTimes();
 

@@ -4,6 +4,7 @@ import type { Trip } from '@garbi/shared';
 import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import { router } from 'expo-router';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { MapSheet } from '../../src/ui/MapSheet';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { pressButton, pressControl } from '../support/interactions';
@@ -104,12 +105,13 @@ describe('meter', () => {
 });
 
 describe('active trip', () => {
-  it('opens directions to a car park chosen from the list', async () => {
+  it('opens directions to the car park chosen from the list, also after a restart', async () => {
     const { phone } = await createRiderWithTrip();
     phone.MapView = null;
     await renderApp(phone, '/trip');
     await pressButton(/^Estació del Nord.*free chargers/);
-    await pressButton(/^Glòries/);
+    await pressControl('radio', /^Glòries/);
+    await restartApp(phone, '/trip');
 
     await pressButton('Directions to Glòries');
 
@@ -117,6 +119,21 @@ describe('active trip', () => {
       expect.objectContaining({ name: 'Glòries' }),
       'driving',
     );
+  });
+
+  it('announces the loss of the network only for the screen on top', async () => {
+    const { phone } = await createRiderWithTrip();
+    const methodName =
+      Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility';
+    await renderApp(phone);
+    await screen.findByRole('button', { name: 'Directions to Estació del Nord' });
+    const announceSpy = jest.spyOn(AccessibilityInfo, methodName).mockClear();
+
+    await phone.networkMonitor.setIsOnline(false);
+
+    expect(announceSpy.mock.calls.map(([message]) => message)).toEqual([
+      expect.stringMatching(/Your trip continues/),
+    ]);
   });
 
   it('shows the accident steps and the cover after a restart without a network', async () => {
@@ -152,6 +169,18 @@ describe('finishing', () => {
     await pressButton('Finish');
 
     expect(await screen.findByText(/The nearest is Estació del Nord, 560 m away/)).toBeOnTheScreen();
+  });
+
+  it('does not ask for the plug-in offline once it has been seen', async () => {
+    const { server, phone, trip } = await createRiderWithTrip();
+    await advanceClocks(server, phone, { minutes: 12 });
+    await server.updateVehicle(trip.vehicleId, { isPluggedIn: true });
+    await renderApp(phone, '/trip/end');
+    await screen.findByText('Plugged in.');
+
+    await phone.networkMonitor.setIsOnline(false);
+
+    expect(screen.getByText(/The meter has stopped. Finish from the street/)).toBeOnTheScreen();
   });
 
   it('opens the summary once a lock that is never confirmed times out', async () => {

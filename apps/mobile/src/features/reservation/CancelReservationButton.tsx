@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/Button';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { formatPlate } from './format-plate';
 import { useCancellation } from './use-cancellation';
 
 export function CancelReservationButton({ reservation }: { reservation: Reservation }): ReactNode {
@@ -16,7 +17,7 @@ export function CancelReservationButton({ reservation }: { reservation: Reservat
       <ConfirmationSheet
         isOpen={isConfirming}
         title={t('reservation.cancel.title')}
-        message={t('reservation.cancel.message', { plate: reservation.vehicle.plate })}
+        message={t('reservation.cancel.message', { plate: formatPlate(reservation.vehicle) })}
         confirmButton={{
           variant: 'destructive',
           label: t('reservation.cancel.confirm'),

@@ -12,6 +12,7 @@ import { InlineAlert } from '../../ui/InlineAlert';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { formatPlate } from './format-plate';
 import { ReserveAgainButton } from './ReserveAgainButton';
 import { VehicleCard } from './VehicleCard';
 
@@ -25,7 +26,7 @@ export function EndedReservation({ reservation }: { reservation: Reservation }):
   const carParkName = reservation.carPark.name;
   const reason = reservation.state === 'cancelled' ? 'cancelled' : 'expired';
   const description = t(`reservation.ended.${reason}.message`, {
-    plate: reservation.vehicle.plate,
+    plate: formatPlate(reservation.vehicle),
     time: formatDate(reservation.expiresAt, 'time'),
   });
 

@@ -1,14 +1,12 @@
 import { spacing } from '@garbi/shared';
-import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '../../i18n/use-i18n';
 import { navigateToMap } from '../../navigation/navigate';
-import { AdaptiveButton } from '../../ui/AdaptiveButton';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
+import { HelpButton } from './HelpButton';
 
 /** The buttons that float over the map of a reservation or a trip. */
 export function RentalMapControls({ helpRoute }: { helpRoute: string }): ReactNode {
@@ -29,12 +27,7 @@ export function RentalMapControls({ helpRoute }: { helpRoute: string }): ReactNo
         label={t('common.backToMap')}
         onPress={navigateToMap}
       />
-      <AdaptiveButton
-        variant="floating"
-        icon={LifeBuoy}
-        label={t('common.help')}
-        onPress={() => router.navigate(helpRoute)}
-      />
+      <HelpButton variant="floating" route={helpRoute} />
     </Row>
   );
 }

@@ -9,6 +9,7 @@ import { useI18n, type I18n } from '../../i18n/use-i18n';
 import { useServices } from '../../runtime/runtime-context';
 import { AdaptiveButton } from '../../ui/AdaptiveButton';
 import { IconCircle } from '../../ui/IconCircle';
+import { InlineAlert } from '../../ui/InlineAlert';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useIsCompact } from '../../ui/theme/use-is-compact';
@@ -16,7 +17,7 @@ import { getCompassPoint } from './get-compass-point';
 
 interface WalkingDirectionsProps {
   carPark: CarParkSummary;
-  /** Without a route, the text leads from the entrance to the bays. */
+  /** Without a route, the access notes lead from the entrance to the bays. */
   route: WalkingRoute | undefined;
 }
 
@@ -24,8 +25,8 @@ function describeWalk(
   { t, formatDistance }: I18n,
   { carPark, route }: WalkingDirectionsProps,
 ): { title: string; subtitle: string } {
-  const { name, address, accessNotes } = carPark;
-  if (!route) return { title: name, subtitle: `${address}\n${accessNotes}`.trim() };
+  const { name, address } = carPark;
+  if (!route) return { title: name, subtitle: address };
 
   const direction = t(`reservation.compass.${getCompassPoint(route.bearingDegrees)}`);
   const minutes = Math.round(route.durationSeconds / secondsInMinute);
@@ -42,20 +43,23 @@ export function WalkingDirections({ carPark, route }: WalkingDirectionsProps): R
   const { title, subtitle } = describeWalk(i18n, { carPark, route });
 
   return (
-    <Row gap="$md">
-      {!isCompact && <IconCircle icon={route ? Footprints : SquareParking} />}
-      <View flex={1}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="$textSecondary">
-          {subtitle}
-        </Text>
-      </View>
-      <AdaptiveButton
-        variant="tonal"
-        icon={Navigation}
-        label={i18n.t('reservation.openMaps')}
-        onPress={() => void device.openDirections(carPark, 'walking')}
-      />
-    </Row>
+    <>
+      <Row gap="$md">
+        {!isCompact && <IconCircle icon={route ? Footprints : SquareParking} />}
+        <View flex={1}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="$textSecondary">
+            {subtitle}
+          </Text>
+        </View>
+        <AdaptiveButton
+          variant="tonal"
+          icon={Navigation}
+          label={i18n.t('reservation.openMaps')}
+          onPress={() => void device.openDirections(carPark, 'walking')}
+        />
+      </Row>
+      {!route && carPark.accessNotes !== '' && <InlineAlert message={carPark.accessNotes} />}
+    </>
   );
 }

@@ -10,10 +10,12 @@ import { LicencePlate } from '../../../ui/LicencePlate';
 import { MapSheet } from '../../../ui/MapSheet';
 import { Row } from '../../../ui/Row';
 import { StatusBadge } from '../../../ui/StatusBadge';
+import { useIsNarrow } from '../../../ui/theme/use-is-narrow';
 import { CarParkMap } from '../../map/CarParkMap';
 import { useRiderPosition } from '../../map/use-rider-position';
 import { RentalMapControls } from '../../reservation/RentalMapControls';
 import { useDestination } from '../../search/use-destination';
+import { GuideChip } from './GuideChip';
 import { ReturnCarParkCard } from './ReturnCarParkCard';
 import { TripAlerts } from './TripAlerts';
 import { TripChips } from './TripChips';
@@ -24,6 +26,7 @@ const DISTRICT_ZOOM = 13;
 
 export function ActiveTrip({ trip }: { trip: Trip }): ReactNode {
   const { t } = useI18n();
+  const isNarrow = useIsNarrow();
   const [sheetHeight, setSheetHeight] = useState(0);
   const ridingZone = useServiceConfig().data?.ridingZone;
   const { destination } = useDestination();
@@ -55,12 +58,13 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactNode {
         footer={<Button label={t('trip.active.end')} onPress={() => router.navigate('/trip/end')} />}
       >
         <Row justifyContent="space-between" gap="$sm">
-          <StatusBadge tone="primary" label={t('trip.active.status')} hasDot />
+          {/* On a narrow screen, the guide would add a row of chips and leave little of the map. */}
+          {isNarrow ? <GuideChip /> : <StatusBadge tone="primary" label={t('trip.active.status')} hasDot />}
           <LicencePlate plate={trip.vehicle.plate} />
         </Row>
         <TripMeter trip={trip} />
         <TripAlerts trip={trip} />
-        <TripChips trip={trip} />
+        <TripChips trip={trip}>{!isNarrow && <GuideChip />}</TripChips>
         {!trip.meterStoppedAt && <ReturnCarParkCard {...choice} position={position} />}
       </MapSheet>
     </View>

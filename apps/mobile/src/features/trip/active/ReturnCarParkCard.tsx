@@ -18,9 +18,10 @@ interface ReturnCarParkCardProps extends ReturnCarParkChoice {
   position: Position;
 }
 
-/** The car park to return to, with directions. Pressing it lists the nearest ones. */
+/** The car park to return to, with directions. Pressing it lists the alternatives. */
 export function ReturnCarParkCard({
   carParks,
+  searchCenter,
   returnCarPark,
   selectCarPark,
   position,
@@ -35,7 +36,7 @@ export function ReturnCarParkCard({
     setIsListOpen(false);
   }
 
-  const nearestCarParks = sortByDistance(carParks, position).slice(0, LISTED_CAR_PARK_COUNT);
+  const nearestCarParks = sortByDistance(carParks, searchCenter).slice(0, LISTED_CAR_PARK_COUNT);
   return (
     <>
       <ClosingSoonAlert carPark={returnCarPark} />
@@ -59,16 +60,19 @@ export function ReturnCarParkCard({
         title={t('trip.active.returnCarParks')}
         onClose={() => setIsListOpen(false)}
       >
-        <GroupedList>
-          {nearestCarParks.map((carPark) => (
-            <ReturnCarParkItem
-              key={carPark.id}
-              carPark={carPark}
-              position={position}
-              onPress={() => handleSelect(carPark)}
-            />
-          ))}
-        </GroupedList>
+        <View role="radiogroup">
+          <GroupedList>
+            {nearestCarParks.map((carPark) => (
+              <ReturnCarParkItem
+                key={carPark.id}
+                carPark={carPark}
+                position={position}
+                isChecked={carPark.id === returnCarPark.id}
+                onPress={() => handleSelect(carPark)}
+              />
+            ))}
+          </GroupedList>
+        </View>
       </ModalSheet>
     </>
   );

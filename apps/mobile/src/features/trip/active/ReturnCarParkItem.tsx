@@ -10,10 +10,17 @@ import { formatOpeningStatus } from '../../car-park/format-opening-status';
 interface ReturnCarParkItemProps {
   carPark: CarPark;
   position: Position;
+  /** Set for an option of the list. */
+  isChecked?: boolean;
   onPress: () => void;
 }
 
-export function ReturnCarParkItem({ carPark, position, onPress }: ReturnCarParkItemProps): ReactNode {
+export function ReturnCarParkItem({
+  carPark,
+  position,
+  isChecked,
+  onPress,
+}: ReturnCarParkItemProps): ReactNode {
   const { t, formatDistance } = useI18n();
   const now = useCurrentMinute();
   const isOpen = isCarParkOpen(carPark, now);
@@ -27,6 +34,7 @@ export function ReturnCarParkItem({ carPark, position, onPress }: ReturnCarParkI
       iconTone={isOpen && carPark.freeChargerCount > 0 ? 'primary' : 'neutral'}
       title={carPark.name}
       subtitle={joinDetails(formatDistance(calculateDistanceMeters(position, carPark)), availability)}
+      isChecked={isChecked}
       onPress={onPress}
     />
   );

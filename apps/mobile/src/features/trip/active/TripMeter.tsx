@@ -8,11 +8,16 @@ import { Text } from '../../../ui/Text';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { useTripMeter } from '../use-trip-meter';
 
+function selectTextVariant(isCompact: boolean, elapsedSeconds: number): 'title' | 'timerCompact' | 'timer' {
+  if (isCompact) return 'title';
+  return elapsedSeconds >= secondsInHour ? 'timerCompact' : 'timer';
+}
+
 export function TripMeter({ trip }: { trip: Trip }): ReactNode {
   const { t, formatCents } = useI18n();
   const { elapsedSeconds, totalCents } = useTripMeter(trip);
   const isCostFinal = elapsedSeconds > 0 && Boolean(trip.endAt ?? trip.meterStoppedAt);
-  const variant = useIsCompact() || elapsedSeconds >= secondsInHour ? 'title' : 'timer';
+  const variant = selectTextVariant(useIsCompact(), elapsedSeconds);
 
   return (
     <Row justifyContent="space-between" flexWrap="wrap" gap="$sm">

@@ -27,7 +27,8 @@ export function FinishAlert({ trip, error }: FinishAlertProps): ReactNode {
   if (trip.state === 'ending')
     return <InlineAlert tone="primary" icon={Lock} message={t('trip.end.lockingNote')} />;
   if (!isOnline) {
-    const message = t('trip.end.offline', { minutes: AUTOMATIC_FINISH_MINUTES });
+    const messageKey = trip.meterStoppedAt ? 'trip.end.offlinePluggedIn' : 'trip.end.offline';
+    const message = t(messageKey, { minutes: AUTOMATIC_FINISH_MINUTES });
     return <OfflineAlert title={t('common.offline.notice')} message={message} />;
   }
   if (!error || isResolvedByPlugIn) return <PluggedInAlert trip={trip} />;

@@ -1,15 +1,13 @@
 import type { Trip } from '@garbi/shared';
-import { router } from 'expo-router';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/errors';
 import { useFinishTrip } from '../../../api/trips';
 import { useI18n } from '../../../i18n/use-i18n';
 import { useIsOnline } from '../../../runtime/use-is-online';
-import { AdaptiveButton } from '../../../ui/AdaptiveButton';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { HelpButton } from '../../reservation/HelpButton';
 import { CannotFinishSheet } from './CannotFinishSheet';
 import { CompactTripMeter } from './CompactTripMeter';
 import { FinishAlert } from './FinishAlert';
@@ -48,12 +46,7 @@ export function ReturnChecklist({ trip }: { trip: Trip }): ReactNode {
   const header = (
     <ScreenHeader>
       <CompactTripMeter trip={trip} />
-      <AdaptiveButton
-        variant="neutral"
-        icon={LifeBuoy}
-        label={t('common.help')}
-        onPress={() => router.navigate('/trip/help')}
-      />
+      <HelpButton route="/trip/help" />
     </ScreenHeader>
   );
   const footer = (
@@ -66,13 +59,17 @@ export function ReturnChecklist({ trip }: { trip: Trip }): ReactNode {
         onPress={finishTrip}
       />
       {finishStatus !== 'locking' && (
-        <Button variant="text" label={t('trip.cannotFinish.action')} onPress={openReport} />
+        <Button variant="text" label={t('trip.cannotFinish.action')} hasDoubleTapGuard onPress={openReport} />
       )}
     </>
   );
   return (
     <Screen header={header} footer={footer}>
-      <ReturnSteps currentStep={currentStep} onSelectStep={selectStep} />
+      <ReturnSteps
+        currentStep={currentStep}
+        hasWarning={!isOnline || finish.isError}
+        onSelectStep={selectStep}
+      />
       {firstAttemptAt ? (
         <CannotFinishSheet
           trip={trip}

@@ -7,21 +7,25 @@ import { RETURN_SCENES, RETURN_STEPS, type ReturnStep } from './return-steps';
 import { ReturnStepItem } from './ReturnStepItem';
 
 const SCENE_HEIGHT = 184;
+const REDUCED_SCENE_HEIGHT = 156;
 
 interface ReturnStepsProps {
   currentStep: ReturnStep;
+  /** The scene gives up the room that a warning in the footer takes from the steps. */
+  hasWarning: boolean;
   onSelectStep: (step: ReturnStep) => void;
 }
 
-export function ReturnSteps({ currentStep, onSelectStep }: ReturnStepsProps): ReactNode {
+export function ReturnSteps({ currentStep, hasWarning, onSelectStep }: ReturnStepsProps): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsCompact();
   const Scene = RETURN_SCENES[currentStep];
   // A compact screen lists only the last finished step, which keeps the current one in view.
-  const firstListedIndex = useIsCompact() ? Math.max(0, RETURN_STEPS.indexOf(currentStep) - 1) : 0;
+  const firstListedIndex = isCompact ? Math.max(0, RETURN_STEPS.indexOf(currentStep) - 1) : 0;
 
   return (
     <>
-      <Scene height={SCENE_HEIGHT} />
+      {!(hasWarning && isCompact) && <Scene height={hasWarning ? REDUCED_SCENE_HEIGHT : SCENE_HEIGHT} />}
       <ScreenTitle title={t('trip.end.title')} accent={t('trip.end.accent')} />
       <GroupedList>
         {RETURN_STEPS.slice(firstListedIndex).map((step) => (

@@ -15,6 +15,7 @@ import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
 import { SectionLabel } from '../../../ui/SectionLabel';
 import { InsuranceDetails } from '../../insurance/InsuranceDetails';
+import { formatPlate } from '../../reservation/format-plate';
 import { StageFallback } from '../../reservation/StageFallback';
 import { useLastDefined } from '../../reservation/use-last-defined';
 import { SupportPhoneItem } from '../../support/SupportPhoneItem';
@@ -54,7 +55,7 @@ export function TripHelpScreen(): ReactNode {
           icon={MessageCircle}
           iconTone="primary"
           title={t('trip.help.sendMessage')}
-          subtitle={t('trip.help.aboutTrip', { plate: trip.vehicle.plate })}
+          subtitle={t('trip.help.aboutTrip', { plate: formatPlate(trip.vehicle) })}
           onPress={() => router.navigate({ pathname: '/support/new', params: { tripId: trip.id } })}
         />
       </GroupedList>

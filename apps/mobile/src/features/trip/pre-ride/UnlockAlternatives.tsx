@@ -1,4 +1,5 @@
 import type { Trip } from '@garbi/shared';
+import { View } from '@tamagui/core';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useCarPark } from '../../../api/car-parks';
@@ -14,7 +15,9 @@ import { RequestErrorAlert } from '../../../ui/RequestErrorAlert';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
+import { SectionLabel } from '../../../ui/SectionLabel';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
+import { formatPlate } from '../../reservation/format-plate';
 import { useCancellation } from '../../reservation/use-cancellation';
 import { VehicleCard } from '../../reservation/VehicleCard';
 import type { Unlock } from './use-unlock';
@@ -28,7 +31,7 @@ export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unloc
   const cancellation = useCancellation(reservationId);
   const vehicleChange = useChangeVehicle();
   const otherVehicle = carParkQuery.data?.vehicles.find(({ id }) => id !== trip.vehicleId);
-  const description = t('trip.unlock.exhausted.message', { plate: trip.vehicle.plate });
+  const description = t('trip.unlock.exhausted.message', { plate: formatPlate(trip.vehicle) });
   const carParkName = startCarPark.name;
   const networkError = unlock.error instanceof NetworkError ? unlock.error : null;
 
@@ -39,6 +42,7 @@ export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unloc
         <Button
           label={t('trip.unlock.changeVehicle', { plate: otherVehicle.plate })}
           isLoading={vehicleChange.isPending}
+          hasDoubleTapGuard
           onPress={() => vehicleChange.mutate({ reservationId, newVehicleId: otherVehicle.id })}
         />
       )}
@@ -76,7 +80,10 @@ export function UnlockAlternatives({ trip, unlock }: { trip: Trip; unlock: Unloc
         <InlineAlert message={t('reservation.ended.noVehicles', { carParkName })} />
       )}
       {otherVehicle && (
-        <VehicleCard vehicle={otherVehicle} caption={t('reservation.ended.availableAt', { carParkName })} />
+        <View gap="$sm">
+          <SectionLabel>{t('trip.unlock.otherVehicle')}</SectionLabel>
+          <VehicleCard vehicle={otherVehicle} caption={t('reservation.ended.availableAt', { carParkName })} />
+        </View>
       )}
     </Screen>
   );

@@ -15,6 +15,8 @@ import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ScreenTitle } from '../../../ui/ScreenTitle';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { RateBreakdown } from '../../insurance/RateBreakdown';
+import { formatPlate } from '../../reservation/format-plate';
+import { HelpButton } from '../../reservation/HelpButton';
 import { useCancellation } from '../../reservation/use-cancellation';
 import { UnlockButton } from './UnlockButton';
 import type { Unlock } from './use-unlock';
@@ -31,8 +33,13 @@ export function UnlockAttempt({ trip, unlock }: { trip: Trip; unlock: Unlock }):
   const cancellation = useCancellation(trip.reservationId);
   const status = getUnlockStatus(unlock);
   const tone = unlock.isPending ? 'primary' : 'error';
-  const description = t(`trip.unlock.${status}.message`, { plate: trip.vehicle.plate });
+  const description = t(`trip.unlock.${status}.message`, { plate: formatPlate(trip.vehicle) });
 
+  const header = (
+    <ScreenHeader onBack={navigateToMap}>
+      <HelpButton route="/support" />
+    </ScreenHeader>
+  );
   const footer = (
     <>
       <RequestErrorAlert error={cancellation.error} />
@@ -44,13 +51,14 @@ export function UnlockAttempt({ trip, unlock }: { trip: Trip; unlock: Unlock }):
           variant="text"
           label={t('trip.unlock.cancel')}
           isLoading={cancellation.isPending}
+          hasDoubleTapGuard
           onPress={() => cancellation.mutate()}
         />
       )}
     </>
   );
   return (
-    <Screen header={<ScreenHeader onBack={navigateToMap} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       {!isCompact && <IconPanel icon={unlock.isPending ? LockOpen : Lock} tone={tone} />}
       <ScreenTitle
         title={t(`trip.unlock.${status}.title`)}

@@ -39,6 +39,7 @@ export function UnlockButton({ unlock, label, onPress }: UnlockButtonProps): Rea
         label={unlock.isPending ? t('trip.unlock.pending') : label}
         isLoading={unlock.isPending}
         isDisabled={!isOnline}
+        hasDoubleTapGuard
         onPress={onPress}
       />
     </>

@@ -17,7 +17,9 @@ export function useUnlock(): Unlock {
   const [failedRequestCount, setFailedRequestCount] = useState(0);
 
   function unlockTrip(trip: Trip): void {
-    unlocking.mutate(trip.id, { onError: () => setFailedRequestCount((count) => count + 1) });
+    unlocking.mutate(trip.id, {
+      onError: () => setFailedRequestCount((count) => Math.max(count, trip.failedUnlockCount) + 1),
+    });
   }
 
   function startTrip(request: CreateTripRequest): void {
