@@ -38,6 +38,13 @@ iframe {
   border: 0;
 }
 
+/* The panels wrap below the phone, which would then cover them. */
+@media (width < 920px) {
+  .phone {
+    position: relative;
+  }
+}
+
 main {
   flex: 1 1 380px;
   max-width: 1040px;

@@ -29,13 +29,18 @@ export function buildClockPanel(now: Date): ConsolePanel {
   return { title: 'Clock', rows: [row] };
 }
 
-export function buildBankPanel(charges: TripCharge[]): ConsolePanel {
-  const rows = charges.map(({ tripId, totalCents, paymentState, email }): ConsoleRow => ({
+function buildChargeRow({ tripId, totalCents, paymentState, email }: TripCharge): ConsoleRow {
+  const row = {
     label: `${formatCents(totalCents, 'en')} · ${paymentState}`,
     description: email ?? 'Deleted rider',
-    actions: [{ label: 'Decline', method: 'POST', path: `/dev/trips/${tripId}/decline-payment`, body: {} }],
-  }));
-  return { title: 'Bank', emptyText: 'No payment yet.', rows };
+  };
+  if (paymentState === 'failed') return row;
+  const path = `/dev/trips/${tripId}/decline-payment`;
+  return { ...row, actions: [{ label: 'Decline', method: 'POST', path, body: {} }] };
+}
+
+export function buildBankPanel(charges: TripCharge[]): ConsolePanel {
+  return { title: 'Bank', emptyText: 'No payment yet.', rows: charges.map(buildChargeRow) };
 }
 
 export function buildVehiclePanel(vehicle: ListedVehicle, carParks: CarParkRow[]): ConsolePanel {
