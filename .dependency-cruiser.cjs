@@ -35,6 +35,8 @@ module.exports = {
     },
   ],
   options: {
+    // Also checks type-only imports.
+    tsPreCompilationDeps: true,
     exclude: { path: '(^|/)(node_modules|dist|\\.next|\\.expo)/' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
   },
