@@ -4,7 +4,7 @@ import type { CheckResult } from '../testing/check-results';
 import type { TelematicsUnit } from '../testing/mqtt/telematics-unit';
 import type { ProductionStack } from '../testing/production-stack';
 import { ApiCluster } from './api-cluster';
-import { findDoubleBookings, findTransientStates, findWrongCharges } from './find-violations';
+import { findOverlappingTrips, findTransientStates, findWrongCharges } from './find-violations';
 import { listFaults, type Fault } from './list-faults';
 import { ReceiptCounter } from './receipt-counter';
 import { connectFleet, createAdminSession, createRiderSessions } from './seed-participants';
@@ -82,7 +82,7 @@ export class FaultTest {
     receipts.countNewReceipts();
     const tripsWithoutReceipt = ledger.riddenTrips.filter(({ tripId }) => !receipts.tripIds.has(tripId));
     return [
-      { name: 'No double booking', errors: await findDoubleBookings(database, ledger) },
+      { name: 'No double booking', errors: await findOverlappingTrips(database) },
       {
         name: 'No lost or repeated charge',
         errors: await findWrongCharges(database, ledger, collections.debits),

@@ -11,8 +11,8 @@ async function selectMessages(database: Database, query: SQL): Promise<string[]>
   return rows.map(({ message }) => message);
 }
 
-export async function findDoubleBookings(database: Database, ledger: TripLedger): Promise<string[]> {
-  const overlaps = await selectMessages(
+export function findOverlappingTrips(database: Database): Promise<string[]> {
+  return selectMessages(
     database,
     sql`
       with rentals as (
@@ -25,7 +25,6 @@ export async function findDoubleBookings(database: Database, ledger: TripLedger)
       select format('Trip %s overlaps the previous trip of its vehicle or rider', id) as message
       from rentals where created_at < previous_completed_at`,
   );
-  return [...overlaps, ...ledger.doubleBookedVehicleIds.map((id) => `Two riders held vehicle ${id} at once`)];
 }
 
 /** Compares the debits that reached the bank with the trips that the riders made. */
@@ -64,7 +63,7 @@ export async function findTransientStates(database: Database, units: TelematicsU
         from trips where state <> 'completed' or payment_state <> 'confirmed'
       union all select format('Payment %s has state %s', id, state)
         from payments where state <> 'confirmed'
-      union all select format('Vehicle %s has state %s and isLocked %s', id, state, is_locked)
+      union all select format('Vehicle %s has state %s, isLocked %s and carParkId %L', id, state, is_locked::text, car_park_id)
         from vehicles where state <> 'available' or not is_locked or car_park_id is null
       union all select format('User %s has mandateStatus %s', id, mandate_status)
         from users where mandate_status <> 'active'

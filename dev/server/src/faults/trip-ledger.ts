@@ -6,12 +6,12 @@ export interface RiddenTrip {
 /** What the riders did and saw, recorded outside the API. */
 export class TripLedger {
   readonly riddenTrips: RiddenTrip[] = [];
-  readonly doubleBookedVehicleIds: string[] = [];
 
   private readonly heldVehicleIds = new Set<string>();
 
+  /** Throws on a double booking, after which one of the riders could only time out. */
   recordReservation(vehicleId: string): void {
-    if (this.heldVehicleIds.has(vehicleId)) this.doubleBookedVehicleIds.push(vehicleId);
+    if (this.heldVehicleIds.has(vehicleId)) throw new Error(`Two riders hold vehicle ${vehicleId} at once`);
     this.heldVehicleIds.add(vehicleId);
   }
 
