@@ -14,7 +14,7 @@ export const instantInputSchema = instantSchema.refine(
 );
 
 /** Returns the wall-clock time of `instant` in Barcelona, as `YYYY-MM-DDTHH:mm`. */
-export function toLocalTime(instant: Date): string {
+function toLocalTime(instant: Date): string {
   return `${getServiceDate(instant)}T${formatDate(instant, 'time', 'en')}`;
 }
 
