@@ -30,6 +30,12 @@ test('shows the motorbikes, their features and the refusals', async ({ app, serv
   await app.checkState('car-park-offline', t('carPark.refusals.offline'));
 });
 
+test('shows a car park with more motorbikes than it lists at first', async ({ app, server, t }) => {
+  await openCarPark(app, await server.createRider(), 'Passeig de Gràcia');
+  await app.page.getByText(t('carPark.showMoreVehicles')).scrollIntoViewIfNeeded();
+  await app.checkState('car-park-more-motorbikes', t('carPark.showMoreVehicles'));
+});
+
 test('shows a car park without motorbikes', async ({ app, server, t }) => {
   await openCarPark(app, await server.createRider(), 'Moll de la Fusta');
   await app.checkState('car-park-empty', t('carPark.empty.title'));

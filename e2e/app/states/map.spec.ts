@@ -64,13 +64,19 @@ test('shows the location explanation and the refusal', async ({ app, server, t }
   await app.checkState('map-location-denied', t('map.location.titles.blocked'));
 });
 
-test('shows the banner of a reservation', async ({ app, server, t }) => {
+test('shows the banner of a reservation until it expires', async ({ app, server, t }) => {
   const rider = await server.createRider();
   await rider.reserveVehicle();
   await app.updatePhone({ manualPosition: DEFAULT_PHONE_POSITION });
   await openMapBelow(app, '/reservation', rider);
 
   await app.checkState('map-reservation-banner', t('map.banner.reservation', { plate: '4821 MKL' }));
+
+  await app.updatePhone({ isOnline: false });
+  await app.expectText(t('common.offline.notice'));
+  await server.advanceClock({ minutes: 15 });
+  await app.updatePhone({ isOnline: true });
+  await app.checkState('map-expired-banner', t('map.banner.expired.title'));
 });
 
 test('shows the banner of a trip', async ({ app, server, t }) => {

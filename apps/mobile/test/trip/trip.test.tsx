@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { MapSheet } from '../../src/ui/MapSheet';
 import { FakeMapView } from '../fakes/FakeMapView';
-import { pressButton, pressControl } from '../support/interactions';
+import { fillField, pressButton, pressControl } from '../support/interactions';
 import { renderApp, restartApp } from '../support/render-app';
 import {
   advanceClocks,
@@ -119,6 +119,20 @@ describe('active trip', () => {
       expect.objectContaining({ name: 'Glòries' }),
       'driving',
     );
+  });
+
+  it('lists the car parks around the destination', async () => {
+    const { phone } = await createRiderWithTrip();
+    await renderApp(phone, '/search');
+    await fillField('Where are you going?', 'camp nou');
+    await pressButton(/Camp Nou, Landmark/);
+    await pressButton('Set as destination');
+    await pressButton(/^Trip in progress/);
+
+    await pressButton(/^Les Corts, .* km/);
+
+    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Les Corts/);
+    expect(screen.getByRole('radio', { name: /^Sarrià/ })).toBeOnTheScreen();
   });
 
   it('announces the loss of the network only for the screen on top', async () => {

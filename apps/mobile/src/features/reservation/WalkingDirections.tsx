@@ -42,6 +42,12 @@ export function WalkingDirections({ carPark, route }: WalkingDirectionsProps): R
   const { device } = useServices();
   const { title, subtitle } = describeWalk(i18n, { carPark, route });
 
+  function renderAccessNotes(): ReactNode {
+    const { accessNotes } = carPark;
+    if (route || !accessNotes) return null;
+    return isCompact ? <Text variant="caption">{accessNotes}</Text> : <InlineAlert message={accessNotes} />;
+  }
+
   return (
     <>
       <Row gap="$md">
@@ -59,7 +65,7 @@ export function WalkingDirections({ carPark, route }: WalkingDirectionsProps): R
           onPress={() => void device.openDirections(carPark, 'walking')}
         />
       </Row>
-      {!route && carPark.accessNotes !== '' && <InlineAlert message={carPark.accessNotes} />}
+      {renderAccessNotes()}
     </>
   );
 }

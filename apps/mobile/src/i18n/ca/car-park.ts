@@ -10,7 +10,7 @@ export const carPark: typeof english = {
   battery: '%{batteryPct}% de bateria',
   openingStatus: {
     always_open: 'Obert 24\u00A0h',
-    open: 'Tanca\u00A0a\u00A0les\u00A0%{closingTime}',
+    open: 'Tanca a\u00A0les\u00A0%{closingTime}',
     closing_soon: 'Tanca aviat, a les %{closingTime}',
     closed: 'Tancat fins a les %{openingTime}',
   },

@@ -10,7 +10,7 @@ export const carPark: typeof english = {
   battery: '%{batteryPct}% de batería',
   openingStatus: {
     always_open: 'Abierto 24\u00A0h',
-    open: 'Cierra\u00A0a\u00A0las\u00A0%{closingTime}',
+    open: 'Cierra a\u00A0las\u00A0%{closingTime}',
     closing_soon: 'Cierra pronto, a las %{closingTime}',
     closed: 'Cerrado hasta las %{openingTime}',
   },

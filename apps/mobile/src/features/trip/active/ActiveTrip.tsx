@@ -60,7 +60,9 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactNode {
         <Row justifyContent="space-between" gap="$sm">
           {/* On a narrow screen, the guide would add a row of chips and leave little of the map. */}
           {isNarrow ? <GuideChip /> : <StatusBadge tone="primary" label={t('trip.active.status')} hasDot />}
-          <LicencePlate plate={trip.vehicle.plate} />
+          <View>
+            <LicencePlate plate={trip.vehicle.plate} />
+          </View>
         </Row>
         <TripMeter trip={trip} />
         <TripAlerts trip={trip} />

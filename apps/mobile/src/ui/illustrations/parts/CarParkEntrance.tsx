@@ -27,7 +27,15 @@ export function CarParkEntrance({ isBarrierOpen }: { isBarrierOpen?: boolean }):
       </G>
       <G transform="translate(270 212)">
         <G transform={`rotate(${isBarrierOpen ? -68 : 0})`}>
-          <Rect y={-6} width={116} height={12} rx={6} fill={PALETTE.white} />
+          <Rect
+            y={-6}
+            width={116}
+            height={12}
+            rx={6}
+            fill={PALETTE.white}
+            stroke={PALETTE.orange}
+            strokeWidth={1.5}
+          />
           <Path d="M24 0 H106" stroke={PALETTE.orange} strokeWidth={12} strokeDasharray="16 16" />
         </G>
         <Rect x={-15} y={-16} width={30} height={68} rx={9} fill={PALETTE.deepTeal} />
