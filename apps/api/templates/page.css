@@ -131,15 +131,23 @@ a {
   font-weight: 600;
 }
 
-.field input {
+.field input,
+.field select {
   width: 100%;
   min-height: 52px;
   padding: 0 16px;
   border: 1px solid var(--outline);
   border-radius: 12px;
-  background: none;
+  background: var(--background);
   color: inherit;
   font: inherit;
+}
+
+.field select {
+  padding-right: 44px;
+  appearance: none;
+  background: conic-gradient(from -45deg at 50% 100%, var(--textSecondary) 90deg, transparent 0) no-repeat
+    right 18px center / 12px 6px var(--background);
 }
 
 .field input[aria-invalid='true'] {
@@ -159,7 +167,7 @@ a {
   color: var(--textSecondary);
 }
 
-.field .iban {
+.field .bank-code {
   padding-right: 4px;
   letter-spacing: -0.02em;
   text-transform: uppercase;

@@ -33,6 +33,21 @@ test('the mandate page is signed after a mistyped IBAN is corrected', async ({ p
   await checkState(page, 'mandate-page-signed');
 });
 
+test('an account outside the EEA is signed with a BIC and an address', async ({ page, server, locale }) => {
+  await page.goto(await createMandatePageUrl(server, locale));
+  await submitIban(page, 'AD12 0001 2030 2003 5910 0100');
+  await expect(page.getByRole('alert')).toContainText('BIC');
+  await checkState(page, 'mandate-page-address');
+
+  await page.getByLabel('BIC').fill('baca ad ad');
+  await page.locator('[name=street]').fill('Av. Meritxell, 12');
+  await page.locator('[name=postCode]').fill('AD500');
+  await page.locator('[name=town]').fill('Andorra la Vella');
+  await page.getByRole('button').click();
+
+  await expect(page).toHaveURL(({ pathname }) => pathname === MANDATE_SIGNED_PATH);
+});
+
 test('an expired mandate page has no form', async ({ page, server, locale }) => {
   const url = await createMandatePageUrl(server, locale);
   await server.advanceClock({ minutes: 30 });

@@ -70,7 +70,10 @@ export class BatchCreationService {
       .for('no key update', { of: [trips, payments], skipLocked: true });
 
     return rows.map(({ payment, trip, mandate }) => {
-      const { accountHolder, iban } = decryptMandateDetails(this.cipher, mandate.encryptedDetails);
+      const { accountHolder, iban, nonEeaDetails } = decryptMandateDetails(
+        this.cipher,
+        mandate.encryptedDetails,
+      );
       return {
         paymentId: payment.id,
         amountCents: payment.amountCents,
@@ -79,6 +82,7 @@ export class BatchCreationService {
         signedAt: mandate.signedAt,
         accountHolder,
         iban,
+        nonEeaDetails,
         tripStartAt: getTripPeriod(trip).startAt,
       };
     });

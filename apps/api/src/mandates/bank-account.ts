@@ -1,25 +1,45 @@
 import { personNameSchema } from '@garbi/shared';
-import { isValidIBAN } from 'ibantools';
+import { isSEPACountry, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
+import { isOutsideEea, nonEeaDetailsSchema, type NonEeaDetails } from './non-eea-details';
 
-/** In the other SEPA countries a debit needs the account holder's postal address, which the form does not take. */
-const EEA_COUNTRY_CODES =
-  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK'.split(' ');
+/** A missing field reads as empty, so that its error appears on the page. */
+const formFieldSchema = z.string().default('').catch('');
 
-/** The mandate form as typed. A missing field reads as empty, so that its error appears on the page. */
+/** The mandate form as typed. */
 export const bankAccountFormSchema = z
-  .object({ accountHolder: z.string().catch(''), iban: z.string().catch('') })
-  .prefault({ accountHolder: '', iban: '' });
-export type BankAccount = z.infer<typeof bankAccountFormSchema>;
+  .object({
+    accountHolder: formFieldSchema,
+    iban: formFieldSchema,
+    bic: formFieldSchema,
+    street: formFieldSchema,
+    postCode: formFieldSchema,
+    town: formFieldSchema,
+    countryCode: formFieldSchema,
+  })
+  .prefault({});
+export type BankAccountForm = z.infer<typeof bankAccountFormSchema>;
 
-type BankAccountError = 'nameInvalid' | 'ibanMissing' | 'ibanInvalid' | 'ibanOutsideEea';
-export type BankAccountErrors = Partial<Record<keyof BankAccount, BankAccountError>>;
+export interface BankAccount {
+  accountHolder: string;
+  iban: string;
+  nonEeaDetails?: NonEeaDetails;
+}
+
+type IbanError = 'ibanMissing' | 'ibanInvalid' | 'ibanOutsideSepa';
+
+export interface BankAccountErrors {
+  accountHolder?: 'nameInvalid';
+  iban?: IbanError;
+  /** The invalid fields. Defined, though possibly empty, whenever the IBAN needs `NonEeaDetails`. */
+  nonEeaFields?: string[];
+}
 
 type BankAccountResult =
   { isValid: true; account: BankAccount } | { isValid: false; errors: BankAccountErrors };
 
 /** Removes what banks print around an IBAN: separators, invisible characters and an "IBAN" label. */
-function normalizeIban(text: string): string {
+export function normalizeIban(text: string): string {
   return text
     .normalize('NFKC')
     .toUpperCase()
@@ -27,21 +47,32 @@ function normalizeIban(text: string): string {
     .replace(/^IBAN/, '');
 }
 
-function findIbanError(iban: string): BankAccountError | undefined {
+function findIbanError(iban: string): IbanError | undefined {
   if (iban === '') return 'ibanMissing';
   if (!isValidIBAN(iban)) return 'ibanInvalid';
-  if (!EEA_COUNTRY_CODES.includes(iban.slice(0, 2))) return 'ibanOutsideEea';
+  if (!isSEPACountry(iban.slice(0, 2))) return 'ibanOutsideSepa';
   return undefined;
 }
 
-export function parseBankAccount(form: BankAccount): BankAccountResult {
+function listInvalidFields(error: z.ZodError | undefined): string[] {
+  return error ? Object.keys(z.flattenError(error).fieldErrors) : [];
+}
+
+export function parseBankAccount(form: BankAccountForm): BankAccountResult {
   const name = personNameSchema.safeParse(form.accountHolder);
   const iban = normalizeIban(form.iban);
   const ibanError = findIbanError(iban);
+  const details = !ibanError && isOutsideEea(iban) ? nonEeaDetailsSchema.safeParse(form) : undefined;
 
-  if (name.success && !ibanError) return { isValid: true, account: { accountHolder: name.data, iban } };
+  if (name.success && !ibanError && !details?.error) {
+    return { isValid: true, account: { accountHolder: name.data, iban, nonEeaDetails: details?.data } };
+  }
   return {
     isValid: false,
-    errors: { accountHolder: name.success ? undefined : 'nameInvalid', iban: ibanError },
+    errors: {
+      accountHolder: name.success ? undefined : 'nameInvalid',
+      iban: ibanError,
+      nonEeaFields: details && listInvalidFields(details.error),
+    },
   };
 }

@@ -6,6 +6,16 @@ import type { MandateRow } from '../database/schema';
 const mandateDetailsSchema = z.object({
   accountHolder: z.string(),
   iban: z.string(),
+  /** Not `nonEeaDetailsSchema`, so that a stored mandate still opens when the form's rules change. */
+  nonEeaDetails: z
+    .object({
+      bic: z.string(),
+      street: z.string(),
+      postCode: z.string(),
+      town: z.string(),
+      countryCode: z.string(),
+    })
+    .optional(),
   /** The evidence that a bank asks for when an account holder claims that a debit was unauthorised. */
   consent: z.object({
     text: z.string(),

@@ -16,8 +16,23 @@ const en = {
     nameInvalid: 'Enter the name as it appears on the account.',
     ibanMissing: 'Enter your IBAN. You’ll find it in your bank’s app.',
     ibanInvalid: 'This IBAN isn’t valid. Check it for a missing or mistyped character.',
-    ibanOutsideEea:
-      'We can’t collect from this country. Use an account in the European Union, Iceland, Liechtenstein or Norway.',
+    ibanOutsideSepa: 'We can’t collect from this country. Use an account in the SEPA area.',
+  },
+  nonEea: {
+    notice:
+      'For an account outside the European Economic Area, banks also need its BIC and the holder’s address.',
+    bic: 'BIC (SWIFT code)',
+    street: 'Street and number',
+    postCode: 'Postcode',
+    town: 'Town or city',
+    country: 'Country',
+    errors: {
+      bic: 'Enter the BIC, which has 8 or 11 characters. You’ll find it beside your IBAN.',
+      street: 'Enter the street and number.',
+      postCode: 'Enter the postcode.',
+      town: 'Enter the town or city.',
+      countryCode: 'Choose a country.',
+    },
   },
   signed: { title: 'Mandate signed', lead: 'We’re emailing you a copy. You can go back to Garbí.' },
   expired: {
@@ -42,8 +57,23 @@ const es: typeof en = {
     nameInvalid: 'Escribe el nombre tal como figura en la cuenta.',
     ibanMissing: 'Escribe tu IBAN. Lo encontrarás en la app de tu banco.',
     ibanInvalid: 'Este IBAN no es válido. Revisa si falta algún carácter o hay alguno mal escrito.',
-    ibanOutsideEea:
-      'No podemos cobrar en este país. Usa una cuenta de la Unión Europea, Islandia, Liechtenstein o Noruega.',
+    ibanOutsideSepa: 'No podemos cobrar en este país. Usa una cuenta de la zona SEPA.',
+  },
+  nonEea: {
+    notice:
+      'Para una cuenta de fuera del Espacio Económico Europeo, los bancos también necesitan su BIC y la dirección del titular.',
+    bic: 'BIC (código SWIFT)',
+    street: 'Calle y número',
+    postCode: 'Código postal',
+    town: 'Población',
+    country: 'País',
+    errors: {
+      bic: 'Escribe el BIC, de 8 u 11 caracteres. Lo encontrarás junto a tu IBAN.',
+      street: 'Escribe la calle y el número.',
+      postCode: 'Escribe el código postal.',
+      town: 'Escribe la población.',
+      countryCode: 'Elige un país.',
+    },
   },
   signed: { title: 'Orden firmada', lead: 'Te enviamos una copia por correo. Ya puedes volver a Garbí.' },
   expired: {
@@ -68,8 +98,23 @@ const ca: typeof en = {
     nameInvalid: 'Escriu el nom tal com consta al compte.',
     ibanMissing: 'Escriu el teu IBAN. El trobaràs a l’app del teu banc.',
     ibanInvalid: 'Aquest IBAN no és vàlid. Revisa si hi falta algun caràcter o n’hi ha algun de mal escrit.',
-    ibanOutsideEea:
-      'No podem cobrar en aquest país. Fes servir un compte de la Unió Europea, Islàndia, Liechtenstein o Noruega.',
+    ibanOutsideSepa: 'No podem cobrar en aquest país. Fes servir un compte de la zona SEPA.',
+  },
+  nonEea: {
+    notice:
+      'Per a un compte de fora de l’Espai Econòmic Europeu, els bancs també en necessiten el BIC i l’adreça del titular.',
+    bic: 'BIC (codi SWIFT)',
+    street: 'Carrer i número',
+    postCode: 'Codi postal',
+    town: 'Població',
+    country: 'País',
+    errors: {
+      bic: 'Escriu el BIC, de 8 o 11 caràcters. El trobaràs al costat del teu IBAN.',
+      street: 'Escriu el carrer i el número.',
+      postCode: 'Escriu el codi postal.',
+      town: 'Escriu la població.',
+      countryCode: 'Tria un país.',
+    },
   },
   signed: { title: 'Ordre signada', lead: 'T’enviem una còpia per correu. Ja pots tornar a Garbí.' },
   expired: {

@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify';
 import { Public } from '../access/access.decorators';
 import { AppConfig } from '../config/app-config';
 import { HtmlPage } from '../pages/html-page.decorator';
-import { bankAccountFormSchema, type BankAccount } from './bank-account';
+import { bankAccountFormSchema, type BankAccountForm } from './bank-account';
 import {
   mandatePageQuerySchema,
   MandatePageService,
@@ -40,7 +40,7 @@ export class MandatePageController {
   @HtmlPage()
   async submitForm(
     @Query({ schema: mandatePageQuerySchema }) query: MandatePageQuery,
-    @Body({ schema: bankAccountFormSchema }) values: BankAccount,
+    @Body({ schema: bankAccountFormSchema }) values: BankAccountForm,
     @Res() reply: FastifyReply,
     @Ip() ipAddress: string,
     @Headers('user-agent') userAgent: string = '',

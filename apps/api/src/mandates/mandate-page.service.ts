@@ -3,7 +3,12 @@ import { HttpStatus, Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { AppConfig } from '../config/app-config';
 import { SettingsService } from '../settings/settings.service';
-import { parseBankAccount, type BankAccount, type BankAccountErrors } from './bank-account';
+import {
+  bankAccountFormSchema,
+  parseBankAccount,
+  type BankAccountErrors,
+  type BankAccountForm,
+} from './bank-account';
 import { MandateSigningService, type MandateRequest, type Signature } from './mandate-signing.service';
 import { MandatesService } from './mandates.service';
 import { renderMandateForm, renderMandateNotice } from './render-mandate-pages';
@@ -43,13 +48,13 @@ export class MandatePageService {
     if (!request) return createExpiredResponse(language);
     if (request.mandateId) return createSignedRedirect(language);
 
-    const values = { accountHolder: request.riderName ?? '', iban: '' };
+    const values = bankAccountFormSchema.parse({ accountHolder: request.riderName });
     return { status: HttpStatus.OK, html: await this.renderForm(request, language, values, {}) };
   }
 
   async submitForm(
     { token, language }: MandatePageQuery,
-    values: BankAccount,
+    values: BankAccountForm,
     client: Pick<Signature, 'ipAddress' | 'userAgent'>,
   ): Promise<PageResponse> {
     const request = await this.mandateSigning.findRequest(token);
@@ -79,7 +84,7 @@ export class MandatePageService {
   private async renderForm(
     { userId, reference }: MandateRequest,
     language: Language,
-    values: BankAccount,
+    values: BankAccountForm,
     errors: BankAccountErrors,
   ): Promise<string> {
     const { creditor } = this.config;

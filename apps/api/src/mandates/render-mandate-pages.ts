@@ -2,7 +2,8 @@ import { formatCents, type Language } from '@garbi/shared';
 import type { Creditor } from '../config/app-config';
 import { loadTemplate } from '../pages/load-template';
 import { renderPage } from '../pages/render-page';
-import type { BankAccount, BankAccountErrors } from './bank-account';
+import type { BankAccountErrors, BankAccountForm } from './bank-account';
+import { buildNonEeaSection } from './build-non-eea-section';
 import { MANDATE_PAGE_TEXTS } from './mandate-page-texts';
 import { getMandateWording } from './mandate-wording';
 
@@ -12,7 +13,7 @@ interface MandateForm {
   creditorAddress: string;
   reference: string;
   outstandingCents: number;
-  values: BankAccount;
+  values: BankAccountForm;
   errors: BankAccountErrors;
 }
 
@@ -29,6 +30,7 @@ export function renderMandateForm({ language, outstandingCents, errors, ...form 
       outstandingCents > 0 && texts.describeOutstandingAmount(formatCents(outstandingCents, language)),
     accountHolderError: errors.accountHolder && texts.errors[errors.accountHolder],
     ibanError: errors.iban && texts.errors[errors.iban],
+    nonEea: errors.nonEeaFields && buildNonEeaSection(language, form.values, errors.nonEeaFields),
   });
   return renderPage({ language, title: texts.title, contentHtml });
 }

@@ -40,6 +40,8 @@ const UNDOCUMENTED_FIELDS: Record<string, Field[]> = {
     ...MANDATE_PAGE_FIELDS,
     { location: 'body', name: 'accountHolder' },
     { location: 'body', name: 'iban' },
+    { location: 'body', name: 'bic' },
+    { location: 'body', name: 'countryCode' },
   ],
 };
 

@@ -14,6 +14,15 @@ import { runJobs } from './clock';
 import { createCompletedTrip } from './rentals';
 
 export const GERMAN_ACCOUNT = { accountHolder: 'Laia Serra', iban: 'DE89370400440532013000' };
+export const BRITISH_ACCOUNT = {
+  accountHolder: 'Laia Serra',
+  iban: 'GB29NWBK60161331926819',
+  bic: 'NWBKGB2L',
+  street: '12 Baker Street',
+  postCode: 'NW1 6XE',
+  town: 'London',
+  countryCode: 'GB',
+};
 
 /** Makes the server's bank answer as in production: mandates activate at once, and payments wait for a batch. */
 export function enableSepaProvider(server: TestServer) {

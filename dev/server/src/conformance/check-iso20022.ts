@@ -1,6 +1,7 @@
 import { buildPain008, type DirectDebit } from '@garbi/api/collections/iso20022/build-pain-008';
 import { parseBankFile } from '@garbi/api/collections/iso20022/parse-bank-file';
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { validateXML } from 'xmllint-wasm';
@@ -12,6 +13,16 @@ import type { CheckResult } from '../testing/check-results';
 const BATCH_MESSAGE_ID = 'GARBI-20270108-0A1B2C3D';
 const END_TO_END_ID = '0F8FAD5BD9CB469FA16570867728950E';
 const ACCOUNT_HOLDERS = ['Marcel·lí Muñoz & <Fills>', 'Олена Шевченко', '王芳'.repeat(60)];
+const NON_EEA_ACCOUNT = {
+  iban: 'AD1200012030200359100100',
+  nonEeaDetails: {
+    bic: 'BACAADAD',
+    street: 'Av. Meritxell, 12, 3r',
+    postCode: 'AD500',
+    town: 'Andorra la Vella',
+    countryCode: 'AD',
+  },
+};
 
 function buildDebit(accountHolder: string): DirectDebit {
   return {
@@ -25,19 +36,22 @@ function buildDebit(accountHolder: string): DirectDebit {
   };
 }
 
-function buildBatchFile(accountHolders: string[]): string {
+function buildBatchFile(debits: DirectDebit[]): string {
   return buildPain008({
     messageId: BATCH_MESSAGE_ID,
     createdAt: TEST_START_TIME,
     collectionDate: '2027-01-11',
     creditor: SAMPLE_CREDITOR,
-    debits: accountHolders.map(buildDebit),
+    debits,
   });
 }
 
 /** Garbí's own batch files, and the bank's answers that the tests import. */
 const DOCUMENTS_BY_MESSAGE_NAME = {
-  'pain.008.001.08': [buildBatchFile(['Laia Serra']), buildBatchFile(ACCOUNT_HOLDERS)],
+  'pain.008.001.08': [
+    buildBatchFile([{ ...buildDebit('Laia Serra'), ...NON_EEA_ACCOUNT }]),
+    buildBatchFile(ACCOUNT_HOLDERS.map(buildDebit)),
+  ],
   'pain.002.001.10': [
     buildPain002({ batchMessageId: BATCH_MESSAGE_ID, status: 'RJCT', reasonCode: 'FF01' }),
     buildPain002({
@@ -73,7 +87,7 @@ async function validateDocuments(
 /** The reader must output at least one entry for each `Ntry` and for each `TxDtls`. */
 async function readSampleFile(filePath: string): Promise<CheckResult> {
   const content = await readFile(filePath, 'utf8');
-  const entryCount = (await parseBankFile(Buffer.from(content))).entries.length;
+  const entryCount = (await parseBankFile(createReadStream(filePath))).entries.length;
   const expectedCount = Math.max(
     [...content.matchAll(/<Ntry>/g)].length,
     [...content.matchAll(/<TxDtls>/g)].length,

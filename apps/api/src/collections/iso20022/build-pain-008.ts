@@ -1,6 +1,8 @@
 import { formatDate, getServiceDate } from '@garbi/shared';
 import XmlBuilder from 'fast-xml-builder';
 import type { Creditor } from '../../config/app-config';
+import type { BankAccount } from '../../mandates/bank-account';
+import { MAX_ADDRESS_LENGTHS, type NonEeaDetails } from '../../mandates/non-eea-details';
 import { sumAmountCents } from '../../payments/sum-amount-cents';
 import { formatDecimalAmount, formatEndToEndId, toSepaText } from './sepa-formats';
 
@@ -8,16 +10,14 @@ const NAMESPACE = 'urn:iso:std:iso:20022:tech:xsd:pain.008.001.08';
 const MAX_NAME_LENGTH = 70;
 const NOT_PROVIDED = 'NOTPROVIDED';
 
-/** SEPA banks derive the BIC from the IBAN. */
+/** Within the EEA, banks derive the BIC from the IBAN. */
 const AGENT_WITHOUT_BIC = { FinInstnId: { Othr: { Id: NOT_PROVIDED } } };
 
-export interface DirectDebit {
+export interface DirectDebit extends BankAccount {
   paymentId: string;
   amountCents: number;
   mandateReference: string;
   signedAt: Date;
-  accountHolder: string;
-  iban: string;
   tripStartAt: string;
 }
 
@@ -31,18 +31,33 @@ export interface DirectDebitBatch {
 
 const xmlBuilder = new XmlBuilder({ ignoreAttributes: false, format: true });
 
+/** The schema forbids an empty element, and transliteration can leave nothing of `text`. */
+function formatRequiredText(text: string, maxLength: number): string {
+  return toSepaText(text, maxLength) || NOT_PROVIDED;
+}
+
 function buildParty(name: string): object {
-  return { Nm: toSepaText(name, MAX_NAME_LENGTH) || NOT_PROVIDED };
+  return { Nm: formatRequiredText(name, MAX_NAME_LENGTH) };
+}
+
+/** Returns a hybrid address, whose street and number can share one line. */
+function buildPostalAddress({ street, postCode, town, countryCode }: NonEeaDetails): object {
+  return {
+    PstCd: formatRequiredText(postCode, MAX_ADDRESS_LENGTHS.postCode),
+    TwnNm: formatRequiredText(town, MAX_ADDRESS_LENGTHS.town),
+    Ctry: countryCode,
+    AdrLine: formatRequiredText(street, MAX_ADDRESS_LENGTHS.street),
+  };
 }
 
 function buildTransaction(debit: DirectDebit): object {
-  const { tripStartAt } = debit;
+  const { tripStartAt, nonEeaDetails } = debit;
   return {
     PmtId: { EndToEndId: formatEndToEndId(debit.paymentId) },
     InstdAmt: { '@_Ccy': 'EUR', '#text': formatDecimalAmount(debit.amountCents) },
     DrctDbtTx: { MndtRltdInf: { MndtId: debit.mandateReference, DtOfSgntr: getServiceDate(debit.signedAt) } },
-    DbtrAgt: AGENT_WITHOUT_BIC,
-    Dbtr: buildParty(debit.accountHolder),
+    DbtrAgt: nonEeaDetails ? { FinInstnId: { BICFI: nonEeaDetails.bic } } : AGENT_WITHOUT_BIC,
+    Dbtr: { ...buildParty(debit.accountHolder), PstlAdr: nonEeaDetails && buildPostalAddress(nonEeaDetails) },
     DbtrAcct: { Id: { IBAN: debit.iban } },
     RmtInf: {
       Ustrd: `Garbi ${formatDate(tripStartAt, 'numeric', 'en')} ${formatDate(tripStartAt, 'time', 'en')}`,

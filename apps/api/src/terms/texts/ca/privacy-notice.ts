@@ -21,7 +21,7 @@ export function createCatalanPrivacyNotice(facts: LegalFacts): LegalDocument {
       paragraphs: [
         'El teu compte: correu, nom, data de naixement, telèfon, idioma, la teva acceptació de les condicions i els missatges que ens envies.',
         'El teu carnet: classe, número, dates d’expedició i de caducitat, i una foto de cada cara.',
-        'La teva domiciliació: titular del compte, IBAN, i l’hora, l’adreça IP i el navegador de la teva signatura.',
+        'La teva domiciliació: titular del compte, IBAN, i l’hora, l’adreça IP i el navegador de la teva signatura. Si el compte és de fora de l’Espai Econòmic Europeu, també el BIC i l’adreça del titular.',
         'Els teus lloguers: moto, aparcaments, hores, assegurança, cost i pagaments. Sense aquestes dades no et podem llogar cap moto.',
       ],
     },

@@ -21,7 +21,7 @@ export function createEnglishPrivacyNotice(facts: LegalFacts): LegalDocument {
       paragraphs: [
         'Your account: email address, name, birth date, phone number, language, your acceptance of the terms and your messages to us.',
         'Your licence: its category, number, issue and expiry dates, and a photo of each side.',
-        'Your direct debit: the account holder, the IBAN, and the time, IP address and browser of your signature.',
+        'Your direct debit: the account holder, the IBAN, and the time, IP address and browser of your signature. For an account outside the European Economic Area, also its BIC and the holder’s address.',
         'Your rentals: the motorbike, car parks, times, cover, cost and payments. Without this data we can’t rent you a motorbike.',
       ],
     },

@@ -21,7 +21,7 @@ export function createSpanishPrivacyNotice(facts: LegalFacts): LegalDocument {
       paragraphs: [
         'Tu cuenta: correo, nombre, fecha de nacimiento, teléfono, idioma, tu aceptación de las condiciones y los mensajes que nos envías.',
         'Tu carné: clase, número, fechas de expedición y caducidad, y una foto de cada cara.',
-        'Tu domiciliación: titular de la cuenta, IBAN, y la hora, la dirección IP y el navegador de tu firma.',
+        'Tu domiciliación: titular de la cuenta, IBAN, y la hora, la dirección IP y el navegador de tu firma. Si la cuenta es de fuera del Espacio Económico Europeo, también su BIC y la dirección del titular.',
         'Tus alquileres: moto, aparcamientos, horas, seguro, coste y pagos. Sin estos datos no podemos alquilarte una moto.',
       ],
     },
