@@ -2,6 +2,7 @@ import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import type { StaffRole } from '@garbi/shared/admin/staff';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import type { RouteOptions } from 'fastify';
 import { AppConfig } from '../config/app-config';
 import { ApiError } from '../http/api-error';
 import { ACCESS_RULE_KEY, type AccessRule, type AuthenticatedRequest } from './access.decorators';
@@ -29,6 +30,15 @@ export class AccessGuard implements CanActivate {
     if (rule) await this.authenticateStaff(request, rule);
     else await this.authenticateRider(request);
     return true;
+  }
+
+  /** Nest runs a guard after reading the body. Without this, an anonymous client could fill the memory with uploads. */
+  guardUploadRoute(route: RouteOptions): void {
+    if (!route.config?.bodyLimitBytes) return;
+    route.preParsing = async (request) => {
+      if (route.url.startsWith('/admin/')) await this.authenticateStaff(request, 'support');
+      else await this.authenticateRider(request);
+    };
   }
 
   private async authenticateRider(request: AuthenticatedRequest): Promise<void> {

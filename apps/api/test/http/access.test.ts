@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import { expect, vi } from 'vitest';
 import { RiderSessionsService } from '../../src/access/rider-sessions.service';
@@ -36,6 +38,20 @@ it('refuses an anonymous caller on every documented route that is not public', a
   }
 
   expect(openRoutes.sort()).toEqual(PUBLIC_ROUTES);
+});
+
+it.for([
+  ['PUT', '/me/licence'],
+  ['POST', '/admin/collections/bank-files'],
+])('refuses an anonymous %s %s before its body arrives', async ([method, path], { server }) => {
+  const headers = { 'content-type': 'application/json', 'content-length': 5_000_000 };
+  const upload = request(server.url + path, { method, headers });
+
+  upload.flushHeaders();
+  const [response] = await once(upload, 'response');
+  response.destroy();
+
+  expect(response.statusCode).toBe(401);
 });
 
 it('documents the cookie that a staff route needs', async ({ server }) => {
