@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNetworkMonitor } from './network-monitor';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 const API_URL = 'https://api.garbi.example';
@@ -38,4 +40,13 @@ it('stays offline while a new connection is being probed', () => {
   emitState({ isConnected: true, isInternetReachable: null });
 
   expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+it('reads the connection again when the app returns to the foreground', () => {
+  subscribeToMonitor();
+  const [, emitAppState] = jest.mocked(AppState).addEventListener.mock.lastCall;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

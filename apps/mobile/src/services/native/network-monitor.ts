@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { NetworkMonitor } from '../network-monitor';
 
 const OFFLINE_PROBE_INTERVAL_MS = 3000;
@@ -16,10 +17,19 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   });
 
   return {
-    addListener: (listener) =>
-      NetInfo.addEventListener(({ isInternetReachable }) => {
+    addListener: (listener) => {
+      const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isInternetReachable }) => {
         // `null` means that a probe is in progress.
         if (isInternetReachable !== null) listener(isInternetReachable);
-      }),
+      });
+      // iOS reports no change while the app is in the background, such as during a ride out of a car park.
+      const appStateSubscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribeFromNetInfo();
+        appStateSubscription.remove();
+      };
+    },
   };
 }
