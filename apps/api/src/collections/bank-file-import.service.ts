@@ -1,23 +1,21 @@
-import { ENTRY_OUTCOMES, type BankFileImport } from '@garbi/shared/admin/collections';
+import { ENTRY_OUTCOMES, type BankFileFormat, type BankFileImport } from '@garbi/shared/admin/collections';
 import { Injectable } from '@nestjs/common';
-import { desc, eq, or, sql } from 'drizzle-orm';
-import { hash, randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { desc, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { Clock } from '../adapters/clock';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import { Cipher } from '../crypto/cipher';
 import { Database } from '../database/database';
-import { bankFileEntries, bankFiles, collectionBatches, payments } from '../database/schema';
+import { bankFileEntries, bankFiles } from '../database/schema';
 import { selectRecords } from '../database/select-records';
 import { writeInBatches } from '../database/write-in-batches';
 import { PaymentEventsService } from '../payments/payment-events.service';
 import { transitionPayments } from '../payments/payment-transitions';
+import type { BankFileContent } from './bank-file-content';
+import { loadReferencedPayments } from './bank-file-payments';
 import { BankFilesService } from './bank-files.service';
-import type { BankEntry } from './iso20022/bank-entry';
 import { parseBankFile } from './iso20022/parse-bank-file';
-import { isEndToEndId } from './iso20022/sepa-formats';
-import { matchBankEntries, type BatchedPayment, type EntryMatch } from './match-bank-entries';
+import { matchBankEntries, type EntryMatch } from './match-bank-entries';
 
 function isStateChange({ outcome }: EntryMatch): boolean {
   return outcome === 'confirmed' || outcome === 'failed';
@@ -37,12 +35,16 @@ export class BankFileImportService {
    * Commits in steps, so that a large file does not hold locks on thousands of riders. Each step is idempotent, so
    * importing the file again completes an interrupted import and otherwise changes nothing.
    */
-  async importBankFile(staffId: string, fileName: string, content: Buffer): Promise<BankFileImport> {
-    const { format, entries } = await parseBankFile(content);
-    const matches = matchBankEntries(entries, await this.findBatchedPayments(entries));
-    const contentHash = hash('sha256', content);
-    const earlierFileId = await this.findBankFileId(contentHash);
-    const file = { id: randomUUID(), fileName, format, contentHash, createdAt: this.clock.getNow() };
+  async importBankFile(staffId: string, fileName: string, content: BankFileContent): Promise<BankFileImport> {
+    const { format, matches } = await this.matchFile(content);
+    const earlierFileId = await this.findBankFileId(content.hash);
+    const file = {
+      id: randomUUID(),
+      fileName,
+      format,
+      contentHash: content.hash,
+      createdAt: this.clock.getNow(),
+    };
 
     // Recorded first, so that an interrupted import is audited too.
     await recordAuditEntry(this.database, {
@@ -56,37 +58,17 @@ export class BankFileImportService {
       return { ...(await this.bankFilesService.getBankFile(earlierFileId)), isRepeated: true };
     }
 
-    // The cipher and the database driver each copy their input several times, and XML compresses to a small fraction.
-    const encryptedFile = this.cipher.encryptBytes(await promisify(gzip)(content));
+    const encryptedFile = this.cipher.encryptBytes(content.gzipBytes);
     await this.insertBankFile({ ...file, encryptedFile }, report);
     return { ...(await this.bankFilesService.getBankFile(file.id)), isRepeated: false };
   }
 
-  private async findBatchedPayments(entries: BankEntry[]): Promise<BatchedPayment[]> {
-    const messageIds = entries.flatMap(({ batchMessageId }) => batchMessageId ?? []);
-    const batchIds = this.database
-      .select({ id: collectionBatches.id })
-      .from(collectionBatches)
-      .where(sql`${collectionBatches.messageId} = any(${sql.param(messageIds)})`);
-    // PostgreSQL reads an end-to-end identifier as the payment's UUID.
-    const paymentIds = entries.flatMap(({ endToEndId }) => endToEndId ?? []).filter(isEndToEndId);
-
-    return this.database
-      .select({
-        id: payments.id,
-        tripId: payments.tripId,
-        amountCents: payments.amountCents,
-        state: payments.state,
-        batchMessageId: collectionBatches.messageId,
-      })
-      .from(payments)
-      .innerJoin(collectionBatches, eq(collectionBatches.id, payments.batchId))
-      .where(
-        or(
-          sql`${payments.id} = any(${sql.param(paymentIds)})`,
-          sql`${payments.batchId} = any(array${batchIds})`,
-        ),
-      );
+  private async matchFile(
+    content: BankFileContent,
+  ): Promise<{ format: BankFileFormat; matches: EntryMatch[] }> {
+    const { format, entries } = await parseBankFile(content.readChunks());
+    const payments = await loadReferencedPayments(this.database, entries);
+    return { format, matches: await matchBankEntries(entries, payments) };
   }
 
   /** Returns `matches`, with the outcome `unchanged` where the payment's state did not allow the change. */
@@ -114,16 +96,16 @@ export class BankFileImportService {
   }
 
   private async applyConfirmations(matches: EntryMatch[]): Promise<EntryMatch[]> {
-    const matchesByPaymentId = new Map(matches.map((match) => [match.paymentId, match]));
-    const confirmedIds: string[] = [];
-    const paymentIds = matches.flatMap(({ paymentId }) => paymentId ?? []);
-    await writeInBatches(paymentIds, async (chunk) => {
-      const changedIds = await this.database.transaction((transaction) =>
-        transitionPayments(transaction, chunk, { state: 'confirmed', changedAt: this.clock.getNow() }),
+    const appliedMatches: EntryMatch[] = [];
+    await writeInBatches(matches, async (chunk) => {
+      const matchesByPaymentId = new Map(chunk.map((match) => [match.paymentId, match]));
+      const paymentIds = chunk.flatMap(({ paymentId }) => paymentId ?? []);
+      const confirmedIds = await this.database.transaction((transaction) =>
+        transitionPayments(transaction, paymentIds, { state: 'confirmed', changedAt: this.clock.getNow() }),
       );
-      confirmedIds.push(...changedIds);
+      appliedMatches.push(...confirmedIds.flatMap((paymentId) => matchesByPaymentId.get(paymentId) ?? []));
     });
-    return confirmedIds.flatMap((paymentId) => matchesByPaymentId.get(paymentId) ?? []);
+    return appliedMatches;
   }
 
   private async findBankFileId(contentHash: string): Promise<string | undefined> {
@@ -144,7 +126,7 @@ export class BankFileImportService {
       await transaction.insert(bankFiles).values(file);
       let entryNumber = 0;
       await writeInBatches(sortedReport, (matches) => {
-        const rows = matches.map((match) => ({ ...match, bankFileId: file.id, entryNumber: ++entryNumber }));
+        const rows = matches.map((match) => ({ bankFileId: file.id, entryNumber: ++entryNumber, ...match }));
         return transaction.insert(bankFileEntries).select(selectRecords(bankFileEntries, rows));
       });
     });

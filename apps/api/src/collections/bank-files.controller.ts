@@ -13,15 +13,20 @@ import {
   type ImportBankFileQuery,
 } from '@garbi/shared/admin/collections';
 import { pageQuerySchema, type Page, type PageQuery } from '@garbi/shared/admin/pagination';
-import { Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { ApiConsumes } from '@nestjs/swagger';
+import { z } from 'zod';
 import { CurrentStaffMember, StaffOnly } from '../access/access.decorators';
 import type { StaffMemberRow } from '../database/schema';
 import { BodyLimit, ResponseSchema } from '../http/route-decorators';
 import { IdParam } from '../http/validation';
-import { FileBody } from '../uploads/file-body';
+import { BankFileContent } from './bank-file-content';
 import { BankFileImportService } from './bank-file-import.service';
 import { BankFilesService } from './bank-files.service';
+
+const xmlFileSchema = z
+  .unknown()
+  .refine((body) => body instanceof BankFileContent, 'Expected a file with the content type application/xml');
 
 @StaffOnly('admin')
 @Controller('admin/collections/bank-files')
@@ -44,7 +49,7 @@ export class BankFilesController {
   importBankFile(
     @CurrentStaffMember() staffMember: StaffMemberRow,
     @Query({ schema: importBankFileQuerySchema }) { fileName }: ImportBankFileQuery,
-    @FileBody('application/xml') content: Buffer,
+    @Body({ schema: xmlFileSchema }) content: BankFileContent,
   ): Promise<BankFileImport> {
     return this.bankFileImport.importBankFile(staffMember.id, fileName, content);
   }

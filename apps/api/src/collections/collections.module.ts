@@ -1,8 +1,8 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import type { FastifyAdapter } from '@nestjs/platform-fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { PaymentsModule } from '../payments/payments.module';
-import { acceptFileBodies } from '../uploads/file-body';
+import { BankFileContent } from './bank-file-content';
 import { BankFileImportService } from './bank-file-import.service';
 import { BankFilesController } from './bank-files.controller';
 import { BankFilesService } from './bank-files.service';
@@ -16,9 +16,14 @@ import { BatchesService } from './batches.service';
   providers: [BankFileImportService, BankFilesService, BatchCreationService, BatchesService],
 })
 export class CollectionsModule implements OnModuleInit {
-  constructor(private readonly adapterHost: HttpAdapterHost<FastifyAdapter>) {}
+  constructor(private readonly adapterHost: HttpAdapterHost) {}
 
   onModuleInit(): void {
-    acceptFileBodies(this.adapterHost.httpAdapter, 'application/xml');
+    const fastify = this.adapterHost.httpAdapter.getInstance<FastifyInstance>();
+    fastify.addContentTypeParser(
+      'application/xml',
+      (request: FastifyRequest, chunks: AsyncIterable<Buffer>) =>
+        BankFileContent.compressChunks(chunks, request.routeOptions.bodyLimit),
+    );
   }
 }

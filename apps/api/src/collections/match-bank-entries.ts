@@ -1,17 +1,10 @@
-import type { PaymentState } from '@garbi/shared';
 import type { BankFileEntry } from '@garbi/shared/admin/collections';
+import { iterateWithoutBlocking } from '../event-loop/iterate-without-blocking';
 import { sumAmountCents } from '../payments/sum-amount-cents';
+import type { BatchedPayment, ReferencedPayments } from './bank-file-payments';
 import type { BankEntry } from './iso20022/bank-entry';
 import type { Amount } from './iso20022/element-schemas';
 import { formatDecimalAmount, formatEndToEndId } from './iso20022/sepa-formats';
-
-export interface BatchedPayment {
-  id: string;
-  tripId: string;
-  batchMessageId: string;
-  amountCents: number;
-  state: PaymentState;
-}
 
 /** A row of an import's report. `paymentId` is set where the row is about one payment. */
 export interface EntryMatch extends Omit<BankFileEntry, 'id'>, Pick<BankEntry, 'isBatchRejection'> {
@@ -30,15 +23,20 @@ function describeEntry(entry: BankEntry, outcome: EntryMatch['outcome']): EntryM
   };
 }
 
-function describePayment(entry: BankEntry, payment: BatchedPayment): EntryMatch {
+function decideOutcome(entry: BankEntry, payment: BatchedPayment): EntryMatch['outcome'] {
+  if (!entry.state || payment.state === entry.state || payment.state === 'failed') return 'unchanged';
   // A second upload of the rejected file has collected the payment, so a retry would collect it twice.
-  const isOutdated = entry.isBatchRejection && payment.state === 'confirmed';
+  if (entry.isBatchRejection && payment.state === 'confirmed') return 'unchanged';
+  return entry.state;
+}
+
+function describePayment(entry: BankEntry, payment: BatchedPayment): EntryMatch {
   return {
-    outcome: entry.state && !isOutdated ? entry.state : 'unchanged',
+    outcome: decideOutcome(entry, payment),
     isBatchRejection: entry.isBatchRejection,
     paymentId: payment.id,
     tripId: payment.tripId,
-    reference: formatEndToEndId(payment.id),
+    reference: entry.endToEndId ?? formatEndToEndId(payment.id),
     amount: formatDecimalAmount(payment.amountCents),
     currency: 'EUR',
     reasonCode: entry.reasonCode ?? null,
@@ -60,11 +58,11 @@ function matchPaymentEntry(entry: BankEntry, payment: BatchedPayment | undefined
 
 function matchBatchEntry(
   entry: BankEntry,
-  payments: BatchedPayment[],
-  itemizedIds: Set<string | null>,
+  payments: ReferencedPayments,
+  itemizedIds: ReadonlySet<string>,
 ): EntryMatch[] {
-  const batchPayments = payments.filter(({ batchMessageId }) => batchMessageId === entry.batchMessageId);
-  if (batchPayments.length === 0) return [describeEntry(entry, 'unmatched')];
+  const batchPayments = entry.batchMessageId && payments.byBatchMessageId.get(entry.batchMessageId);
+  if (!batchPayments) return [describeEntry(entry, 'unmatched')];
 
   const affectedPayments = batchPayments.filter(
     ({ id, state }) => state !== 'failed' && !itemizedIds.has(id),
@@ -76,16 +74,15 @@ function matchBatchEntry(
 }
 
 /** Pairs a file's entries with `payments`. An entry for a batch applies to those that have no entry of their own. */
-export function matchBankEntries(entries: BankEntry[], payments: BatchedPayment[]): EntryMatch[] {
-  const paymentsByEndToEndId = new Map(payments.map((payment) => [formatEndToEndId(payment.id), payment]));
-  const paymentMatches = entries.flatMap((entry) =>
-    entry.endToEndId ? matchPaymentEntry(entry, paymentsByEndToEndId.get(entry.endToEndId)) : [],
-  );
-
-  const itemizedIds = new Set(paymentMatches.map(({ paymentId }) => paymentId));
-  const batchEntries = entries.filter(({ endToEndId }) => !endToEndId);
-  return [
-    ...paymentMatches,
-    ...batchEntries.flatMap((entry) => matchBatchEntry(entry, payments, itemizedIds)),
-  ];
+export async function matchBankEntries(
+  entries: BankEntry[],
+  payments: ReferencedPayments,
+): Promise<EntryMatch[]> {
+  const itemizedIds = new Set(Array.from(payments.byEndToEndId.values(), ({ id }) => id));
+  const matches: EntryMatch[] = [];
+  for await (const entry of iterateWithoutBlocking(entries)) {
+    if (entry.endToEndId) matches.push(matchPaymentEntry(entry, payments.byEndToEndId.get(entry.endToEndId)));
+    else matches.push(...matchBatchEntry(entry, payments, itemizedIds));
+  }
+  return matches;
 }

@@ -1,6 +1,6 @@
 import { and, gte, lt, sql, type Column, type SQL } from 'drizzle-orm';
 
-export const EXPORT_BATCH_SIZE = 1000;
+export const EXPORT_BATCH_SIZE = 500;
 
 /** Includes `startAt` and excludes `endAt`. */
 export interface Period {

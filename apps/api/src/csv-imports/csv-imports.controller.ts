@@ -6,13 +6,17 @@ import {
   type ImportParams,
   type ImportReport,
 } from '@garbi/shared/admin/csv-imports';
-import { Controller, Get, Param, Post, Query, type StreamableFile } from '@nestjs/common';
+import { Body, Controller, Get, Param, Post, Query, type StreamableFile } from '@nestjs/common';
 import { ApiConsumes, ApiProduces } from '@nestjs/swagger';
+import { z } from 'zod';
 import { CurrentStaffMember, StaffOnly } from '../access/access.decorators';
 import type { StaffMemberRow } from '../database/schema';
 import { BodyLimit, ResponseSchema } from '../http/route-decorators';
-import { FileBody } from '../uploads/file-body';
 import { CsvImportsService } from './csv-imports.service';
+
+const csvFileSchema = z
+  .unknown()
+  .refine((body) => Buffer.isBuffer(body), 'Expected a file with the content type text/csv');
 
 @StaffOnly('admin')
 @Controller('admin/imports/:kind')
@@ -34,7 +38,7 @@ export class CsvImportsController {
   @ResponseSchema(importReportSchema)
   previewImport(
     @Param({ schema: importParamsSchema }) { kind }: ImportParams,
-    @FileBody('text/csv') file: Buffer,
+    @Body({ schema: csvFileSchema }) file: Buffer,
   ): Promise<ImportReport> {
     return this.csvImportsService.previewImport(kind, file);
   }
@@ -46,7 +50,7 @@ export class CsvImportsController {
   importFile(
     @CurrentStaffMember() staffMember: StaffMemberRow,
     @Param({ schema: importParamsSchema }) { kind }: ImportParams,
-    @FileBody('text/csv') file: Buffer,
+    @Body({ schema: csvFileSchema }) file: Buffer,
   ): Promise<ImportReport> {
     return this.csvImportsService.importFile(staffMember.id, kind, file);
   }

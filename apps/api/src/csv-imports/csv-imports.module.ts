@@ -3,7 +3,6 @@ import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyAdapter } from '@nestjs/platform-fastify';
 import { CarParksModule } from '../car-parks/car-parks.module';
 import { PlacesModule } from '../places/places.module';
-import { acceptFileBodies } from '../uploads/file-body';
 import { CsvImportsController } from './csv-imports.controller';
 import { CsvImportsService } from './csv-imports.service';
 import { ImportedPlacesController } from './imported-places.controller';
@@ -17,7 +16,10 @@ import { ImportedPlacesService } from './imported-places.service';
 export class CsvImportsModule implements OnModuleInit {
   constructor(private readonly adapterHost: HttpAdapterHost<FastifyAdapter>) {}
 
+  /** Passes a CSV body on as bytes, so that the import can refuse text that is not UTF-8. */
   onModuleInit(): void {
-    acceptFileBodies(this.adapterHost.httpAdapter, 'text/csv');
+    this.adapterHost.httpAdapter.useBodyParser('text/csv', false, {}, (_request, body, done) =>
+      done(null, body),
+    );
   }
 }

@@ -49,5 +49,5 @@ export function isChange({ action }: ImportRow): boolean {
 export function listChangedRecords<Values extends RowValues>(
   rows: readonly PlannedRow<Values>[],
 ): (Values & { id: string })[] {
-  return rows.filter(isChange).map(({ id, values }) => ({ ...values, id }));
+  return rows.filter(isChange).map(({ id, values }) => ({ id, ...values }));
 }

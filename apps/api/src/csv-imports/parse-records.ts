@@ -1,7 +1,9 @@
 import { CsvError, parse, type Info } from 'csv-parse';
 import { Readable } from 'node:stream';
-import { iterateChunksWithoutBlocking } from '../event-loop/iterate-without-blocking';
+import { iterateWithoutBlocking } from '../event-loop/iterate-without-blocking';
 import { ApiError } from '../http/api-error';
+
+const CHUNK_SIZE_BYTES = 4096;
 
 export interface CsvRecord {
   /** As a spreadsheet numbers it: empty rows count, and line breaks inside a cell do not. */
@@ -16,6 +18,12 @@ export interface TableStart {
   precedingRowCount: number;
 }
 
+function* splitIntoChunks(bytes: Buffer): Generator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+    yield bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
+  }
+}
+
 function streamRecords(bytes: Buffer, delimiter: string): AsyncIterable<{ record: string[]; info: Info }> {
   const parser = parse({
     bom: true,
@@ -26,7 +34,7 @@ function streamRecords(bytes: Buffer, delimiter: string): AsyncIterable<{ record
     skip_empty_lines: true,
     trim: true,
   });
-  return Readable.from(iterateChunksWithoutBlocking(bytes)).pipe(parser);
+  return Readable.from(iterateWithoutBlocking(splitIntoChunks(bytes))).pipe(parser);
 }
 
 /** Yields the records of `file` from `start` that have at least one value. */

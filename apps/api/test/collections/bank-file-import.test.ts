@@ -9,6 +9,7 @@ import { createStaffClient } from '../support/clients';
 import { advanceClock } from '../support/clock';
 import {
   createBatchOfTwoDebits,
+  createPendingDebit,
   getBatch,
   importBankFile,
   listBankFileEntries,
@@ -151,14 +152,12 @@ describe('an import', () => {
   });
 
   it('refuses a file of more than 20 MB', async ({ server }) => {
-    const response = await server.app.inject({
-      method: 'POST',
-      url: '/admin/collections/bank-files?fileName=bank.xml',
-      headers: { 'content-type': 'application/xml' },
-      payload: Buffer.alloc(MAX_BANK_FILE_BYTES + 1),
-    });
+    const admin = await createStaffClient(server);
 
-    expect(response.json().code).toBe('payload_too_large');
+    const response = await importBankFile(admin, buildCamt054([]).padEnd(MAX_BANK_FILE_BYTES + 1));
+
+    expect(response.status).toBe(413);
+    expect(response.body.code).toBe('payload_too_large');
   });
 
   it('stores the file compressed and encrypted', async ({ server }) => {
@@ -168,6 +167,27 @@ describe('an import', () => {
 
     const [bankFile] = await server.database.select().from(bankFiles);
     expect(gunzipSync(server.app.get(Cipher).decryptBytes(bankFile!.encryptedFile)).toString()).toBe(xml);
+  });
+
+  it('reports a payment once as confirmed when a file credits it twice', async ({ server }) => {
+    const { admin, firstDebit } = await createBatchOfTwoDebits(server);
+    const credit = { direction: 'CRDT', amount: '5.40', endToEndId: firstDebit.endToEndId } as const;
+
+    const response = await importBankFile(admin, buildCamt054([credit, credit]));
+
+    expect(response.body).toMatchObject({ confirmedCount: 1, unchangedCount: 1 });
+  });
+
+  it('does not match a payment that is in no batch', async ({ server }) => {
+    const admin = await createStaffClient(server);
+    const { endToEndId } = await createPendingDebit(server);
+
+    const response = await importBankFile(
+      admin,
+      buildCamt054([{ direction: 'DBIT', amount: '5.40', endToEndId }]),
+    );
+
+    expect(response.body).toMatchObject({ failedCount: 0, unmatchedCount: 1 });
   });
 
   it('is purged after its retention period', async ({ server }) => {

@@ -1,12 +1,14 @@
 import { buildCamt054, buildPain002 } from '@garbi/dev-server/bank/sample-bank-files';
 import { expect, it } from 'vitest';
+import { BankFileContent } from '../../src/collections/bank-file-content';
 import { parseBankFile } from '../../src/collections/iso20022/parse-bank-file';
 
 const CREDIT = { direction: 'CRDT', amount: '5.40', endToEndId: '00123' } as const;
 const CREDIT_XML = buildCamt054([CREDIT]);
 
-function parseText(xml: string) {
-  return parseBankFile(Buffer.from(xml));
+async function parseText(xml: string) {
+  const content = await BankFileContent.compressChunks([Buffer.from(xml)]);
+  return parseBankFile(content.readChunks());
 }
 
 it('reads a credit, and keeps a numeric identifier as text', async () => {

@@ -89,14 +89,14 @@ it('accepts a file above the size limit of other routes', async ({ server }) => 
 });
 
 it('refuses a file above 10 MB', async ({ server }) => {
-  const response = await server.app.inject({
-    method: 'POST',
-    url: '/admin/imports/places',
-    headers: { 'content-type': 'text/csv' },
-    payload: Buffer.alloc(MAX_IMPORT_BYTES + 1),
-  });
+  const admin = await createStaffClient(server);
 
-  expect(response.json().code).toBe('payload_too_large');
+  const response = await admin
+    .post('/admin/imports/places')
+    .type('text/csv')
+    .set('Content-Length', String(MAX_IMPORT_BYTES + 1));
+
+  expect(response.body.code).toBe('payload_too_large');
 });
 
 it('refuses a body that is not a CSV file', async ({ server }) => {

@@ -1,3 +1,4 @@
+import { BankFileContent } from '@garbi/api/collections/bank-file-content';
 import { BankFileImportService } from '@garbi/api/collections/bank-file-import.service';
 import { BatchCreationService } from '@garbi/api/collections/batch-creation.service';
 import { BatchesService } from '@garbi/api/collections/batches.service';
@@ -31,8 +32,9 @@ export async function seedCollections(server: DevServer, staffId: string, userId
   const batch = await app.get(BatchCreationService).createBatch(staffId);
   await app.get(BatchesService).markBatchSent(staffId, batch.id);
   const amount = formatDecimalAmount(batch.totalCents);
-  const content = buildCamt054([{ direction: 'CRDT', amount, batchMessageId: batch.messageId }]);
-  await app.get(BankFileImportService).importBankFile(staffId, 'camt054-sample.xml', Buffer.from(content));
+  const xml = buildCamt054([{ direction: 'CRDT', amount, batchMessageId: batch.messageId }]);
+  const content = await BankFileContent.compressChunks([Buffer.from(xml)]);
+  await app.get(BankFileImportService).importBankFile(staffId, 'camt054-sample.xml', content);
 
   await resetPayments(server, tripIds.slice(0, PENDING_PAYMENT_COUNT));
 }

@@ -13,7 +13,11 @@ export function createListSchema<Item>(): z.ZodType<Item[]> {
   return z.custom<Item[]>(Array.isArray);
 }
 
-export const referenceSchema = createTextSchema(140).toUpperCase().optional();
+/** Outputs a copy, because V8 keeps a whole chunk of the file in memory for as long as a substring of it lives. */
+export const referenceSchema = createTextSchema(140)
+  .toUpperCase()
+  .overwrite((text) => Buffer.from(text).toString())
+  .optional();
 
 export const amountSchema = z
   .object({ '#text': z.string().regex(/^\d{0,18}\.?\d{1,5}$/), '@Ccy': z.string().regex(/^[A-Z]{3}$/) })

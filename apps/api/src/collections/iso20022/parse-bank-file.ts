@@ -25,8 +25,8 @@ interface ParsedBankFile {
 }
 
 /** Reads a pain.002 or camt.054 file. Throws `invalid_file`. */
-export async function parseBankFile(content: Buffer): Promise<ParsedBankFile> {
-  const result = fileSchema.safeParse(await parseXml(content, REPEATED_ELEMENT_SCHEMAS));
+export async function parseBankFile(chunks: AsyncIterable<Buffer>): Promise<ParsedBankFile> {
+  const result = fileSchema.safeParse(await parseXml(chunks, REPEATED_ELEMENT_SCHEMAS));
   if (!result.success) throw createInvalidElementError(result.error);
 
   const { CstmrPmtStsRpt: statusReport, BkToCstmrDbtCdtNtfctn: notification } = result.data.Document;

@@ -1,5 +1,4 @@
 import sax from 'sax';
-import { iterateChunksWithoutBlocking } from '../../event-loop/iterate-without-blocking';
 import { createInvalidFileError } from './bank-file-errors';
 import { XmlTreeBuilder, type ElementSchemas } from './xml-tree-builder';
 
@@ -12,8 +11,11 @@ function rejectMalformedXml(): never {
   throw createInvalidFileError('The file is not well-formed XML. Download it from the bank again.');
 }
 
-/** Returns the tree that `XmlTreeBuilder` builds from the UTF-8 `file`. Throws `invalid_file`. */
-export async function parseXml(file: Buffer, repeatedElementSchemas: ElementSchemas): Promise<unknown> {
+/** Returns the tree that `XmlTreeBuilder` builds from the `chunks` of a UTF-8 file. Throws `invalid_file`. */
+export async function parseXml(
+  chunks: AsyncIterable<Buffer>,
+  repeatedElementSchemas: ElementSchemas,
+): Promise<unknown> {
   const builder = new XmlTreeBuilder(repeatedElementSchemas);
   const isStrict = true;
   const parser = sax.parser(isStrict, { position: false });
@@ -25,7 +27,7 @@ export async function parseXml(file: Buffer, repeatedElementSchemas: ElementSche
   parser.onerror = rejectMalformedXml;
 
   const decoder = new TextDecoder();
-  for await (const chunk of iterateChunksWithoutBlocking(file)) {
+  for await (const chunk of chunks) {
     parser.write(decoder.decode(chunk, { stream: true }));
   }
   parser.close();

@@ -20,7 +20,7 @@ interface OpenElement {
 function getElementValue({ text, properties }: OpenElement): unknown {
   const trimmedText = text.trim();
   if (!properties) return trimmedText;
-  return trimmedText ? { ...properties, '#text': trimmedText } : properties;
+  return trimmedText ? { '#text': trimmedText, ...properties } : properties;
 }
 
 /**
