@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../contracts/fields';
 
-const EXPORT_KINDS = ['trips', 'payments'] as const;
+export const EXPORT_KINDS = ['trips', 'payments'] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];
 
 /** `standard` has commas and decimal points. `spanish` has semicolons and decimal commas. */
@@ -17,7 +17,11 @@ export type CsvFormatQuery = z.infer<typeof csvFormatQuerySchema>;
 /** `from` and `to` are dates in Barcelona, and both are included. */
 export const exportQuerySchema = csvFormatQuerySchema
   .extend({ from: calendarDateSchema, to: calendarDateSchema })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Choose a date on or after the first day' });
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'Enter a date on or after the first day',
+    when: ({ issues }) => issues.length === 0,
+  });
 export type ExportQuery = z.infer<typeof exportQuerySchema>;
 
 export function getExportFileName(kind: ExportKind, { from, to }: ExportQuery): string {
