@@ -2,15 +2,15 @@ import { findEligibilityRefusal } from '@garbi/shared';
 import { formatTimeCursor, type Page } from '@garbi/shared/admin/pagination';
 import type { RiderDetail, RiderQuery, RiderSummary } from '@garbi/shared/admin/riders';
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { Database } from '../../database/database';
 import { buildNewestFirstKeyset, buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { licences, users } from '../../database/schema';
 import { createNotFoundError } from '../../http/api-error';
 import { SettingsService } from '../../settings/settings.service';
-import { matchRiders } from '../search-conditions';
 import { selectInstant, selectNullableInstant } from '../select-instant';
+import { buildRiderSearchCondition } from './build-rider-search-condition';
 import { riderReferenceColumns } from './rider-reference-columns';
 
 const summaryColumns = {
@@ -34,12 +34,11 @@ export class RiderDirectoryService {
 
   async listRiders({ q, cursor }: RiderQuery): Promise<Page<RiderSummary>> {
     const keyset = buildNewestFirstKeyset(users.createdAt, users.id, cursor);
-    // The array makes PostgreSQL use the search index, instead of testing every rider in date order.
-    const isMatch = sql`${users.id} = any(array(select id from ${users} where ${matchRiders(q)}))`;
+    const isMatch = q ? await buildRiderSearchCondition(this.database, users.id, q) : undefined;
     const rows = await this.database
       .select(summaryColumns)
       .from(users)
-      .where(and(isNull(users.deletedAt), isMatch.if(q), keyset.condition))
+      .where(and(isNull(users.deletedAt), isMatch, keyset.condition))
       .orderBy(...keyset.order)
       .limit(PAGE_QUERY_LIMIT);
     return buildPage(rows, ({ createdAt, id }) => formatTimeCursor(createdAt, id));

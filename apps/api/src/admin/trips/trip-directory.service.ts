@@ -7,10 +7,11 @@ import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { Clock } from '../../adapters/clock';
 import { Database } from '../../database/database';
 import { buildNewestFirstKeyset, buildOldestFirstKeyset, buildPage } from '../../database/pagination';
-import { tripEvents, trips, users, vehicles } from '../../database/schema';
+import { tripEvents, trips, vehicles } from '../../database/schema';
 import { findDisputeMessageId } from '../../trips/find-dispute-message-id';
 import { TripQueriesService } from '../../trips/trip-queries.service';
-import { matchAnyId, matchIdPrefix, matchPlates, matchRiders } from '../search-conditions';
+import { buildRiderSearchCondition } from '../riders/build-rider-search-condition';
+import { matchAnyId, matchIdPrefix, matchPlates } from '../search-conditions';
 import { selectInstant } from '../select-instant';
 import { SupportInboxService } from '../support/support-inbox.service';
 import { selectTripSummaries } from './select-trip-summaries';
@@ -71,21 +72,17 @@ export class TripDirectoryService {
     return messageId ? this.inbox.getMessage(messageId) : null;
   }
 
-  /** Resolves the riders and vehicles first, so that the planner knows their number when it chooses an index. */
+  /** Resolves the vehicles first, so that the planner knows their number when it chooses an index. */
   private async buildSearchCondition(searchText: string): Promise<SQL | undefined> {
     if (idSchema.safeParse(searchText).success) return eq(trips.id, searchText);
 
-    const matchingRiders = await this.database
-      .select({ id: users.id })
-      .from(users)
-      .where(matchRiders(searchText));
     const matchingVehicles = await this.database
       .select({ id: vehicles.id })
       .from(vehicles)
       .where(matchPlates(searchText));
     return or(
       matchIdPrefix(trips.id, searchText),
-      matchAnyId(trips.userId, matchingRiders),
+      await buildRiderSearchCondition(this.database, trips.userId, searchText),
       matchAnyId(trips.vehicleId, matchingVehicles),
     );
   }
