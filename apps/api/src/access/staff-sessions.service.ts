@@ -6,7 +6,6 @@ import { generateToken, hashToken } from '../crypto/tokens';
 import { Database, type QueryExecutor } from '../database/database';
 import { staffMembers, staffSessions, type StaffMemberRow } from '../database/schema';
 
-export const STAFF_SESSION_COOKIE = 'garbi_staff_session';
 export const STAFF_SESSION_HOURS = 12;
 
 @Injectable()

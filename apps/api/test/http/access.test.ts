@@ -1,3 +1,4 @@
+import { STAFF_SESSION_COOKIE } from '@garbi/shared/admin/session';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
@@ -60,7 +61,7 @@ it('documents the cookie that a staff route needs', async ({ server }) => {
   expect(openApi.paths['/admin/riders'].get.security).toEqual([{ cookie: [] }]);
   expect(openApi.components.securitySchemes.cookie).toMatchObject({
     in: 'cookie',
-    name: 'garbi_staff_session',
+    name: STAFF_SESSION_COOKIE,
   });
 });
 
