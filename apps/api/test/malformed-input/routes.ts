@@ -1,6 +1,7 @@
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { BRITISH_ACCOUNT } from '../support/payments';
 
 export interface Route {
   method: NonNullable<InjectOptions['method']>;
@@ -38,10 +39,7 @@ const UNDOCUMENTED_FIELDS: Record<string, Field[]> = {
   'GET /mandate/signed': MANDATE_PAGE_FIELDS,
   'POST /mandate/form': [
     ...MANDATE_PAGE_FIELDS,
-    { location: 'body', name: 'accountHolder' },
-    { location: 'body', name: 'iban' },
-    { location: 'body', name: 'bic' },
-    { location: 'body', name: 'countryCode' },
+    ...Object.keys(BRITISH_ACCOUNT).map((name): Field => ({ location: 'body', name })),
   ],
 };
 

@@ -1,5 +1,5 @@
 import { TERMS_VERSION } from '../../src/terms/terms-version';
-import { GERMAN_ACCOUNT } from '../support/payments';
+import { BRITISH_ACCOUNT } from '../support/payments';
 import type { Field, Route } from './routes';
 import type { SampleRecords } from './sample-records';
 
@@ -7,7 +7,7 @@ type FieldValues = Record<string, unknown>;
 
 function getDefaultValues({ trip, photoBase64, ...records }: SampleRecords): FieldValues {
   return {
-    ...GERMAN_ACCOUNT,
+    ...BRITISH_ACCOUNT,
     acceptedLicenceCategories: ['A2'],
     accessNotes: 'Level 2.',
     address: 'Carrer de Sants, 79',
