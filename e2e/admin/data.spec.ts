@@ -91,6 +91,21 @@ test('retries an import that got no answer', async ({ admin }) => {
   await admin.expectText('2 car parks imported.');
 });
 
+test('removes the imported places after a confirmation', async ({ admin }) => {
+  await admin.openPath('/data');
+  await admin.pressButton('Places');
+  await chooseFile(admin, 'llocs.csv', 'name,lat,lon\nCasa Vicens,41.4035,2.1506\nCan Batlló,41.3686,2.1361');
+  await admin.pressButton('Import 2 places');
+  await admin.checkState('data-places', 'The search has 2 imported places.');
+
+  await admin.pressButton('Remove imported places');
+  await admin.checkState('data-remove-places', 'This removes the places of every import');
+  await admin.pressButton('Remove 2 places');
+
+  await admin.expectText('Imported places removed');
+  await expect(admin.page.getByText('The search has')).toHaveCount(0);
+});
+
 test('downloads a template in the chosen format', async ({ admin }) => {
   await admin.openPath('/data');
   await admin.pressButton('Places');
@@ -114,8 +129,8 @@ test('exports the payments of the current month by default', async ({ admin }) =
 test('refuses an export whose last day is before its first', async ({ admin }) => {
   await admin.openPath('/data');
 
-  await admin.fillFields({ 'Last day': '2026-12-31' });
+  await admin.fillFields({ 'Last day': '31/12/2026' });
   await admin.pressButton('Download CSV');
 
-  await admin.checkState('data-export-error', 'Choose a date on or after the first day');
+  await admin.checkState('data-export-error', 'Enter a date on or after the first day');
 });

@@ -5,10 +5,12 @@ import {
   getExportFileName,
   type CsvFormat,
 } from '@garbi/shared/admin/csv-exports';
+import { dateInputSchema } from '@garbi/shared/admin/date-input';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useSession } from '../../api/session';
 import { useDownload } from '../../api/use-download';
+import { formatDay } from '../../formatting';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Choice } from '../../ui/Choice';
@@ -21,15 +23,19 @@ import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/use-schema-form';
 
-const exportFormSchema = exportQuerySchema.safeExtend(exportParamsSchema.shape);
+const exportFormSchema = exportQuerySchema.safeExtend({
+  ...exportParamsSchema.shape,
+  from: dateInputSchema,
+  to: dateInputSchema,
+});
 
 export function ExportCard({ format }: { format: CsvFormat }): ReactNode {
   const now = new Date(useSession().serverTime);
   const download = useDownload();
   const form = useSchemaForm(exportFormSchema, {
     kind: 'trips',
-    from: `${getServiceMonth(now)}-01`,
-    to: getServiceDate(now),
+    from: formatDay(`${getServiceMonth(now)}-01`),
+    to: formatDay(getServiceDate(now)),
   });
 
   const downloadExport = form.handleSubmit(({ kind, from, to }) => {
@@ -63,8 +69,8 @@ export function ExportCard({ format }: { format: CsvFormat }): ReactNode {
           </ChoiceGroup>
           <Stack>
             <Grid minColumnWidth={140}>
-              <TextField type="date" label="First day" {...form.registerField('from')} />
-              <TextField type="date" label="Last day" {...form.registerField('to')} />
+              <TextField label="First day" {...form.registerField('from')} />
+              <TextField label="Last day" {...form.registerField('to')} />
             </Grid>
             <Row justify="end">
               <Button type="submit" variant="primary" icon={Download} isLoading={download.isPending}>

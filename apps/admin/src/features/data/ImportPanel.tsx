@@ -4,11 +4,13 @@ import {
   getTemplateFileName,
   IMPORT_KINDS,
   MAX_IMPORT_MEGABYTES,
+  MAX_IMPORT_ROW_COUNTS,
   type ImportKind,
 } from '@garbi/shared/admin/csv-imports';
 import { Download } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useDownload } from '../../api/use-download';
+import { formatCount } from '../../formatting';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -18,6 +20,7 @@ import { RequestErrorAlert } from '../../ui/RequestErrorAlert';
 import { Row } from '../../ui/Row';
 import { Skeleton } from '../../ui/Skeleton';
 import { IMPORT_TEXTS } from './import-texts';
+import { ImportedPlaces } from './ImportedPlaces';
 import { ImportReportCard } from './ImportReportCard';
 import { UploadErrorAlert } from './UploadErrorAlert';
 import { usePreviewImport } from './use-csv-import';
@@ -65,11 +68,12 @@ export function ImportPanel({ format }: { format: CsvFormat }): ReactNode {
         </Row>
         <FilePicker
           label="Choose a CSV file"
-          hint={`Saved as CSV UTF-8, with commas or semicolons, up to ${MAX_IMPORT_MEGABYTES} MB`}
+          hint={`Saved as CSV UTF-8, with commas or semicolons, up to ${formatCount(MAX_IMPORT_ROW_COUNTS[kind], 'row')} and ${MAX_IMPORT_MEGABYTES} MB`}
           accept=".csv,.tsv,.txt"
           onSelect={preview.mutate}
         />
         <UploadErrorAlert error={preview.error} />
+        {kind === 'places' && <ImportedPlaces onRemoved={preview.reset} />}
       </Card>
       {preview.isPending && (
         <Card isFlush title={preview.variables.name} description="Checking the file…">
