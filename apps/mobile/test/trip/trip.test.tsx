@@ -127,9 +127,8 @@ describe('active trip', () => {
     await fillField('Where are you going?', 'camp nou');
     await pressButton(/Camp Nou, Landmark/);
     await pressButton('Set as destination');
-    await pressButton(/^Trip in progress/);
 
-    await pressButton(/^Les Corts, .* km/);
+    await pressButton(/^Les Corts, .*km/);
 
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Les Corts/);
     expect(screen.getByRole('radio', { name: /^Sarrià/ })).toBeOnTheScreen();
