@@ -3,10 +3,19 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { ApiError } from '../http/api-error';
+import { createInvalidFileError } from './iso20022/bank-file-errors';
 
 type Chunks = AsyncIterable<Buffer> | Iterable<Buffer>;
 
-/** A bank file, held compressed. Its XML is many times larger, and receiving, encrypting and storing each copy it. */
+async function* receiveChunks(chunks: Chunks): AsyncGenerator<Buffer> {
+  try {
+    yield* chunks;
+  } catch {
+    throw createInvalidFileError('The upload was interrupted. Import the file again.');
+  }
+}
+
+/** A bank file, held compressed. Its XML is many times larger, and receiving, encrypting and storing would each copy it. */
 export class BankFileContent {
   constructor(
     readonly gzipBytes: Buffer,
@@ -19,7 +28,7 @@ export class BankFileContent {
     const hash = createHash('sha256');
     async function* measureChunks(): AsyncGenerator<Buffer> {
       let byteCount = 0;
-      for await (const chunk of chunks) {
+      for await (const chunk of receiveChunks(chunks)) {
         byteCount += chunk.length;
         if (byteCount > maxByteCount) {
           throw new ApiError('payload_too_large', `The request body has more than ${maxByteCount} bytes`);

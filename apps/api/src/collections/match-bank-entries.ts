@@ -68,8 +68,9 @@ function matchBatchEntry(
     ({ id, state }) => state !== 'failed' && !itemizedIds.has(id),
   );
   if (!entry.state || affectedPayments.length === 0) return [describeEntry(entry, 'unchanged')];
-  if (!isAmountSufficient(entry.amount, sumAmountCents(affectedPayments)))
+  if (!isAmountSufficient(entry.amount, sumAmountCents(affectedPayments))) {
     return [describeEntry(entry, 'amount_mismatch')];
+  }
   return affectedPayments.map((payment) => describePayment(entry, payment));
 }
 

@@ -82,8 +82,9 @@ export async function planVehicleImport(executor: QueryExecutor, csvRows: CsvRow
     const { plate } = row.values;
     const vehicle = vehiclesByPlate.get(plate);
     const plannedRow = planRow({ ...row, values: { plate, carPark: carPark.name } }, vehicle);
-    if (vehicle && plannedRow.action === 'update' && !canMoveVehicle(vehicle, carPark))
+    if (vehicle && plannedRow.action === 'update' && !canMoveVehicle(vehicle, carPark)) {
       plannedRow.action = 'skip';
+    }
     rows.push(plannedRow);
     if (!isChange(plannedRow)) continue;
 

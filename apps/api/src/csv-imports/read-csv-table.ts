@@ -7,7 +7,7 @@ import { ApiError } from '../http/api-error';
 import { findTableStart, readHeader, type CsvHeader } from './csv-header';
 import { parseRecords, type CsvRecord } from './parse-records';
 
-/** No imported number reaches the thousands, so a comma and a point are both decimal separators. */
+/** No imported number is above 1000, so a comma and a point are both decimal separators. */
 const NUMBER_PATTERN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 
 export interface CsvRow {

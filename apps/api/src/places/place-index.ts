@@ -102,8 +102,9 @@ export class PlaceIndex {
   /** Avoids the lookups that match thousands of places: one letter as a prefix, and "sant" or "bar" as an area. */
   private matchNames(keywords: readonly string[]): Matches {
     const prefixes = keywords.filter((keyword) => keyword.length >= MIN_PREFIX_LENGTH);
-    if (prefixes.length === 0)
+    if (prefixes.length === 0) {
       return findMatches(this.entries, keywords, (keyword) => this.keywords.findExact(keyword));
+    }
 
     return findMatches(this.entries, prefixes, (prefix, index) => {
       const canBeContext = index > 0 && prefix.length >= MIN_CONTEXT_WORD_LENGTH;
