@@ -40,12 +40,13 @@ export async function submitBatch({ admin, model }: Scenario) {
 }
 
 async function importEntry(
-  { admin }: Scenario,
+  { admin, stepLog }: Scenario,
   { endToEndId, amountCents }: ModelDebit,
   direction: 'CRDT' | 'DBIT',
 ) {
   const content = buildCamt054([{ direction, endToEndId, amount: (amountCents / 100).toFixed(2) }]);
-  expectOutcome(await importBankFile(admin, content));
+  // The API skips a file that it has imported before, so a repeated entry needs a file that differs.
+  expectOutcome(await importBankFile(admin, `${content}<!-- Step ${stepLog.length} -->`));
 }
 
 export async function confirmDebit(scenario: Scenario, { debit }: RiderDebit) {

@@ -11,7 +11,7 @@ import { createScenario } from './scenario';
 import { settleScenario } from './settle-scenario';
 import { stepArbitrary } from './steps';
 
-const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 2);
+const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 3);
 /** Most steps find no target and are skipped. */
 const SEQUENCE_LENGTH = 500;
 const TIMEOUT_MS = SEQUENCE_COUNT * 60_000;
@@ -32,6 +32,7 @@ const REQUIRED_EVENTS = [
   'payment_changed:failed',
   'payment_changed:refund_paid',
   'competeAtExpiry',
+  'confirmDebit:listReturnedDebits',
   'returnDebit:listRefundedDebits',
 ];
 

@@ -60,11 +60,13 @@ const EXPECTED_STEPS = [
 const RIDER_STEPS = [
   defineStep(1, reserveVehicle, targets.listPairs),
   defineStep(1, cancelReservation, targets.listLatestRentals),
+  defineStep(2, cancelReservation, (model) => listRentals(model, ['unlocking'])),
   defineStep(1, createTrip, targets.listLatestRentals, INSURANCES),
   defineStep(3, competeAtExpiry, (model) => listRentals(model, ['reserved'])),
   defineStep(1, unlockTrip, targets.listLatestTrips),
   defineStep(2, finishTrip, targets.listLatestTrips),
   defineStep(3, disputeTrip, targets.listOwnCompletedTrips),
+  defineStep(12, disputeTrip, targets.listUndisputedDebitedTrips),
   defineStep(1, signNewMandate, (model) => model.riders),
   defineStep(4, signNewMandate, targets.listRidersWithoutMandate),
   defineStep(1, deleteAccount, (model) => model.riders),
@@ -72,6 +74,7 @@ const RIDER_STEPS = [
 
 const VEHICLE_STEPS = [
   defineStep(3, changeVehicle, (model) => model.vehicles, VEHICLE_EVENTS),
+  defineStep(3, changeVehicle, targets.listUnlockingVehicles, COMMAND_FAULTS),
   defineStep(8, changeVehicle, targets.listReturnedVehicles, COMMAND_FAULTS),
   defineStep(5, changeVehicle, targets.listFaultyVehicles, [REPAIRED_CONDITION]),
   defineStep(1, sendOutdatedReport, (model) => model.vehicles),
@@ -81,8 +84,8 @@ const STAFF_STEPS = [
   defineStep(1, startMaintenance, (model) => model.vehicles),
   defineStep(8, endMaintenance, targets.listVehiclesInMaintenance),
   defineStep(1, endTrip, (model) => listRentals(model, ['active', 'ending']), BILLED_FRACTIONS),
-  defineStep(5, resolveDispute, (model) => listRentals(model, ['disputed']), BILLED_FRACTIONS),
-  defineStep(10, payRefund, targets.listRefundableTrips),
+  defineStep(8, resolveDispute, (model) => listRentals(model, ['disputed']), BILLED_FRACTIONS),
+  defineStep(20, payRefund, targets.listRefundableTrips),
   defineStep(1, changePrice, () => [39, 52]),
 ];
 
@@ -90,8 +93,9 @@ const BANK_STEPS = [
   defineStep(6, submitBatch, targets.listUncollectedTrips),
   defineStep(10, confirmDebit, targets.listSubmittedDebits),
   defineStep(1, confirmDebit, targets.listDebits),
+  defineStep(3, confirmDebit, targets.listReturnedDebits),
   defineStep(2, returnDebit, targets.listDebits),
-  defineStep(6, returnDebit, targets.listRefundedDebits),
+  defineStep(20, returnDebit, targets.listRefundedDebits),
   defineStep(1, rejectBatch, targets.listDebits),
 ];
 

@@ -1,4 +1,4 @@
-import { calculateDueCents, calculateRefundDueCents } from './billing-rules';
+import { calculateDueCents, calculateRefundDueCents, findUnreturnedDebit } from './billing-rules';
 import { listRentals, type Model } from './model-state';
 import { findReserveRefusal } from './rental-rules';
 
@@ -21,6 +21,14 @@ export function listLatestTrips(model: Model) {
 
 export function listOwnCompletedTrips(model: Model) {
   return listRentals(model, ['completed']).filter(({ rider }) => model.riders.includes(rider));
+}
+
+export function listUndisputedDebitedTrips(model: Model) {
+  return listOwnCompletedTrips(model).filter((rental) => !rental.wasDisputed && findUnreturnedDebit(rental));
+}
+
+export function listUnlockingVehicles(model: Model) {
+  return listRentals(model, ['unlocking']).map(({ vehicle }) => vehicle);
 }
 
 export function listUndepartedVehicles(model: Model) {
@@ -74,11 +82,13 @@ export function listSubmittedDebits(model: Model) {
   return listDebits(model).filter(({ debit }) => debit.state === 'submitted');
 }
 
+export function listReturnedDebits(model: Model) {
+  return listDebits(model).filter(({ debit }) => debit.state === 'returned');
+}
+
 export function listRefundedDebits(model: Model) {
-  const refundedRentals = model.rentals.filter(({ refundedCents }) => refundedCents > 0);
-  return listDebits(model).filter(
-    ({ debit }) => debit.state === 'confirmed' && refundedRentals.some(({ debits }) => debits[0] === debit),
-  );
+  const rentals = model.rentals.filter(({ refundedCents }) => refundedCents > 0);
+  return listDebits({ ...model, rentals }).filter(({ debit }) => debit.state === 'confirmed');
 }
 
 export function listRefundableTrips({ rentals }: Model) {
