@@ -25,7 +25,7 @@ const IS_OUTSIDE_ZONE = sql.join(
 
 /** Holds for most of the fleet, and costs a small fraction of `IS_OUTSIDE_ZONE`. */
 const IS_IN_ITS_CAR_PARK = sql`
-  (point(${vehicles.lon}, ${vehicles.lat}) <-> point(${carParks.lon}, ${carParks.lat})) * ${MAX_METERS_PER_DEGREE}
+  (abs(${vehicles.lat} - ${carParks.lat}) + abs(${vehicles.lon} - ${carParks.lon})) * ${MAX_METERS_PER_DEGREE}
     <= ${carParks.geofenceRadiusMeters}`;
 
 const HAS_REFUSED_FINISH = sql`(
@@ -33,17 +33,25 @@ const HAS_REFUSED_FINISH = sql`(
   where ${tripEvents.tripId} = ${trips.id} and ${tripEvents.type} in ('finish_refused', 'lock_refused')
 )`;
 
-/** Returns the condition of each alert, for `vehicles` left-joined to their `carParks` and unfinished `trips`. */
-export function buildAlertConditions(now: Date): Record<AlertType, SQL> {
-  const { state, reportedAt, isLocked, isPluggedIn } = vehicles;
+type TripAlertType = 'unable_to_finish' | 'long_trip';
+
+/** Returns the conditions on an unfinished row of `trips`. */
+export function buildTripConditions(now: Date): Record<TripAlertType, SQL> {
   return {
     unable_to_finish: sql`${trips.id} is not null and ${trips.state} = 'active' and ${HAS_REFUSED_FINISH}`,
-    unlocked_without_trip: sql`${trips.id} is null and not ${isLocked}`,
-    outside_zone: sql`case when ${IS_IN_ITS_CAR_PARK} then false else ${IS_OUTSIDE_ZONE} end`,
     long_trip: lt(trips.startAt, subHours(now, LONG_TRIP_HOURS)),
+  };
+}
+
+/** Returns the conditions on `vehicles` left-joined to their `carParks`. */
+export function buildVehicleConditions(now: Date): Record<Exclude<AlertType, TripAlertType>, SQL> {
+  const { state, reportedAt, isLocked, isPluggedIn } = vehicles;
+  return {
+    unlocked_without_trip: sql`not ${isLocked} and ${state} <> 'in_trip'`,
+    outside_zone: sql`case when ${IS_IN_ITS_CAR_PARK} then false else ${IS_OUTSIDE_ZONE} end`,
     silent: sql`${reportedAt} is null or ${reportedAt} <= ${subMinutes(now, MAX_TELEMETRY_AGE_MINUTES)}`,
     parked_unplugged: sql`
-      ${trips.id} is null and ${state} <> 'maintenance' and ${reportedAt} is not null and not ${isPluggedIn}`,
+      not ${isPluggedIn} and ${reportedAt} is not null and ${state} not in ('in_trip', 'maintenance')`,
     in_maintenance: eq(state, 'maintenance'),
   };
 }
