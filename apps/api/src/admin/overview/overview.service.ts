@@ -28,11 +28,15 @@ export class OverviewService {
   ) {}
 
   async getOverview(): Promise<Overview> {
-    const settings = await this.settings.getSettings();
-    const carParks = await this.carParks.listCarParks();
+    const [settings, carParks, activeTripCount, vehicleCount] = await Promise.all([
+      this.settings.getSettings(),
+      this.carParks.listCarParks(),
+      this.database.$count(trips, inArray(trips.state, UNFINISHED_TRIP_STATES)),
+      this.database.$count(vehicles),
+    ]);
     return {
-      activeTripCount: await this.database.$count(trips, inArray(trips.state, UNFINISHED_TRIP_STATES)),
-      vehicleCount: await this.database.$count(vehicles),
+      activeTripCount,
+      vehicleCount,
       availableVehicleCount: carParks.reduce((sum, { availableCount }) => sum + availableCount, 0),
       carParkCount: carParks.length,
       emptiestCarParks: selectEmptiestCarParks(carParks),
