@@ -24,6 +24,14 @@ function* splitIntoChunks(bytes: Buffer): Generator<Buffer> {
   }
 }
 
+/** A spreadsheet with a formatted column saves up to a million empty rows, which would take seconds to parse. */
+function removeTrailingEmptyRows(bytes: Buffer, delimiter: string): Buffer {
+  const emptyRowBytes = new Set(Buffer.from(`${delimiter} \r\n`));
+  const lastValueIndex = bytes.findLastIndex((byte) => !emptyRowBytes.has(byte));
+  const lineEndIndex = bytes.indexOf('\n', lastValueIndex);
+  return lineEndIndex === -1 ? bytes : bytes.subarray(0, lineEndIndex);
+}
+
 function streamRecords(bytes: Buffer, delimiter: string): AsyncIterable<{ record: string[]; info: Info }> {
   const parser = parse({
     bom: true,
@@ -40,8 +48,9 @@ function streamRecords(bytes: Buffer, delimiter: string): AsyncIterable<{ record
 /** Yields the records of `file` from `start` that have at least one value. */
 export async function* parseRecords(file: Buffer, start: TableStart): AsyncGenerator<CsvRecord, void> {
   const { delimiter, byteOffset, precedingRowCount } = start;
+  const table = removeTrailingEmptyRows(file.subarray(byteOffset), delimiter);
   try {
-    for await (const { record: cells, info } of streamRecords(file.subarray(byteOffset), delimiter)) {
+    for await (const { record: cells, info } of streamRecords(table, delimiter)) {
       if (cells.some(Boolean))
         yield { rowNumber: precedingRowCount + info.records + info.empty_lines, cells };
     }

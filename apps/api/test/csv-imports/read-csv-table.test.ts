@@ -22,6 +22,10 @@ it.each([
   ['tabs around an empty cell', 'name\tcategory\tlat\tlon\nGràcia, centre\t\t41.4\t2.15'],
   ['a byte order mark and CRLF', '\uFEFFname;lat;lon\r\nGràcia, centre;41,4;2,15\r\n'],
   ['a title and empty rows', 'Lugares, enero;;\n\nname;lat;lon\n;;\nGràcia, centre;41,4;2,15\n;;'],
+  [
+    'empty rows to the end of the sheet',
+    `name;lat;lon\r\nGràcia, centre;41,4;"2,15"${'\r\n;'.repeat(1_000_000)}`,
+  ],
   ['a byte order mark before a quoted header', '\uFEFF"name";lat;lon\nGràcia, centre;41,4;2,15'],
   ['accents in its title', '\uFEFFLlocs d’interès\nname;lat;lon\nGràcia, centre;41,4;2,15'],
   ['Spanish headers in another case', 'NOMBRE; Latitud ;Longitud\nGràcia, centre;41,4;2,15'],
