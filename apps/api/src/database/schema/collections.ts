@@ -23,6 +23,7 @@ export const bankFiles = pgTable(
     fileName: text().notNull(),
     format: text({ enum: BANK_FILE_FORMATS }).notNull(),
     contentHash: text().notNull(),
+    /** Kept as evidence. It decrypts to gzip or to plain XML, which the gzip signature tells apart. */
     encryptedFile: bytea().notNull(),
     createdAt: timestamp(WITH_TIME_ZONE).notNull(),
   },
