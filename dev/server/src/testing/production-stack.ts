@@ -55,12 +55,12 @@ export class ProductionStack {
   }
 
   /** Starts `dist/main.js`, and resolves once it listens and receives vehicles' messages. */
-  async startApiProcess(): Promise<ApiProcess> {
+  async startApiProcess(nodeOptions: readonly string[] = []): Promise<ApiProcess> {
     const port = await findFreePort();
     if (this.isClosed) throw new Error('The stack is closed; a new API process would outlive it');
     const url = `http://127.0.0.1:${port}`;
     const env = { ...this.environment, PORT: String(port), PUBLIC_URL: url };
-    const child = spawn(process.execPath, [resolveResourcePath('dist/main.js')], {
+    const child = spawn(process.execPath, [...nodeOptions, resolveResourcePath('dist/main.js')], {
       env,
       stdio: ['ignore', 'pipe', 'inherit'],
     });
