@@ -2,7 +2,6 @@ import {
   BILLED_TRIP_STATES,
   getServiceMonth,
   SERVICE_TIME_ZONE,
-  UNFINISHED_TRIP_STATES,
   type Trip,
   type TripPage,
 } from '@garbi/shared';
@@ -13,24 +12,28 @@ import { Database } from '../database/database';
 import { buildPage } from '../database/pagination';
 import { trips } from '../database/schema';
 import { createNotFoundError } from '../http/api-error';
-import { selectTripRecords } from './select-trip-records';
 import { toTrip, type TripRecord } from './to-trip';
 import { checkReturn } from './trip-billing';
+import { prepareTripStatements, selectTripRecords, type TripStatements } from './trip-statements';
 
 const HISTORY_PAGE_SIZE = 20;
 
 @Injectable()
 export class TripQueriesService {
+  private readonly statements: TripStatements;
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.statements = prepareTripStatements(database);
+  }
 
   /** Returns any rider's trip. */
   async getTrip(tripId: string): Promise<Trip> {
-    const [trip] = await this.selectTrips(eq(trips.id, tripId));
-    if (!trip) throw createNotFoundError('Trip', tripId);
-    return trip;
+    const [record] = await this.statements.tripById.execute({ tripId });
+    if (!record) throw createNotFoundError('Trip', tripId);
+    return this.buildTrip(record);
   }
 
   async getRiderTrip(userId: string, tripId: string): Promise<Trip> {
@@ -40,10 +43,8 @@ export class TripQueriesService {
   }
 
   async findUnfinishedTrip(userId: string): Promise<Trip | null> {
-    const [trip] = await this.selectTrips(
-      and(eq(trips.userId, userId), inArray(trips.state, UNFINISHED_TRIP_STATES)),
-    );
-    return trip ?? null;
+    const [record] = await this.statements.unfinishedTrip.execute({ userId });
+    return record ? this.buildTrip(record) : null;
   }
 
   /** Returns the rider's trips in every state. */
@@ -86,10 +87,11 @@ export class TripQueriesService {
 
   private async selectTrips(condition: SQL | undefined, limit?: number): Promise<Trip[]> {
     const records = await selectTripRecords(this.database, condition, limit);
-    const now = this.clock.getNow();
-    return Promise.all(
-      records.map(async (record) => toTrip(record, await this.findMeterStoppedAt(record), now)),
-    );
+    return Promise.all(records.map((record) => this.buildTrip(record)));
+  }
+
+  private async buildTrip(record: TripRecord): Promise<Trip> {
+    return toTrip(record, await this.findMeterStoppedAt(record), this.clock.getNow());
   }
 
   private async findMeterStoppedAt({ trip, vehicle }: TripRecord): Promise<Date | null> {
