@@ -1,6 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import mqtt, { type MqttClient } from 'mqtt';
 import { randomUUID } from 'node:crypto';
+import { Socket } from 'node:net';
 import type { Logger } from '../../logging/logger';
 import type { Clock } from '../clock';
 import {
@@ -53,6 +54,7 @@ export class MqttVehicleGateway extends VehicleGateway {
       reconnectOnConnackError: true,
       resubscribe: false,
     });
+    this.client.on('connect', () => this.disableWriteDelay());
     this.client.on('connect', () => this.subscribeToVehicles());
     this.client.on('message', (topic, payload) => this.handleMessage(topic, payload));
     this.client.on('close', () => this.handleDisconnection());
@@ -97,6 +99,11 @@ export class MqttVehicleGateway extends VehicleGateway {
   async close(): Promise<void> {
     await this.client.endAsync(true);
     await this.telemetryQueue?.waitUntilEmpty();
+  }
+
+  /** Nagle's algorithm would hold a command for 40 ms after each acknowledged report. */
+  private disableWriteDelay(): void {
+    if (this.client.stream instanceof Socket) this.client.stream.setNoDelay();
   }
 
   private subscribeToVehicles(): void {
