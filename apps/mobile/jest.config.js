@@ -34,7 +34,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // One more than the cores, because a test often waits for the app's next poll.
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   // Each test file loads the whole app, and a worker does not release all of it.
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,
