@@ -21,6 +21,11 @@ export class SmtpInbox {
     onData: callbackify((stream: Readable, session: SMTPServerSession) => this.storeEmail(stream, session)),
   });
 
+  constructor() {
+    // An API process that is killed during a delivery resets its connection. Unhandled, that ends this process too.
+    this.server.on('error', (error) => console.warn(`An SMTP connection failed: ${error.message}`));
+  }
+
   /** Returns the server's SMTP URL. */
   async listen(): Promise<string> {
     return `smtp://127.0.0.1:${await waitForPort(this.server.listen(0, '127.0.0.1'))}`;
