@@ -19,7 +19,7 @@ async function createDispute(server: RemoteTestServer) {
   return { rider, trip };
 }
 
-async function chooseUphold(admin: AdminPage, tripId: string) {
+async function selectUpholdDecision(admin: AdminPage, tripId: string) {
   await admin.openPath(`/trips/${tripId}`, 'support');
   await admin.pressButton('Resolve dispute');
   await admin.page.getByLabel('Uphold the charge').check();
@@ -27,7 +27,7 @@ async function chooseUphold(admin: AdminPage, tripId: string) {
 
 test("answers the rider's message with the decision", async ({ admin, server }) => {
   const { rider, trip } = await createDispute(server);
-  await chooseUphold(admin, trip.id);
+  await selectUpholdDecision(admin, trip.id);
 
   await admin.fillFields({ Reply: REPLY });
   await admin.pressButton('Save decision');
@@ -38,7 +38,7 @@ test("answers the rider's message with the decision", async ({ admin, server }) 
 
 test('refuses a decision without a reply', async ({ admin, page, server }) => {
   const { trip } = await createDispute(server);
-  await chooseUphold(admin, trip.id);
+  await selectUpholdDecision(admin, trip.id);
 
   await admin.pressButton('Save decision');
 
@@ -48,7 +48,7 @@ test('refuses a decision without a reply', async ({ admin, page, server }) => {
 test('upholds a charge without a reply once the account is deleted', async ({ admin, server }) => {
   const { rider, trip } = await createDispute(server);
   await rider.sendRequest('DELETE', '/me');
-  await chooseUphold(admin, trip.id);
+  await selectUpholdDecision(admin, trip.id);
 
   await admin.pressButton('Save decision');
 

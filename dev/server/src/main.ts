@@ -7,7 +7,7 @@ import { createDevServer } from './create-dev-server';
 import { createDevConfig, DEV_URLS } from './dev-config';
 import { readDevEnvironment } from './dev-environment';
 import { openDevDatabase } from './open-dev-database';
-import { discardInterruptedSeed, seedIfEmpty } from './seed/seed-once';
+import { discardInterruptedSeed, seedEmptyDatabase } from './seed/seed-once';
 import { SimulationRunner } from './simulation-runner';
 
 async function main(): Promise<void> {
@@ -22,7 +22,7 @@ async function main(): Promise<void> {
     logger,
   });
 
-  await seedIfEmpty(server);
+  await seedEmptyDatabase(server);
   await server.app.get(SimulationRunner).startTimers();
   // Every interface, so that a phone on the same network can connect.
   await server.app.listen(PORT, '0.0.0.0');

@@ -61,12 +61,19 @@ it.for([
   },
 );
 
-it("delivers a decision's reply to the rider's app and email", async ({ server }) => {
+it("delivers a decision's reply to the rider's app", async ({ server }) => {
   const { support, rider, path } = await createDispute(server);
 
   await support.post(path).send(UPHOLD_REQUEST).expect(204);
 
   expect((await rider.get('/support-messages')).body).toMatchObject([{ reply: REPLY }]);
+});
+
+it("emails a decision's reply to the rider", async ({ server }) => {
+  const { support, rider, path } = await createDispute(server);
+
+  await support.post(path).send(UPHOLD_REQUEST).expect(204);
+
   expect(await readEmailTexts(server, rider)).toContainEqual(expect.stringContaining(REPLY));
 });
 

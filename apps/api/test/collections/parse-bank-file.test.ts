@@ -11,7 +11,7 @@ async function parseText(xml: string) {
   return parseBankFile(content.readChunks());
 }
 
-it('reads a credit, and keeps a numeric identifier as text', async () => {
+it('reads a credit as a confirmed payment', async () => {
   expect(await parseText(CREDIT_XML)).toEqual({
     format: 'camt.054',
     entries: [{ endToEndId: '00123', state: 'confirmed', amount: { value: '5.40', currency: 'EUR' } }],

@@ -1,12 +1,12 @@
 import { RiderFactory } from '@garbi/dev-server/riders/rider-factory';
-import { discardInterruptedSeed, seedIfEmpty } from '@garbi/dev-server/seed/seed-once';
+import { discardInterruptedSeed, seedEmptyDatabase } from '@garbi/dev-server/seed/seed-once';
 import { expect, vi } from 'vitest';
 import { carParks } from '../../src/database/schema';
 import { it } from '../support/fixtures';
 
 it('discards the rows of an interrupted seed', async ({ server }) => {
   vi.spyOn(server.app.get(RiderFactory), 'createRider').mockRejectedValue(new Error('Interrupted'));
-  await expect(seedIfEmpty(server)).rejects.toThrow('Interrupted');
+  await expect(seedEmptyDatabase(server)).rejects.toThrow('Interrupted');
 
   await discardInterruptedSeed(server.database);
 
@@ -14,11 +14,11 @@ it('discards the rows of an interrupted seed', async ({ server }) => {
 });
 
 it('keeps the rows of a complete seed at the next start', async ({ server }) => {
-  await seedIfEmpty(server);
+  await seedEmptyDatabase(server);
   const seededCarParks = await server.database.select().from(carParks);
 
   await discardInterruptedSeed(server.database);
-  await seedIfEmpty(server);
+  await seedEmptyDatabase(server);
 
   expect(seededCarParks).not.toEqual([]);
   expect(await server.database.select().from(carParks)).toEqual(seededCarParks);

@@ -6,7 +6,7 @@ import type { Scenario } from './scenario';
 import { changeVehicle } from './vehicle-actions';
 
 /** At the instant of expiry, before the expiry job runs, the rider starts a trip and another reserves the vehicle. */
-export async function competeAtExpiry(scenario: Scenario, rental: ModelRental) {
+export async function raceRequestsAtExpiry(scenario: Scenario, rental: ModelRental) {
   const { model } = scenario;
   await advanceClockOnly(scenario, rental.stateChangedAt + RESERVATION_SECONDS - model.now);
   // Without a recent report, the vehicle would not be offered.

@@ -31,7 +31,7 @@ const REQUIRED_EVENTS = [
   'payment_changed:confirmed',
   'payment_changed:failed',
   'payment_changed:refund_paid',
-  'competeAtExpiry',
+  'raceRequestsAtExpiry',
   'confirmDebit:listReturnedDebits',
   'returnDebit:listRefundedDebits',
 ];

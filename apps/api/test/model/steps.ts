@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { confirmDebit, rejectBatch, returnDebit, submitBatch } from './bank-actions';
 import { advanceClockAndRunJobs, advanceClockOnly } from './clock-actions';
 import { defineStep } from './define-step';
-import { competeAtExpiry } from './expiry-actions';
+import { raceRequestsAtExpiry } from './expiry-actions';
 import { listRentals, type VehicleCondition } from './model-state';
 import {
   cancelReservation,
@@ -62,7 +62,7 @@ const RIDER_STEPS = [
   defineStep(1, cancelReservation, targets.listLatestRentals),
   defineStep(2, cancelReservation, (model) => listRentals(model, ['unlocking'])),
   defineStep(1, createTrip, targets.listLatestRentals, INSURANCES),
-  defineStep(3, competeAtExpiry, (model) => listRentals(model, ['reserved'])),
+  defineStep(3, raceRequestsAtExpiry, (model) => listRentals(model, ['reserved'])),
   defineStep(1, unlockTrip, targets.listLatestTrips),
   defineStep(2, finishTrip, targets.listLatestTrips),
   defineStep(3, disputeTrip, targets.listOwnCompletedTrips),

@@ -15,12 +15,19 @@ import {
 
 it.beforeEach(({ server }) => enableSepaProvider(server));
 
-it('asks for the BIC and the address without marking a field as wrong', async ({ server }) => {
+it('asks for the BIC and the address', async ({ server }) => {
   const pagePath = await startMandate(await createRider(server));
 
   const { text } = await submitMandateForm(server, pagePath, { iban: BRITISH_ACCOUNT.iban });
 
   expect(text).toContain('banks also need its BIC and the holder’s address');
+});
+
+it('marks no field as invalid before the rider has seen it', async ({ server }) => {
+  const pagePath = await startMandate(await createRider(server));
+
+  const { text } = await submitMandateForm(server, pagePath, { iban: BRITISH_ACCOUNT.iban }).expect(400);
+
   expect(text).not.toContain('aria-invalid="true"');
 });
 

@@ -1,6 +1,11 @@
 import type { TestServer } from '@garbi/dev-server/testing/start-test-server';
 import type { VehicleChanges } from '@garbi/dev-server/vehicles/simulated-vehicle';
-import { ALWAYS_OPEN, MIN_RESERVABLE_BATTERY_PCT, type Position } from '@garbi/shared';
+import {
+  ALWAYS_OPEN,
+  METERS_PER_LATITUDE_DEGREE,
+  MIN_RESERVABLE_BATTERY_PCT,
+  type Position,
+} from '@garbi/shared';
 import { subHours } from 'date-fns/subHours';
 import { eq } from 'drizzle-orm';
 import type { TelemetryReport } from '../../src/adapters/vehicle-gateway';
@@ -10,8 +15,6 @@ import { carParks, vehicles, type CarParkRow } from '../../src/database/schema';
 import { BackgroundTasks } from '../../src/jobs/background-tasks';
 import { TelemetryService } from '../../src/telemetry/telemetry.service';
 import { createAnonymousClient } from './clients';
-
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 /** Makes default names and plates unique. */
 let sequenceNumber = 0;

@@ -36,7 +36,7 @@ async function fetchMe(
 }
 
 /** Every trip starts plugged in. If the signal is lost before the unplugging is seen, the meter must still run. */
-function assumeRideHasBegun(riderStatus: RiderStatus): RiderStatus {
+function clearInitialMeterStop(riderStatus: RiderStatus): RiderStatus {
   const { trip } = riderStatus;
   if (!trip || trip.meterStoppedAt !== trip.startAt) return riderStatus;
   return { ...riderStatus, trip: { ...trip, meterStoppedAt: null } };
@@ -47,7 +47,7 @@ export function useRiderStatus(pollIntervalMs?: number): UseQueryResult<RiderSta
   return useQuery({
     queryKey: RIDER_STATUS_KEY,
     queryFn: async ({ signal }) => (await fetchMe(runtime, signal)).riderStatus,
-    select: useIsOnline() ? undefined : assumeRideHasBegun,
+    select: useIsOnline() ? undefined : clearInitialMeterStop,
     refetchInterval: usePollInterval(pollIntervalMs),
   });
 }

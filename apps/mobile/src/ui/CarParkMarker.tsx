@@ -15,7 +15,7 @@ const VARIANT_COLORS: Record<MarkerVariant, { container: ColorName; content: Col
   cluster: { container: 'inverseSurface', content: 'inverseText' },
 };
 
-const MAX_MARKER_WIDTH = 200;
+const MAX_MARKER_WIDTH_POINTS = 200;
 const OUTLINE_COLOR = lightColors.background;
 const OUTLINE_WIDTH = 2;
 const MARKER_SHADOW = '0px 2px 4px rgba(6, 52, 47, 0.24)';
@@ -35,7 +35,7 @@ export function CarParkMarker({ icon, text, variant }: CarParkMarkerProps): Reac
       <Row
         gap="$xs"
         minHeight={isCluster ? 40 : 35}
-        maxWidth={MAX_MARKER_WIDTH}
+        maxWidth={MAX_MARKER_WIDTH_POINTS}
         paddingHorizontal="$sm"
         borderRadius="$full"
         borderWidth={OUTLINE_WIDTH}

@@ -9,7 +9,7 @@ import { useMeasuredHeight } from './use-measured-height';
 import { useScrollOverflow } from './use-scroll-overflow';
 
 /** The keyboard library measures from the caret. This also clears the rest of the field and a two-line error. */
-const CARET_CLEARANCE = 64;
+const CARET_CLEARANCE_POINTS = 64;
 
 interface ScreenProps {
   /** Pinned above the content; usually a `ScreenHeader`. */
@@ -36,7 +36,7 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
       {isScrollable ? (
         <KeyboardAwareScrollView
           {...measurementProps}
-          bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
+          bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE_POINTS}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}

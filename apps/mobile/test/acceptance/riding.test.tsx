@@ -1,10 +1,8 @@
-import type { Me, Reservation, Trip } from '@garbi/shared';
+import { METERS_PER_LATITUDE_DEGREE, type Me, type Reservation, type Trip } from '@garbi/shared';
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../support/interactions';
 import { createSignedInRider, renderApp } from '../support/render-app';
 import { advanceClocks, createRiderWithReservation, createRiderWithTrip } from '../support/rentals';
-
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 it('4. Reservation countdown: starts at 15:00 and lowers the car park count', async () => {
   const { rider, phone } = await createSignedInRider();

@@ -15,7 +15,7 @@ export async function discardInterruptedSeed(database: Database): Promise<void> 
   if (await store.readValue(IS_SEEDING_KEY, z.boolean())) await deleteAllRows(database);
 }
 
-export async function seedIfEmpty(server: DevServer): Promise<void> {
+export async function seedEmptyDatabase(server: DevServer): Promise<void> {
   if ((await server.database.$count(staffMembers)) > 0) return;
   await server.store.writeValue(IS_SEEDING_KEY, true);
   await seedSampleData(server);

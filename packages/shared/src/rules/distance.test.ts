@@ -5,11 +5,11 @@ import {
   estimateWalkingMinutes,
   estimateWalkingSeconds,
   isWithinStartDistance,
+  METERS_PER_LATITUDE_DEGREE,
   sortByDistance,
 } from './distance';
 
 const CAR_PARK = { lat: 41.394, lon: 2.1823 };
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 function offsetNorth(distanceMeters: number) {
   return { ...CAR_PARK, lat: CAR_PARK.lat + distanceMeters / METERS_PER_LATITUDE_DEGREE };

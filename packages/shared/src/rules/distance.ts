@@ -2,6 +2,8 @@ import { distance } from '@turf/distance';
 import type { Position } from '../contracts/fields';
 import { MAX_START_DISTANCE_METERS } from './limits';
 
+export const METERS_PER_LATITUDE_DEGREE = 111_195;
+
 const WALKING_METERS_PER_MINUTE = 80;
 
 /** Returns `position` in GeoJSON order. */

@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import type { z } from 'zod';
 import { createInvalidElementError, createInvalidFileError } from './bank-file-errors';
 
-const MAX_DEPTH = 100;
+const MAX_ELEMENT_DEPTH = 100;
 
 /** The value of an element that occurs twice where a list is not expected. No schema accepts it. */
 const UNEXPECTED_REPETITION = Symbol('unexpected repetition');
@@ -35,8 +35,8 @@ export class XmlTreeBuilder {
   constructor(private readonly repeatedElementSchemas: ElementSchemas) {}
 
   openElement(qualifiedName: string, attributes: Record<string, unknown>): void {
-    if (this.ancestors.length === MAX_DEPTH) {
-      throw createInvalidFileError(`The file has more than ${MAX_DEPTH} levels of elements.`);
+    if (this.ancestors.length === MAX_ELEMENT_DEPTH) {
+      throw createInvalidFileError(`The file has more than ${MAX_ELEMENT_DEPTH} levels of elements.`);
     }
     this.ancestors.push(this.element);
     this.element = {

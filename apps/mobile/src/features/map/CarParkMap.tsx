@@ -20,7 +20,7 @@ import { useCarParkGroups } from './use-car-park-groups';
 import { useMapCamera, type MapFocus } from './use-map-camera';
 
 /** A pin with a name reaches this many points farther to each side than a pin with a count. */
-const NAMED_PIN_INSET = 60;
+const NAMED_PIN_INSET_POINTS = 60;
 
 type ForwardedProps = Pick<
   MapViewProps,
@@ -64,7 +64,7 @@ export function CarParkMap({
   const { fittedCamera, camera, overrideCamera } = useMapCamera(
     focus,
     insets,
-    namedPin ? NAMED_PIN_INSET : 0,
+    namedPin ? NAMED_PIN_INSET_POINTS : 0,
   );
   const [visibleCamera, setVisibleCamera] = useState(fittedCamera);
   const pinCamera = camera ?? visibleCamera;

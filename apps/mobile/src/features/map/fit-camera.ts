@@ -1,4 +1,4 @@
-import type { Position } from '@garbi/shared';
+import { METERS_PER_LATITUDE_DEGREE, type Position } from '@garbi/shared';
 import { MIN_MAP_ZOOM } from '../../services/map-overlays';
 import type { MapCamera } from '../../services/map-view';
 
@@ -8,7 +8,6 @@ export const BARCELONA_CENTER: Position = { lat: 41.387, lon: 2.17 };
 /** At zoom 0, the 360 degrees of longitude are 512 points wide. Each zoom level doubles that. */
 const POINTS_PER_DEGREE = 512 / 360;
 
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 /** Room for the pins at the edges. */
 const MARGIN_POINTS = 48;
 const MIN_FITTED_POINTS = 32;

@@ -20,8 +20,8 @@ interface MapCameraState {
   overrideCamera: (camera: MapCamera | null) => void;
 }
 
-/** `sideInset` is extra room, in points, at the left and right edges. */
-export function useMapCamera(focus: MapFocus, insets: MapInsets, sideInset: number): MapCameraState {
+/** `sideInsetPoints` is extra room at the left and right edges. */
+export function useMapCamera(focus: MapFocus, insets: MapInsets, sideInsetPoints: number): MapCameraState {
   const { width, height } = useWindowDimensions();
   const [cameraOverride, overrideCamera] = useState<MapCamera | null>();
   const [focusKey, setFocusKey] = useState(focus.key);
@@ -30,7 +30,7 @@ export function useMapCamera(focus: MapFocus, insets: MapInsets, sideInset: numb
     overrideCamera(undefined);
   }
 
-  const visibleSize = { width: width - 2 * sideInset, height: height - insets.top - insets.bottom };
+  const visibleSize = { width: width - 2 * sideInsetPoints, height: height - insets.top - insets.bottom };
   const { center, zoom } = fitCamera(focus.positions, visibleSize, focus.maxZoom ?? STREET_ZOOM);
   const { lat, lon } = center;
   const fittedCamera = useMemo(() => ({ center: { lat, lon }, zoom }), [lat, lon, zoom]);

@@ -6,8 +6,8 @@ import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { RETURN_SCENES, RETURN_STEPS, type ReturnStep } from './return-steps';
 import { ReturnStepItem } from './ReturnStepItem';
 
-const SCENE_HEIGHT = 184;
-const REDUCED_SCENE_HEIGHT = 156;
+const SCENE_HEIGHT_POINTS = 184;
+const REDUCED_SCENE_HEIGHT_POINTS = 156;
 
 interface ReturnStepsProps {
   currentStep: ReturnStep;
@@ -25,7 +25,9 @@ export function ReturnSteps({ currentStep, hasWarning, onSelectStep }: ReturnSte
 
   return (
     <>
-      {!(hasWarning && isCompact) && <Scene height={hasWarning ? REDUCED_SCENE_HEIGHT : SCENE_HEIGHT} />}
+      {!(hasWarning && isCompact) && (
+        <Scene height={hasWarning ? REDUCED_SCENE_HEIGHT_POINTS : SCENE_HEIGHT_POINTS} />
+      )}
       <ScreenTitle title={t('trip.end.title')} accent={t('trip.end.accent')} />
       <GroupedList>
         {RETURN_STEPS.slice(firstListedIndex).map((step) => (
