@@ -35,7 +35,7 @@ export const environmentSchema = z.object({
     .transform((text) => electronicFormatIBAN(text) ?? text)
     .refine((iban) => isValidIBAN(iban), 'Expected a valid IBAN'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   TRUSTED_PROXIES: listSchema.pipe(
     z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected IP addresses or CIDR ranges')),

@@ -115,6 +115,13 @@ it('migrates an empty database when three processes start at once', async () => 
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
 });
 
+it('exits with the cause when a variable is missing', async () => {
+  const stack = await createStack();
+  delete stack.environment.SMTP_URL;
+
+  await expect(stack.startApiProcess()).rejects.toThrow('SMTP_URL: Not set');
+});
+
 it('answers a running request before it exits on SIGTERM', async () => {
   const stack = await createStack();
   const { url, child } = await stack.startApiProcess();

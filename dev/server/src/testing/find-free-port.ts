@@ -1,11 +1,14 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { waitForPort } from '../wait-for-port';
+import getPort from 'get-port';
+import { randomInt } from 'node:crypto';
 
-/** Returns a loopback port for a child process that cannot report one that it chose itself. */
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  const port = await waitForPort(server);
-  await once(server.close(), 'close');
-  return port;
+const MIN_PORT = 10_000;
+/** Linux assigns ports from here up. macOS and Windows start higher. */
+const FIRST_EPHEMERAL_PORT = 32_768;
+
+/**
+ * Returns an unused loopback port for a server that cannot listen on port 0, or that restarts. The port is below
+ * the ephemeral range, so the system does not assign it to another test's socket while it is unbound.
+ */
+export function findFreePort(): Promise<number> {
+  return getPort({ host: '127.0.0.1', port: randomInt(MIN_PORT, FIRST_EPHEMERAL_PORT) });
 }

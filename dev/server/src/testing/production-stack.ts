@@ -1,16 +1,12 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { resolveResourcePath } from '@garbi/api/resource-path';
 import { SAMPLE_CREDITOR } from '../dev-config';
 import { SmtpInbox } from '../inbox/smtp-inbox';
-import { findFreePort } from './find-free-port';
 import { MqttBroker } from './mqtt/mqtt-broker';
 import { TemporaryDatabase } from './temporary-database';
-import { waitUntil } from './wait-until';
-
-const READY_MESSAGES = ['Server listening', 'MQTT subscription is active'];
+import { waitForOutput } from './wait-for-output';
 
 export interface ApiProcess {
   url: string;
@@ -21,6 +17,12 @@ export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals): 
   if (child.exitCode !== null || child.signalCode !== null) return;
   child.kill(signal);
   await once(child, 'exit');
+}
+
+/** Returns the API's URL once `log` shows that it listens and receives vehicles' messages. */
+function findReadyUrl(log: string): string | undefined {
+  if (!log.includes('MQTT subscription is active')) return undefined;
+  return /Server listening at ([^"]+)"/.exec(log)?.[1];
 }
 
 /** The built API with no fake, against a temporary database, an SMTP server and an MQTT broker on loopback. */
@@ -46,6 +48,8 @@ export class ProductionStack {
       SMTP_URL: await inbox.listen(),
       MQTT_URL: broker.getUrl(),
       MAIL_FROM: 'hola@garbi.example',
+      PORT: '0',
+      PUBLIC_URL: 'http://api.garbi.example',
       BACK_OFFICE_URL: 'http://localhost:3001',
       ENCRYPTION_KEY: encryptionKey.toString('base64'),
       SEPA_CREDITOR_NAME: SAMPLE_CREDITOR.name,
@@ -56,26 +60,14 @@ export class ProductionStack {
 
   /** Starts `dist/main.js`, and resolves once it listens and receives vehicles' messages. */
   async startApiProcess(nodeOptions: readonly string[] = []): Promise<ApiProcess> {
-    const port = await findFreePort();
     if (this.isClosed) throw new Error('The stack is closed; a new API process would outlive it');
-    const url = `http://127.0.0.1:${port}`;
-    const env = { ...this.environment, PORT: String(port), PUBLIC_URL: url };
     const child = spawn(process.execPath, [...nodeOptions, resolveResourcePath('dist/main.js')], {
-      env,
-      stdio: ['ignore', 'pipe', 'inherit'],
+      env: this.environment,
     });
     this.children.push(child);
 
-    let log = '';
-    const logReader = createInterface(child.stdout).on('line', (line) => (log += line));
-    await waitUntil('the API process to start', () => {
-      if (child.exitCode !== null)
-        throw new Error(`The API process exited with code ${child.exitCode} while starting`);
-      return READY_MESSAGES.every((message) => log.includes(message));
-    });
-    logReader.close();
-    // Unread output would fill the pipe and block the process.
-    child.stdout.resume();
+    const url = await waitForOutput('the API process', child, findReadyUrl);
+    child.stderr.pipe(process.stderr);
     return { url, child };
   }
 

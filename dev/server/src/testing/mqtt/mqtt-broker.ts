@@ -7,7 +7,7 @@ import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { findFreePort } from '../find-free-port';
-import { waitUntil } from '../wait-until';
+import { waitForOutput } from '../wait-for-output';
 
 /** The Mosquitto executable to test against, with the production ACL. Without it, the broker is aedes. */
 export const MOSQUITTO_PATH = process.env.MOSQUITTO_PATH;
@@ -45,10 +45,8 @@ async function startMosquitto(executablePath: string, port: number): Promise<Sto
   ];
   await writeFile(configPath, options.join('\n'));
 
-  const child = spawn(executablePath, ['-c', configPath], { stdio: ['ignore', 'ignore', 'pipe'] });
-  let log = '';
-  child.stderr.on('data', (chunk: Buffer) => (log += chunk.toString()));
-  await waitUntil('Mosquitto to start', () => log.includes('running'));
+  const child = spawn(executablePath, ['-c', configPath]);
+  await waitForOutput('Mosquitto', child, (output) => output.includes('running'));
 
   return async () => {
     child.kill();
