@@ -14,7 +14,8 @@ import { ApiError } from '../http/api-error';
 import { decryptMandateDetails } from '../mandates/mandate-details';
 import { calculateCollectionDate } from '../payments/collection-dates';
 import { getTripPeriod } from '../payments/get-trip-period';
-import { IS_SUBMITTABLE, transitionPayments } from '../payments/payment-transitions';
+import { transitionPayments } from '../payments/payment-transitions';
+import { matchSubmittablePayments } from '../payments/submittable-payments';
 import { sumAmountCents } from '../payments/sum-amount-cents';
 import { BatchesService } from './batches.service';
 import { buildPain008, type DirectDebit } from './iso20022/build-pain-008';
@@ -64,7 +65,7 @@ export class BatchCreationService {
       .from(payments)
       .innerJoin(trips, eq(trips.id, payments.tripId))
       .innerJoin(mandates, eq(mandates.id, payments.mandateId))
-      .where(IS_SUBMITTABLE)
+      .where(matchSubmittablePayments())
       .orderBy(payments.createdAt)
       .limit(MAX_BATCH_PAYMENT_COUNT)
       .for('no key update', { of: [trips, payments], skipLocked: true });

@@ -4,18 +4,16 @@ import type { PaymentEvent } from '../adapters/mandate-provider';
 import type { Transaction } from '../database/database';
 import { payments, refunds, trips } from '../database/schema';
 import { cancelUnpaidRefunds, insertDueRefunds } from './due-refunds';
+import { matchSubmittablePayments } from './submittable-payments';
 import { setTripPaymentState, type PaymentStateChange } from './trip-payment-state';
 
 interface PaymentTransition extends PaymentStateChange {
   state: PaymentEvent['state'];
 }
 
-/** A condition on `payments` joined with `trips`. */
-export const IS_SUBMITTABLE = and(eq(payments.state, 'pending'), ne(trips.state, 'disputed'));
-
 /** What a payment must satisfy to enter each state. None admits a `failed` payment, so that state is final. */
 const PRECONDITIONS: Record<PaymentEvent['state'], SQL | undefined> = {
-  submitted: IS_SUBMITTABLE,
+  submitted: matchSubmittablePayments(),
   confirmed: eq(payments.state, 'submitted'),
   failed: ne(payments.state, 'failed'),
 };
