@@ -3,6 +3,7 @@ import { iterateWithoutBlocking } from '../event-loop/iterate-without-blocking';
 import { sumAmountCents } from '../payments/sum-amount-cents';
 import type { BatchedPayment, ReferencedPayments } from './bank-file-payments';
 import type { BankEntry } from './iso20022/bank-entry';
+import { assertEntryLimit } from './iso20022/bank-file-errors';
 import type { Amount } from './iso20022/element-schemas';
 import { formatDecimalAmount, formatEndToEndId } from './iso20022/sepa-formats';
 
@@ -84,6 +85,7 @@ export async function matchBankEntries(
   for await (const entry of iterateWithoutBlocking(entries)) {
     if (entry.endToEndId) matches.push(matchPaymentEntry(entry, payments.byEndToEndId.get(entry.endToEndId)));
     else matches.push(...matchBatchEntry(entry, payments, itemizedIds));
+    assertEntryLimit(matches.length);
   }
   return matches;
 }

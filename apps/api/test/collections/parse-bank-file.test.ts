@@ -1,4 +1,5 @@
 import { buildCamt054, buildPain002 } from '@garbi/dev-server/bank/sample-bank-files';
+import { MAX_BANK_FILE_ENTRY_COUNT } from '@garbi/shared/admin/collections';
 import { expect, it } from 'vitest';
 import { BankFileContent } from '../../src/collections/bank-file-content';
 import { parseBankFile } from '../../src/collections/iso20022/parse-bank-file';
@@ -76,4 +77,10 @@ it.each([
   ['elements nested too deeply', '<Document>'.repeat(101), /more than 100 levels/],
 ])('refuses %s', async (_title, content, expectedMessage) => {
   await expect(parseText(content)).rejects.toThrow(expectedMessage);
+});
+
+it('refuses a file with more entries than the limit', async () => {
+  const xml = CREDIT_XML.replace('<TxDtls>', `${'<TxDtls/>'.repeat(MAX_BANK_FILE_ENTRY_COUNT)}<TxDtls>`);
+
+  await expect(parseText(xml)).rejects.toThrow('more than 100,000 payments');
 });

@@ -12,6 +12,9 @@ import { createPageSchema } from './pagination';
 export const MAX_BANK_FILE_MEGABYTES = 20;
 export const MAX_BANK_FILE_BYTES = MAX_BANK_FILE_MEGABYTES * 1024 * 1024;
 
+/** An import holds its entries in memory. An entry for a whole batch counts once for each of its payments. */
+export const MAX_BANK_FILE_ENTRY_COUNT = 100_000;
+
 /** Keeps the bank's itemised answer to a batch below `MAX_BANK_FILE_BYTES`. */
 export const MAX_BATCH_PAYMENT_COUNT = 5000;
 

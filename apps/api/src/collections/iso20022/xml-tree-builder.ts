@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import type { z } from 'zod';
-import { createInvalidElementError, createInvalidFileError } from './bank-file-errors';
+import { assertEntryLimit, createInvalidElementError, createInvalidFileError } from './bank-file-errors';
 
 const MAX_ELEMENT_DEPTH = 100;
 
@@ -31,6 +31,7 @@ function getElementValue({ text, properties }: OpenElement): unknown {
 export class XmlTreeBuilder {
   private element: OpenElement = { name: '', text: '', properties: undefined };
   private readonly ancestors: OpenElement[] = [];
+  private readonly listItemCountsByName = new Map<string, number>();
 
   constructor(private readonly repeatedElementSchemas: ElementSchemas) {}
 
@@ -76,6 +77,10 @@ export class XmlTreeBuilder {
   }
 
   private appendListItem(name: string, item: unknown): void {
+    const itemCount = (this.listItemCountsByName.get(name) ?? 0) + 1;
+    assertEntryLimit(itemCount);
+    this.listItemCountsByName.set(name, itemCount);
+
     const list = this.element.properties?.[name];
     if (Array.isArray(list)) list.push(item);
     else this.setProperty(name, [item]);
