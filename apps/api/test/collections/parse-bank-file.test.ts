@@ -75,6 +75,12 @@ it.each([
   ['two amounts in one entry', CREDIT_XML.replace(/<Amt.*<\/Amt>/, '$&$&'), /Ntry\[0\]\.Amt/],
   ['two documents in one file', CREDIT_XML.replace(/<Document.*/s, '$&$&'), /not well-formed XML/],
   ['elements nested too deeply', '<Document>'.repeat(101), /more than 100 levels/],
+  [
+    'too many different elements',
+    `<Document>${Array.from({ length: 5001 }, (_, index) => `<A${index}/>`).join('')}</Document>`,
+    /more than 5,000 different elements/,
+  ],
+  ['text that is too long', `<Document>${'a'.repeat(100_001)}</Document>`, /more than 100,000 characters/],
 ])('refuses %s', async (_title, content, expectedMessage) => {
   await expect(parseText(content)).rejects.toThrow(expectedMessage);
 });

@@ -19,7 +19,8 @@ export async function parseXml(
   const builder = new XmlTreeBuilder(repeatedElementSchemas);
   const isStrict = true;
   const parser = sax.parser(isStrict, { position: false });
-  parser.onopentag = ({ name, attributes }) => builder.openElement(name, attributes);
+  parser.onopentagstart = ({ name }) => builder.openElement(name);
+  parser.onattribute = ({ name, value }) => builder.setAttribute(name, value);
   parser.ontext = (text) => builder.appendText(text);
   parser.oncdata = (text) => builder.appendText(text);
   parser.onclosetag = () => builder.closeElement();
