@@ -3,7 +3,7 @@ import { waitUntil } from './wait-until';
 
 /**
  * Waits until `findValue` returns a truthy value for the stdout and stderr of `child`, and returns that value.
- * Throws with that output if the process exits first. Later output is discarded.
+ * Throws with that output on a timeout, or if the process exits first. Later output is discarded.
  */
 export async function waitForOutput<T>(
   processName: string,
@@ -20,10 +20,13 @@ export async function waitForOutput<T>(
   try {
     return await waitUntil(`the output of ${processName}`, () => {
       if (streams.every((stream) => stream.closed))
-        throw new Error(`Unexpected exit of ${processName}:\n${output}`);
+        throw new Error(`The process exited with ${child.exitCode ?? child.signalCode}`);
       return findValue(output);
     });
+  } catch (cause) {
+    throw new Error(`The expected output of ${processName} is missing. It printed:\n${output}`, { cause });
   } finally {
+    // Unread output would fill the pipe and block the process.
     for (const stream of streams) stream.off('data', appendOutput).resume();
   }
 }
