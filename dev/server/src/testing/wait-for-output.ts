@@ -19,8 +19,9 @@ export async function waitForOutput<T>(
 
   try {
     return await waitUntil(`the output of ${processName}`, () => {
-      if (streams.every((stream) => stream.closed))
-        throw new Error(`The process exited with ${child.exitCode ?? child.signalCode}`);
+      const exitStatus = child.exitCode ?? child.signalCode;
+      const isOutputComplete = streams.every((stream) => stream.closed);
+      if (exitStatus !== null && isOutputComplete) throw new Error(`The process exited with ${exitStatus}`);
       return findValue(output);
     });
   } catch (cause) {
